@@ -1,0 +1,45 @@
+import type { Task } from '../schemas/procedure';
+
+/** Returns `46.5 psi`, `Yes`, `Skipped`, or the choice or text itself. */
+export function formatResultValue(
+  task: Pick<Task, 'input_type' | 'unit'>,
+  result: { value: string; skipped: boolean },
+): string {
+  if (result.skipped) return 'Skipped';
+  if (task.input_type === 'boolean') return result.value === 'true' ? 'Yes' : 'No';
+  if (task.input_type === 'number') return appendUnit(formatDecimal(result.value), task.unit);
+  return result.value;
+}
+
+/** Returns `10–50 psi`, `−0.9 to −0.6 bar`, `min 0 °C`, `max 85 °C`, or null without limits. */
+export function formatLimits({
+  min,
+  max,
+  unit,
+}: Pick<Task, 'min' | 'max' | 'unit'>): string | null {
+  if (min !== null && max !== null) {
+    const separator = min < 0 ? ' to ' : '–';
+    return appendUnit(`${formatDecimal(min)}${separator}${formatDecimal(max)}`, unit);
+  }
+  if (min !== null) return appendUnit(`min ${formatDecimal(min)}`, unit);
+  if (max !== null) return appendUnit(`max ${formatDecimal(max)}`, unit);
+  return null;
+}
+
+/** Replaces the hyphen with a minus sign, which is wider and harder to overlook. */
+export function formatDecimal(decimal: string | number): string {
+  return String(decimal).replace('-', '−');
+}
+
+export function formatWorkOrderNumber(workOrderNumber: number): string {
+  return `WR-${workOrderNumber}`;
+}
+
+/** Returns `1 task` or `3 tasks`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+function appendUnit(text: string, unit: string | null): string {
+  return unit ? `${text} ${unit}` : text;
+}
