@@ -1,0 +1,8 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
+const DEMO_NAMESPACE = '6f1d3c52-8a47-4b0e-9d35-2c7e5b9a41f8';
+
+/** Returns the same UUID for the same `keyParts` on every machine. */
+export function createDemoId(...keyParts: (string | number)[]): string {
+  return createNameBasedUuid(keyParts.join('/'), DEMO_NAMESPACE);
+}
