@@ -1,0 +1,27 @@
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { sites } from './accounts';
+import { changeTrackingColumns } from './columns';
+
+export const assets = pgTable(
+  'assets',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    site_id: uuid()
+      .notNull()
+      .references(() => sites.id),
+    tag_code: text().notNull(),
+    /** `normalizeTagCode(tag_code)`. SQL's `lower` would depend on the database's locale. */
+    normalized_tag_code: text().notNull(),
+    name: text().notNull(),
+    type: text().notNull(),
+    location: text().notNull(),
+    attributes: jsonb().$type<Record<string, string>>().notNull().default({}),
+    retired: boolean().notNull().default(false),
+    ...changeTrackingColumns,
+  },
+  (table) => [
+    uniqueIndex('assets_tag_code').on(table.site_id, table.normalized_tag_code),
+    index('assets_changes').on(table.site_id, table.updated_at, table.id),
+  ],
+);

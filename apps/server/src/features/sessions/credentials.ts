@@ -1,0 +1,72 @@
+import type { Credentials, User } from '@gaugewalk/domain';
+import { addMinutes } from 'date-fns';
+import { eq, lte, sql } from 'drizzle-orm';
+
+import { type Database, getOnlyRow, type Queryable } from '../../database/database';
+import { loginAttempts, users } from '../../database/schema';
+import { createApiError } from '../../errors';
+import { hashPassword, verifyPassword } from '../users/passwords';
+import { userColumns } from '../users/queries';
+import { computeSha256 } from './queries';
+
+export const MAX_LOGIN_ATTEMPT_COUNT = 10;
+export const LOGIN_WINDOW_MINUTES = 15;
+
+/**
+ * Returns the user whom `credentials` identify, or throws. An unknown email takes the same time,
+ * answer and throttling as a wrong password. It takes no transaction, because a rollback would
+ * undo the count of attempts.
+ */
+export async function verifyCredentials(
+  database: Database,
+  { email, password }: Credentials,
+  now: Date,
+): Promise<User> {
+  if ((await countLoginAttempt(database, email, now)) > MAX_LOGIN_ATTEMPT_COUNT) {
+    throw createApiError(
+      'too_many_logins',
+      `More than ${MAX_LOGIN_ATTEMPT_COUNT} attempts in ${LOGIN_WINDOW_MINUTES} minutes`,
+    );
+  }
+
+  const [account] = await database
+    .select({
+      user: userColumns,
+      passwordHash: users.password_hash,
+      deactivatedAt: users.deactivated_at,
+    })
+    .from(users)
+    .where(eq(users.email, email));
+  if (account === undefined) await hashPassword(password);
+  if (account === undefined || !(await verifyPassword(account.passwordHash, password))) {
+    throw createApiError('invalid_credentials', 'email and password match no account');
+  }
+
+  await clearLoginAttempts(database, email);
+  if (account.deactivatedAt !== null) {
+    throw createApiError('account_deactivated', `Account deactivated at ${account.deactivatedAt}`);
+  }
+  return account.user;
+}
+
+export async function clearLoginAttempts(database: Queryable, email: string): Promise<void> {
+  await database.delete(loginAttempts).where(eq(loginAttempts.email_hash, computeSha256(email)));
+}
+
+/** Counts before the password is checked, so that parallel attempts cannot exceed the limit. */
+async function countLoginAttempt(database: Database, email: string, now: Date): Promise<number> {
+  await database.delete(loginAttempts).where(lte(loginAttempts.expires_at, now.toISOString()));
+  const rows = await database
+    .insert(loginAttempts)
+    .values({
+      email_hash: computeSha256(email),
+      attempt_count: 1,
+      expires_at: addMinutes(now, LOGIN_WINDOW_MINUTES).toISOString(),
+    })
+    .onConflictDoUpdate({
+      target: loginAttempts.email_hash,
+      set: { attempt_count: sql`${loginAttempts.attempt_count} + 1` },
+    })
+    .returning();
+  return getOnlyRow(rows).attempt_count;
+}

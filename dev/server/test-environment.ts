@@ -1,0 +1,3 @@
+import { getDevDatabaseUrl } from './database-url';
+
+process.env.DATABASE_URL = getDevDatabaseUrl();
