@@ -1,0 +1,37 @@
+import { RadioGroup } from 'radix-ui';
+import type { ReactNode } from 'react';
+
+import type { SelectOption } from './fields';
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  value: Value;
+  options: readonly SelectOption<Value>[];
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  value,
+  options,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <RadioGroup.Root
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      className="bg-muted flex w-fit max-w-full flex-wrap rounded-xl p-1"
+    >
+      {options.map((option) => (
+        <RadioGroup.Item
+          key={option.value}
+          value={option.value}
+          className="text-muted-foreground hover:text-foreground aria-checked:bg-card aria-checked:text-foreground h-8 rounded-[0.5625rem] px-4 font-semibold whitespace-nowrap transition-colors"
+        >
+          {option.label}
+        </RadioGroup.Item>
+      ))}
+    </RadioGroup.Root>
+  );
+}

@@ -1,0 +1,9 @@
+import { setNonce } from 'get-nonce';
+import { z } from 'zod';
+
+// The policy forbids `new Function`. Zod reads this option when a schema is created, so this
+// module is the entry point's first import.
+z.config({ jitless: true });
+
+// Radix locks scrolling behind a dialog with a <style> element, which needs the page's nonce.
+setNonce(document.querySelector<HTMLMetaElement>('meta[property="csp-nonce"]')?.nonce ?? '');

@@ -1,0 +1,68 @@
+import { credentialsSchema, type Credentials } from '@gaugewalk/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { sendRequest } from '../api/client';
+import { Banner, ErrorBanner } from '../components/banner';
+import { Button } from '../components/button';
+import { TextField } from '../components/fields';
+import { Logo } from '../components/logo';
+
+/** `expiredEmail` is the email of the session that ended while a page was open. */
+export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNode {
+  const { register, handleSubmit, formState } = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: expiredEmail ?? '', password: '' },
+  });
+  const signIn = useMutation({
+    mutationFn: (credentials: Credentials) => sendRequest('POST', '/session', credentials),
+  });
+
+  return (
+    <main className="flex min-h-dvh flex-col items-center justify-center gap-6 p-6">
+      <title>Sign in · Gaugewalk</title>
+      <div className="flex items-center gap-3">
+        <Logo className="size-12" />
+        <div>
+          <p className="font-display text-2xl/7 font-bold">Gaugewalk</p>
+          <p className="text-muted-foreground">Supervisor console</p>
+        </div>
+      </div>
+      <form
+        noValidate
+        onSubmit={handleSubmit((credentials) => signIn.mutate(credentials))}
+        className="bg-card flex w-full max-w-100 flex-col gap-4 rounded-2xl p-7"
+      >
+        <h1 className="font-display text-xl font-bold">Sign in</h1>
+        {expiredEmail && !signIn.error && (
+          <Banner>Your session has ended. Sign in to carry on where you left off.</Banner>
+        )}
+        <ErrorBanner error={signIn.error} />
+        <TextField
+          label="Email"
+          type="email"
+          autoComplete="username"
+          autoFocus={!expiredEmail}
+          error={formState.errors.email?.message}
+          {...register('email')}
+        />
+        <TextField
+          label="Password"
+          type="password"
+          autoComplete="current-password"
+          autoFocus={Boolean(expiredEmail)}
+          error={formState.errors.password?.message}
+          {...register('password')}
+        />
+        <Button type="submit" variant="primary" isPending={signIn.isPending} className="mt-2">
+          Sign in
+        </Button>
+      </form>
+      <p className="text-muted-foreground max-w-80 text-center text-sm">
+        Forgot your password? Another supervisor can reset it. Operators sign in on the phone app.
+      </p>
+    </main>
+  );
+}
