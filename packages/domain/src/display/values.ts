@@ -1,3 +1,5 @@
+import type { Drift } from '../rules/drift';
+import { formatPlainDecimal } from '../rules/reading';
 import type { Task } from '../schemas/procedure';
 
 /** Returns `46.5 psi`, `Yes`, `Skipped`, or the choice or text itself. */
@@ -26,9 +28,17 @@ export function formatLimits({
   return null;
 }
 
+export function formatDrift({ unit }: Pick<Task, 'unit'>, drift: Drift): string {
+  const [direction, limitName] =
+    drift.limit === 'max' ? ['Rising', 'maximum'] : ['Falling', 'minimum'];
+  const limit = `${appendUnit(formatDecimal(drift.limitValue), unit)} ${limitName}`;
+  const rounds = formatCount(drift.roundsToLimit, 'round');
+  return `${direction} over the last ${drift.readingCount} readings. At this rate it reaches the ${limit} in about ${rounds}.`;
+}
+
 /** Replaces the hyphen with a minus sign, which is wider and harder to overlook. */
 export function formatDecimal(decimal: string | number): string {
-  return String(decimal).replace('-', '−');
+  return (typeof decimal === 'number' ? formatPlainDecimal(decimal) : decimal).replace('-', '−');
 }
 
 export function formatWorkOrderNumber(workOrderNumber: number): string {

@@ -1,4 +1,5 @@
 import type { Task } from '../schemas/procedure';
+import { countDecimals, formatPlainDecimal } from './reading';
 
 export type Limits = Pick<Task, 'min' | 'max'>;
 
@@ -24,7 +25,10 @@ export function getLimitViolation(limits: Limits, value: string): LimitViolation
   if (limit === null) return null;
 
   const limitValue = Number(limits[limit]);
-  const decimalCount = Math.max(countDecimals(value), countDecimals(String(limitValue)));
+  const decimalCount = Math.max(
+    countDecimals(value),
+    countDecimals(formatPlainDecimal(limitValue)),
+  );
   return { limit, amount: Math.abs(Number(value) - limitValue).toFixed(decimalCount) };
 }
 
@@ -61,8 +65,4 @@ function getViolatedLimit({ min, max }: Limits, reading: number): 'min' | 'max' 
   if (min !== null && reading < min) return 'min';
   if (max !== null && reading > max) return 'max';
   return null;
-}
-
-function countDecimals(decimal: string): number {
-  return decimal.split('.')[1]?.length ?? 0;
 }

@@ -4,6 +4,7 @@ export type ParsedReading =
   | { isValid: true; value: string }
   | { isValid: false; reason: 'empty' | 'malformed' | 'ambiguous' | 'too_long'; message: string };
 
+const PLAIN_DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 const DECIMAL_PATTERN = /^([+\-−]?)(\d*)(?:[.,](\d*))?$/;
 
 /** A comma that could be a decimal mark or a thousands separator, as in `1,234`. */
@@ -37,4 +38,20 @@ export function parseReading(input: string): ParsedReading {
   const magnitude = fractionDigits === '' ? integerPart : `${integerPart}.${fractionDigits}`;
   const isNegative = sign !== '' && sign !== '+' && Number(magnitude) !== 0;
   return { isValid: true, value: isNegative ? `-${magnitude}` : magnitude };
+}
+
+export function isPlainDecimal(value: string): boolean {
+  return PLAIN_DECIMAL_PATTERN.test(value);
+}
+
+export function countDecimals(plainDecimal: string): number {
+  return plainDecimal.split('.')[1]?.length ?? 0;
+}
+
+/** Returns `0.0000001` where `String` returns `1e-7`. */
+export function formatPlainDecimal(value: number): string {
+  const [mantissa = '', negativeExponent] = String(value).split('e-');
+  if (negativeExponent === undefined) return mantissa;
+  const leadingZeros = '0'.repeat(Number(negativeExponent) - 1);
+  return `${value < 0 ? '-' : ''}0.${leadingZeros}${mantissa.replace(/[-.]/g, '')}`;
 }

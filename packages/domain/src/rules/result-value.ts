@@ -1,7 +1,5 @@
 import type { Task } from '../schemas/procedure';
-import { parseReading } from './reading';
-
-const PLAIN_DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
+import { isPlainDecimal, parseReading } from './reading';
 
 /** Whether `value` is a valid stored value for a result of `task` that is not skipped. */
 export function isValidResultValue(
@@ -10,7 +8,7 @@ export function isValidResultValue(
 ): boolean {
   switch (task.input_type) {
     case 'number':
-      return PLAIN_DECIMAL_PATTERN.test(value) && parseReading(value).isValid;
+      return isPlainDecimal(value) && parseReading(value).isValid;
     case 'boolean':
       return value === 'true' || value === 'false';
     case 'choice':

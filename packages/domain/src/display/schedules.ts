@@ -1,0 +1,49 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { RoundStatus } from '../rules/round-outcomes';
+import { convertToWallClockMs, type SiteTimeZone } from '../rules/site-time';
+import type { Schedule } from '../schemas/procedure';
+
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const MAX_LISTED_TIME_COUNT = 4;
+
+/** Keyed by the ISO weekdays in ascending order, concatenated. */
+const WEEKDAY_SET_NAMES: Record<string, string> = {
+  '1234567': 'Daily',
+  '12345': 'Weekdays',
+  '67': 'Weekends',
+};
+
+export const ROUND_STATUS_LABELS: Record<RoundStatus, string> = {
+  upcoming: 'Upcoming',
+  due: 'Due',
+  overdue: 'Overdue',
+  missed: 'Missed',
+  completed: 'Completed',
+};
+
+/** Returns `Due 08:00` when `dueAt` is under a day away, else `Due Sun 17`, in the site's time. */
+export function formatDueLabel(site: SiteTimeZone, dueAt: Date, now: Date): string {
+  const wallClock = new Date(convertToWallClockMs(site, dueAt.getTime()));
+  if (dueAt.getTime() - now.getTime() < millisecondsInDay) {
+    return `Due ${wallClock.toISOString().slice(11, 16)}`;
+  }
+  return `Due ${WEEKDAY_NAMES[(wallClock.getUTCDay() + 6) % 7]} ${wallClock.getUTCDate()}`;
+}
+
+/** Returns `Daily at 06:00, 14:00 and 22:00` or `Mon and Thu, 12 times from 00:00 to 22:00`. */
+export function formatSchedule(schedule: Pick<Schedule, 'times' | 'weekdays'>): string {
+  const weekdays = [...new Set(schedule.weekdays)].sort();
+  const times = [...new Set(schedule.times)].sort();
+  const days =
+    WEEKDAY_SET_NAMES[weekdays.join('')] ??
+    formatList(WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)));
+  return times.length > MAX_LISTED_TIME_COUNT
+    ? `${days}, ${times.length} times from ${times[0]} to ${times[times.length - 1]}`
+    : `${days} at ${formatList(times)}`;
+}
+
+function formatList(items: string[]): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
+}

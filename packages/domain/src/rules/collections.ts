@@ -1,0 +1,25 @@
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Returns a copy of `items` in descending order of an ISO timestamp. */
+export function sortNewestFirst<Item>(
+  items: readonly Item[],
+  getTimestamp: (item: Item) => string,
+): Item[] {
+  return items
+    .map((item) => ({ item, timestampMs: Date.parse(getTimestamp(item)) }))
+    .sort((left, right) => right.timestampMs - left.timestampMs)
+    .map(({ item }) => item);
+}
