@@ -1,5 +1,6 @@
 export * from './constants';
 export * from './display/asset-icons';
+export * from './display/chart-domain';
 export * from './display/labels';
 export * from './display/schedules';
 export * from './display/times';
