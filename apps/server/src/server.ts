@@ -9,8 +9,11 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type pg from 'pg';
 
 import type { Clock } from './clock';
+import { consoleApi } from './console-api';
 import { createDatabase, type Database } from './database/database';
+import { consolePages } from './features/console-base/pages';
 import { handleError, handleUnknownRoute } from './http/error-handler';
+import { CONSOLE_DIRECTORY } from './paths';
 import { syncApi } from './sync-api';
 
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -65,5 +68,7 @@ export async function buildServer({
   await server.register(rateLimit, { global: false });
 
   await server.register(syncApi, { maxRequestsPerMinute: options.maxRequestsPerMinute });
+  await server.register(consoleApi, { prefix: '/console/api' });
+  await server.register(consolePages, { directory: CONSOLE_DIRECTORY });
   return server;
 }

@@ -17,7 +17,7 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: string): error is ApiError {
+export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 

@@ -1,7 +1,7 @@
 import type { ConsoleSession } from '@gaugewalk/domain/console/session';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from './client';
+import { ApiError, hasErrorCode } from './client';
 
 const MAX_RETRY_COUNT = 2;
 
@@ -10,12 +10,9 @@ export const SESSION_QUERY_KEY = ['session'];
 /** An expired session is kept so that its page stays mounted behind the sign-in form. */
 export type SessionState = { session: ConsoleSession; isExpired: boolean } | null;
 
-export function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401;
-}
-
+/** `forbidden` means that the user is no longer a supervisor. */
 function expireSessionIfUnauthorized(error: Error): void {
-  if (!isUnauthorized(error)) return;
+  if (!hasErrorCode(error, 'unauthenticated') && !hasErrorCode(error, 'forbidden')) return;
   queryClient.setQueryData<SessionState>(
     SESSION_QUERY_KEY,
     (state) => state && { ...state, isExpired: true },

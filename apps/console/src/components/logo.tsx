@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import logoUrl from '../logo.svg';
+
 export function Logo({ className }: { className: string }): ReactNode {
-  return <img src={`${import.meta.env.BASE_URL}logo.svg`} alt="" className={className} />;
+  return <img src={logoUrl} alt="" className={className} />;
 }

@@ -1,0 +1,48 @@
+import { credentialsSchema } from '@gaugewalk/domain';
+import { consoleSessionSchema } from '@gaugewalk/domain/console/session';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { createApiError } from '../../errors';
+import { verifyCredentials } from '../sessions/credentials';
+import { createSession, revokeSession } from '../sessions/queries';
+import { getSite } from '../sites/queries';
+import {
+  clearSessionCookie,
+  findCookieUser,
+  SESSION_COOKIE_NAME,
+  setSessionCookie,
+} from './authentication';
+
+/** The only console routes that need no session. */
+export const consoleSessionRoutes: FastifyPluginAsyncZod = async (server) => {
+  const { database, clock } = server;
+
+  server.get(
+    '/session',
+    { schema: { response: { 200: consoleSessionSchema.nullable() } } },
+    async (request) => {
+      const user = await findCookieUser(request);
+      if (user?.role !== 'supervisor') return null;
+      return { user, site: await getSite(database, user.site_id) };
+    },
+  );
+
+  server.post('/session', { schema: { body: credentialsSchema } }, async (request, reply) => {
+    const user = await verifyCredentials(database, request.body, clock.now());
+    if (user.role !== 'supervisor') {
+      throw createApiError(
+        'supervisor_required',
+        `Expected role supervisor, received ${user.role}`,
+      );
+    }
+    setSessionCookie(reply, await createSession(database, user, clock.now()));
+    return reply.status(204).send();
+  });
+
+  server.delete('/session', async (request, reply) => {
+    const token = request.cookies[SESSION_COOKIE_NAME];
+    if (token !== undefined) await revokeSession(database, token);
+    clearSessionCookie(reply);
+    return reply.status(204).send();
+  });
+};

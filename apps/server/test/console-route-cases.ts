@@ -1,0 +1,22 @@
+import type { TestSite } from './seed';
+import type { TestServer } from './test-server';
+
+interface RouteRequest {
+  /** Values for the route's `:name` segments. */
+  params?: Record<string, string | number>;
+  query?: Record<string, string>;
+  payload?: object;
+}
+
+export interface RouteCase {
+  /**
+   * Seeds what the route needs at `site`, and returns a request that succeeds for that site's
+   * supervisor. The default request has no parameters and no body.
+   */
+  prepare?: (site: TestSite, testServer: TestServer) => RouteRequest | Promise<RouteRequest>;
+  /** For another site's supervisor. The default is 404 if the path has parameters, else any 2xx. */
+  otherSiteStatus?: number;
+}
+
+/** One row for each authenticated console route. The security test fails if one is missing. */
+export const CONSOLE_ROUTE_CASES: Record<string, RouteCase> = {};
