@@ -3,6 +3,7 @@ export * from './assets';
 export * from './attachments';
 export * from './audit';
 export * from './logs';
+export * from './procedure-drafts';
 export * from './procedures';
 export * from './results';
 export * from './runs';

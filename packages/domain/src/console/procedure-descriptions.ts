@@ -1,0 +1,49 @@
+import { formatResultValue } from '../display/values';
+import type { DraftSchedule, DraftTask } from './procedure-draft';
+
+/** In ISO order: index 0 is weekday 1. */
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+/** Returns `Yes` or `No` for a yes/no task, and otherwise the choice itself. */
+export function describeAnswer(task: DraftTask, value: string): string {
+  return formatResultValue({ input_type: task.input_type, unit: null }, { value, skipped: false });
+}
+
+export function describeAnswers(task: DraftTask, values: readonly string[]): string {
+  return values.map((value) => describeAnswer(task, value)).join(' or ');
+}
+
+/** Returns `“Pump running?” is Yes`, or an empty string for a task that always shows. */
+export function describeCondition(task: DraftTask, nodeTasks: readonly DraftTask[]): string {
+  const condition = task.visibility_condition;
+  if (condition === null) return '';
+
+  const source = nodeTasks.find(({ id }) => id === condition.task_id);
+  if (source === undefined) return 'a deleted task is answered';
+  const outcome =
+    condition.type === 'answer' ? describeAnswers(source, condition.values) : 'out of limit';
+  return `“${source.prompt}” is ${outcome || '…'}`;
+}
+
+/** Returns `Every day at 08:00, 20:00` or `Mon, Thu at 08:00`. */
+export function describeSchedule(schedule: Pick<DraftSchedule, 'times' | 'weekdays'>): string {
+  const days =
+    schedule.weekdays.length === WEEKDAY_NAMES.length
+      ? 'Every day'
+      : WEEKDAY_NAMES.filter((_, index) => schedule.weekdays.includes(index + 1))
+          .map((name) => name.slice(0, 3))
+          .join(', ');
+  return `${days || 'No day'} at ${schedule.times.join(', ')}`;
+}
+
+export function describeScheduleWindow(schedule: DraftSchedule): string {
+  return `${schedule.minutes_before} min before to ${schedule.minutes_after} min after`;
+}
