@@ -1,6 +1,71 @@
+import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-export async function syncApi(
-  _server: FastifyInstance,
-  _options: { maxRequestsPerMinute?: number },
-): Promise<void> {}
+import packageJson from '../package.json';
+import { assetRoutes } from './features/assets/routes';
+import { healthRoutes } from './features/health/routes';
+import { historyRoutes } from './features/history/routes';
+import { logRoutes } from './features/logs/routes';
+import { noteRoutes } from './features/notes/routes';
+import { photoRoutes } from './features/photos/routes';
+import { procedureRoutes } from './features/procedures/routes';
+import { deletionRoutes } from './features/records/routes';
+import { resultRoutes } from './features/results/routes';
+import { runRoutes } from './features/runs/routes';
+import { requireBearerToken } from './features/sessions/authentication';
+import { loginRoutes, logoutRoutes } from './features/sessions/routes';
+import { siteRoutes } from './features/sites/routes';
+import { workOrderRoutes } from './features/work-orders/routes';
+
+/** Above the rate that one phone reaches when it sends a long queue back to back. */
+const DEFAULT_MAX_REQUESTS_PER_MINUTE = 12_000;
+
+interface SyncApiOptions {
+  maxRequestsPerMinute?: number;
+}
+
+async function authenticatedRoutes(
+  server: FastifyInstance,
+  { maxRequestsPerMinute = DEFAULT_MAX_REQUESTS_PER_MINUTE }: SyncApiOptions,
+): Promise<void> {
+  requireBearerToken(server);
+  server.addHook(
+    'onRequest',
+    server.rateLimit({ max: maxRequestsPerMinute, keyGenerator: (request) => request.author.id }),
+  );
+
+  await server.register(logoutRoutes);
+  await server.register(siteRoutes);
+  await server.register(procedureRoutes);
+  await server.register(assetRoutes);
+  await server.register(historyRoutes);
+  await server.register(photoRoutes);
+  await server.register(noteRoutes);
+  await server.register(resultRoutes);
+  await server.register(logRoutes);
+  await server.register(workOrderRoutes);
+  await server.register(runRoutes);
+  await server.register(deletionRoutes);
+}
+
+/** The API that phones use. */
+export async function syncApi(server: FastifyInstance, options: SyncApiOptions): Promise<void> {
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Gaugewalk sync API', version: packageJson.version },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+
+  await server.register(healthRoutes);
+  await server.register(loginRoutes);
+  await server.register(authenticatedRoutes, options);
+}

@@ -1,5 +1,7 @@
 import { type Asset, normalizeTagCode } from '@gaugewalk/domain';
+import { and, eq } from 'drizzle-orm';
 
+import { matchAnyId } from '../../database/conditions';
 import { getOnlyRow, type Queryable, splitIntoInsertBatches } from '../../database/database';
 import { isUniqueViolation } from '../../database/database-errors';
 import { assets } from '../../database/schema';
@@ -58,4 +60,21 @@ export async function createAsset(
   input: NewAsset,
 ): Promise<Asset> {
   return getOnlyRow(await createAssets(transaction, actor, [input]));
+}
+
+export function getAssets(database: Queryable, ids: string[]): Promise<Asset[]> {
+  return database.select(assetColumns).from(assets).where(matchAnyId(assets.id, ids));
+}
+
+/** A retired asset passes: the phone may have recorded it before the supervisor retired it. */
+export async function assertSiteAsset(
+  database: Queryable,
+  siteId: string,
+  assetId: string,
+): Promise<void> {
+  const count = await database.$count(
+    assets,
+    and(eq(assets.id, assetId), eq(assets.site_id, siteId)),
+  );
+  if (count === 0) throw createApiError('unknown_asset', `No asset with id ${assetId}`);
 }

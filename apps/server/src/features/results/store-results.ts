@@ -1,0 +1,154 @@
+import type { Acknowledgement, ResultBatchItem } from '@gaugewalk/domain';
+import { sql } from 'drizzle-orm';
+
+import { matchAnyId } from '../../database/conditions';
+import type { Database, Queryable } from '../../database/database';
+import { results } from '../../database/schema';
+import { ApiError } from '../../errors';
+import { runWithAuthorLock } from '../records/author-lock';
+import { isNewerRevision } from '../records/revisions';
+import { storeRecord } from '../records/store-record';
+import { isClockWrong, type UploadContext } from '../records/upload-context';
+import { hasCorrection, refreshDerivedColumns } from './derived-columns';
+import { evaluateResult, getTaskKey, loadTaskRules } from './task-rules';
+
+export type ResultOutcome = Acknowledgement | ApiError;
+
+const CLEARED_ACKNOWLEDGEMENT = {
+  acknowledged_at: null,
+  acknowledged_by: null,
+  acknowledgement_comment: null,
+};
+
+/**
+ * Stores `uploads` and returns an outcome for each, in order. An `ApiError` among them, from an
+ * earlier validation step, is passed through. New results take one INSERT; only those whose id is
+ * already known go through the revision rules.
+ */
+export async function storeResults(
+  database: Database,
+  context: UploadContext,
+  uploads: readonly (ResultBatchItem | ApiError)[],
+): Promise<ResultOutcome[]> {
+  const { author } = context;
+  const tasks = await loadTaskRules(database, author.site_id, uploads.filter(isResult));
+  const evaluations = uploads.map((upload) =>
+    isResult(upload) ? evaluateResult(upload, tasks.get(getTaskKey(upload))) : upload,
+  );
+  const validResults = evaluations.filter(isResult);
+
+  const affectsOtherResults = validResults.some(
+    (result) =>
+      result.corrected_result_id !== null || tasks.get(getTaskKey(result))?.node_has_conditions,
+  );
+  const lockMode = affectsOtherResults ? 'exclusive' : 'shared';
+  const insertedResults = await runWithAuthorLock(
+    database,
+    author,
+    lockMode,
+    async (transaction) => {
+      const inserted = await insertNewResults(transaction, context, validResults);
+      if (affectsOtherResults) await refreshDerivedColumns(transaction, author, inserted);
+      return new Set(inserted);
+    },
+  );
+
+  const knownResults = validResults.filter((result) => !insertedResults.has(result));
+  const knownOutcomes = await reconcileKnownResults(database, context, knownResults);
+  return evaluations.map((result) =>
+    isResult(result)
+      ? (knownOutcomes.get(result) ?? { id: result.id, revision: result.revision })
+      : result,
+  );
+}
+
+function isResult(upload: ResultBatchItem | ApiError): upload is ResultBatchItem {
+  return !(upload instanceof ApiError);
+}
+
+/** Returns those of `uploads` that it inserted: the ones that are neither stored nor deleted. */
+async function insertNewResults(
+  transaction: Queryable,
+  context: UploadContext,
+  uploads: readonly ResultBatchItem[],
+): Promise<ResultBatchItem[]> {
+  const { author, receivedAt } = context;
+  const firstUploadsById = new Map(uploads.toReversed().map((upload) => [upload.id, upload]));
+  const rows = [...firstUploadsById.values()].map((upload) => ({
+    ...upload,
+    clock_wrong: isClockWrong(context, upload.recorded_at),
+  }));
+
+  // Inserting in id order keeps concurrent batches with the same ids from deadlocking.
+  const inserted = await transaction.execute<{ id: string }>(sql`
+    insert into results (
+      id, revision, run_id, task_id, procedure_version, value, out_of_limit, skipped,
+      corrected_result_id, recorded_at, clock_wrong, site_id, user_id, received_at, corrected
+    )
+    select upload.*, ${author.site_id}, ${author.id}, ${receivedAt.toISOString()},
+      ${hasCorrection(author, sql`upload`)}
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as upload (
+      id uuid, revision integer, run_id uuid, task_id uuid, procedure_version integer, value text,
+      out_of_limit boolean, skipped boolean, corrected_result_id uuid, recorded_at timestamptz,
+      clock_wrong boolean
+    )
+    where not exists (
+      select from tombstones
+      where id = upload.id and record_type = 'task_result' and user_id = ${author.id}
+    )
+    order by upload.id
+    on conflict (id) do nothing
+    returning id
+  `);
+  return inserted.rows.flatMap(({ id }) => firstUploadsById.get(id) ?? []);
+}
+
+async function reconcileKnownResults(
+  database: Database,
+  context: UploadContext,
+  uploads: readonly ResultBatchItem[],
+): Promise<Map<ResultBatchItem, ResultOutcome>> {
+  const outcomes = new Map<ResultBatchItem, ResultOutcome>();
+  if (uploads.length === 0) return outcomes;
+
+  await runWithAuthorLock(database, context.author, 'exclusive', async (transaction) => {
+    const ids = uploads.map((upload) => upload.id);
+    const storedRows = await transaction.select().from(results).where(matchAnyId(results.id, ids));
+    const storedById = new Map(storedRows.map((row) => [row.id, row]));
+    for (const upload of uploads) {
+      const stored = storedById.get(upload.id);
+      try {
+        const isCurrent = stored !== undefined && !isNewerRevision(upload, stored, context.author);
+        outcomes.set(
+          upload,
+          isCurrent
+            ? { id: stored.id, revision: stored.revision }
+            : await replaceResult(transaction, context, upload),
+        );
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        outcomes.set(upload, error);
+      }
+    }
+  });
+  return outcomes;
+}
+
+async function replaceResult(
+  transaction: Queryable,
+  context: UploadContext,
+  upload: ResultBatchItem,
+): Promise<Acknowledgement> {
+  const { acknowledgement, row, replacedRow } = await storeRecord(transaction, context, {
+    type: 'task_result',
+    upload,
+    deviceTime: upload.recorded_at,
+    prepareWrite: async (stored) => ({
+      ...CLEARED_ACKNOWLEDGEMENT,
+      not_applicable: stored?.task_id === upload.task_id && stored.not_applicable,
+    }),
+  });
+  if (row !== undefined)
+    await refreshDerivedColumns(transaction, context.author, [row, replacedRow ?? row]);
+  return acknowledgement;
+}

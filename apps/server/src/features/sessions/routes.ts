@@ -1,0 +1,48 @@
+import { credentialsSchema, sessionSchema } from '@gaugewalk/domain';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { ignoreRequestBodies } from '../../http/ignore-bodies';
+import { ERROR_RESPONSES, NO_CONTENT_RESPONSE } from '../../http/schemas';
+import { getBearerToken } from './authentication';
+import { verifyCredentials } from './credentials';
+import { createSession, revokeSession } from './queries';
+
+/** Bounds the hashing work for one IP address, and admits a whole shift signing in at once. */
+const MAX_LOGINS_PER_MINUTE = 600;
+
+export const loginRoutes: FastifyPluginAsyncZod = async (server) => {
+  server.post(
+    '/auth/login',
+    {
+      config: { rateLimit: { max: MAX_LOGINS_PER_MINUTE } },
+      schema: {
+        summary: 'Sign in',
+        security: [],
+        body: credentialsSchema,
+        response: { 200: sessionSchema, ...ERROR_RESPONSES },
+      },
+    },
+    async (request) => {
+      const now = server.clock.now();
+      const user = await verifyCredentials(server.database, request.body, now);
+      return createSession(server.database, user, now);
+    },
+  );
+};
+
+export const logoutRoutes: FastifyPluginAsyncZod = async (server) => {
+  ignoreRequestBodies(server);
+  server.post(
+    '/auth/logout',
+    {
+      schema: {
+        summary: 'Revoke the token',
+        response: { ...NO_CONTENT_RESPONSE, ...ERROR_RESPONSES },
+      },
+    },
+    async (request, reply) => {
+      await revokeSession(server.database, getBearerToken(request));
+      return reply.status(204).send(null);
+    },
+  );
+};
