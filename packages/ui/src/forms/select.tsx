@@ -66,7 +66,15 @@ export function Select<Value extends string>({
         activeColor={cardColor}
         backgroundColor={SCRIM_COLOR}
         containerStyle={[styles.list, { backgroundColor: cardColor }]}
-        flatListProps={{ role: 'radiogroup', accessibilityLabel: label }}
+        flatListProps={{
+          role: 'radiogroup',
+          accessibilityLabel: label,
+          ListHeaderComponent: (
+            <Text variant="heading" className="px-4 pt-4 pb-2">
+              {label}
+            </Text>
+          ),
+        }}
         selectedTextProps={{ style: styles.hidden }}
         renderRightIcon={() => null}
         renderLeftIcon={(isOpen = false) => (

@@ -10,7 +10,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
       <Text role="heading" variant="title" className="shrink">
         {title}
       </Text>
@@ -41,7 +41,7 @@ export function StackHeader({
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
       <View className="flex-1 py-1">
-        <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+        <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
           {title}
         </Text>
         {subtitle ? (

@@ -38,7 +38,7 @@ export function Sheet({
         style={[styles.panel, !scroll && styles.tall]}
       >
         <View
-          className="shrink grow rounded-t-3xl bg-background"
+          className="shrink grow rounded-t-3xl border border-b-0 border-muted bg-background"
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center gap-2 pt-3 pr-2 pb-1 pl-4">
