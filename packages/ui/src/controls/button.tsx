@@ -26,7 +26,7 @@ const VARIANT_STYLES: Record<ButtonVariant, ButtonStyle> = {
 export interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
-  /** `secondary` is for the screen background and `muted` for a card or a sheet. */
+  /** `secondary` is for the background of a screen or a sheet, and `muted` for a card. */
   variant?: ButtonVariant;
   size?: 'lg' | 'sm';
   icon?: IconName;
