@@ -6,3 +6,8 @@ const DEMO_NAMESPACE = '6f1d3c52-8a47-4b0e-9d35-2c7e5b9a41f8';
 export function createDemoId(...keyParts: (string | number)[]): string {
   return createNameBasedUuid(keyParts.join('/'), DEMO_NAMESPACE);
 }
+
+/** Returns a pseudo-random number from 0 to 1 that depends only on `keyParts`. */
+export function getDemoRandom(...keyParts: (string | number)[]): number {
+  return Number.parseInt(createDemoId('random', ...keyParts).slice(0, 8), 16) / 2 ** 32;
+}

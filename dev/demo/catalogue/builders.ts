@@ -21,7 +21,7 @@ export type DemoTask = Task & { profile: ValueProfile };
 export type DemoNode = Omit<ProcedureNode, 'tasks'> & { tasks: DemoTask[] };
 export type DemoProcedure = Pick<
   Procedure,
-  'id' | 'code' | 'title' | 'description' | 'version' | 'schedule'
+  'id' | 'code' | 'title' | 'description' | 'schedule'
 > & { nodes: DemoNode[] };
 
 /** A condition refers to the nearest earlier task that has no condition itself. */

@@ -1,5 +1,5 @@
 import { DEMO_ASSETS } from './assets';
-import { ROUTINE_CHECKS, WATER_TREATMENT_ROUND } from './routine-checks';
+import { ROUTINE_CHECKS } from './routine-checks';
 import { BOILER_LOG, COMPRESSOR_ROUND, COOLING_TOWER_ROUND, PUMP_ROUND } from './shift-rounds';
 
 export { DEMO_ASSETS };
@@ -9,7 +9,6 @@ export const DEMO_PROCEDURES = [
   BOILER_LOG,
   COOLING_TOWER_ROUND,
   COMPRESSOR_ROUND,
-  WATER_TREATMENT_ROUND,
   ...ROUTINE_CHECKS,
 ];
 

@@ -16,47 +16,44 @@ const BUND_CHECK = defineCheck(
   'Do not drain it. Test the liquid and call the supervisor.',
 );
 
-export const WATER_TREATMENT_ROUND = buildProcedure(
-  {
-    code: 'PR-610',
-    title: 'Water treatment',
-    version: 1,
-    description: 'Daily tests of make-up water and effluent.',
-    schedule: defineSchedule(['09:00'], [120, 240]),
-  },
-  [
-    defineNode('WS-1', 'Softener outlet', [
-      defineReading(
-        'Test the hardness',
-        'ppm',
-        [null, 2],
-        ['0.8', 0.15],
-        'Start a regeneration and check the brine tank.',
-      ),
-    ]),
-    defineNode('RO-1', 'Permeate', [
-      defineReading('Read the conductivity', 'µS/cm', [null, 20], ['11.2', 0.9]),
-      defineReading('Read the flow', 'm³/h', [null, null], ['9.4', 0.3]),
-    ]),
-    defineNode('EF-1', 'Outfall', [
-      defineReading(
-        'Measure the pH',
-        null,
-        [6, 9],
-        ['7.4', 0.25],
-        'Close the outfall valve and call the supervisor.',
-      ),
-      showIfOutOfLimit(defineScan('Take a sample and scan its bottle', 'SMP-0412')),
-    ]),
-  ],
-);
-
 export const ROUTINE_CHECKS = [
+  buildProcedure(
+    {
+      code: 'PR-610',
+      title: 'Water treatment',
+      description: 'Daily tests of make-up water and effluent.',
+      schedule: defineSchedule(['09:00'], [120, 240]),
+    },
+    [
+      defineNode('WS-1', 'Softener outlet', [
+        defineReading(
+          'Test the hardness',
+          'ppm',
+          [null, 2],
+          ['0.8', 0.15],
+          'Start a regeneration and check the brine tank.',
+        ),
+      ]),
+      defineNode('RO-1', 'Permeate', [
+        defineReading('Read the conductivity', 'µS/cm', [null, 20], ['11.2', 0.9]),
+        defineReading('Read the flow', 'm³/h', [null, null], ['9.4', 0.3]),
+      ]),
+      defineNode('EF-1', 'Outfall', [
+        defineReading(
+          'Measure the pH',
+          null,
+          [6, 9],
+          ['7.4', 0.25],
+          'Close the outfall valve and call the supervisor.',
+        ),
+        showIfOutOfLimit(defineScan('Take a sample and scan its bottle', 'SMP-0412')),
+      ]),
+    ],
+  ),
   buildProcedure(
     {
       code: 'PR-415',
       title: 'Standby generator',
-      version: 1,
       description: 'Weekly test run, 30 minutes on load.',
       schedule: defineSchedule(['10:00'], [240, 480], [3]),
     },
@@ -79,7 +76,6 @@ export const ROUTINE_CHECKS = [
     {
       code: 'PR-420',
       title: 'Switchgear inspection',
-      version: 1,
       description: 'Visual check with all doors closed. Do not operate any breaker.',
       schedule: defineSchedule(['11:00'], [180, 240], [1, 2, 3, 4, 5]),
     },
@@ -109,7 +105,6 @@ export const ROUTINE_CHECKS = [
     {
       code: 'PR-505',
       title: 'Fire pump test',
-      version: 1,
       description: 'Weekly no-flow test. Tell the control room before you start.',
       schedule: defineSchedule(['09:00'], [120, 480], [7]),
     },
@@ -134,7 +129,6 @@ export const ROUTINE_CHECKS = [
     {
       code: 'PR-330',
       title: 'Refrigeration and vacuum',
-      version: 1,
       description: 'Chiller, cold store and process vacuum.',
       schedule: defineSchedule(['07:00', '19:00'], [60, 180]),
     },
@@ -166,7 +160,6 @@ export const ROUTINE_CHECKS = [
     {
       code: 'PR-705',
       title: 'Tank farm levels',
-      version: 1,
       description: 'Before and after each delivery.',
       schedule: null,
     },
@@ -189,7 +182,6 @@ export const ROUTINE_CHECKS = [
     {
       code: 'PR-810',
       title: 'Utility meters',
-      version: 1,
       description: 'Site totals for the energy report.',
       schedule: null,
     },
@@ -204,7 +196,6 @@ export const ROUTINE_CHECKS = [
     {
       code: 'PR-900',
       title: 'Eyewash station check',
-      version: 1,
       description: 'Flush for three minutes before any chemical handling.',
       schedule: null,
     },

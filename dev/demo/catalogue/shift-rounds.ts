@@ -74,7 +74,6 @@ export const PUMP_ROUND = buildProcedure(
   {
     code: 'PR-101',
     title: 'Pump round',
-    version: 3,
     description: 'Feed and transfer pumps, once a shift.',
     schedule: defineSchedule(['06:00', '14:00', '22:00'], [240, 240]),
   },
@@ -138,7 +137,6 @@ export const BOILER_LOG = buildProcedure(
   {
     code: 'PR-204',
     title: 'Boiler shift log',
-    version: 1,
     description: 'Steam, feed water and flue gas readings for the boiler log book.',
     schedule: defineSchedule(['02:00', '10:00', '18:00'], [240, 240]),
   },
@@ -190,7 +188,6 @@ export const COOLING_TOWER_ROUND = buildProcedure(
   {
     code: 'PR-310',
     title: 'Cooling tower',
-    version: 1,
     description: 'Fans, basin and circulating water.',
     schedule: defineSchedule(['00:00', '08:00', '16:00'], [90, 120]),
   },
@@ -226,7 +223,6 @@ export const COMPRESSOR_ROUND = buildProcedure(
   {
     code: 'PR-320',
     title: 'Compressed air',
-    version: 1,
     description: 'Duty compressor, dryer and receiver.',
     schedule: defineSchedule(['04:00', '12:00', '20:00'], [240, 240]),
   },
