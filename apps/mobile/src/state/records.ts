@@ -86,23 +86,24 @@ export type Draft<Type extends DraftType = DraftType> = {
   };
 }[Type];
 
-export const UNSENT_SYNC_FIELDS = {
-  sync_state: 'pending',
-  retry_count: 0,
-  sync_error: null,
-  synced_at: null,
-} as const;
-
 export function createSyncFields(id: string): SyncFields {
-  return { id, revision: 1, ...UNSENT_SYNC_FIELDS };
+  return {
+    id,
+    revision: 1,
+    sync_state: 'pending',
+    retry_count: 0,
+    sync_error: null,
+    synced_at: null,
+  };
 }
 
-/** Applies `changes` as the next revision, which has to upload again. */
+/** Applies `changes` as the next revision. A failed record stays failed until it is acknowledged. */
 export function reviseRecord<Revised extends SyncFields>(
   record: Revised,
   changes: Partial<NoInfer<Revised>>,
 ): Revised {
-  return { ...record, ...changes, ...UNSENT_SYNC_FIELDS, revision: record.revision + 1 };
+  const sync_state = record.sync_state === 'failed' ? 'failed' : 'pending';
+  return { ...record, ...changes, sync_state, synced_at: null, revision: record.revision + 1 };
 }
 
 export function isUnsynced(record: Pick<SyncFields, 'sync_state'>): boolean {

@@ -1,0 +1,75 @@
+import { isOutOfLimit } from '@gaugewalk/domain';
+
+import {
+  createSyncFields,
+  isRunOpen,
+  reviseRecord,
+  type Run,
+  type TaskInput,
+  type TaskResult,
+} from '../records';
+import { getNotes } from '../selectors/indexes';
+import type { Transaction } from '../transaction';
+import { getOrCreateTaskInput, removeTaskInput, type TaskContext } from './task-context';
+
+export interface WrittenResult {
+  result: TaskResult;
+  isNew: boolean;
+}
+
+/** Turns the task's input into its result. `value` is a valid value, or null to skip the task. */
+export function writeResult(
+  transaction: Transaction,
+  context: TaskContext,
+  value: string | null,
+): WrittenResult {
+  const { run, task } = context;
+  const input = getOrCreateTaskInput(transaction, context);
+  const existingResult = transaction.state.results[input.result_id];
+  const content = {
+    value: value ?? '',
+    skipped: value === null,
+    out_of_limit: value !== null && isOutOfLimit(task, value),
+    recorded_at: transaction.now,
+  };
+
+  removeTaskInput(transaction, input);
+  if (existingResult?.value === content.value) return { result: existingResult, isNew: false };
+
+  const result = existingResult
+    ? reviseRecord(existingResult, content)
+    : {
+        ...createSyncFields(input.result_id),
+        ...content,
+        run_id: run.id,
+        task_id: task.id,
+        procedure_version: run.procedure_version,
+        corrected_result_id: input.corrected_result_id,
+      };
+  transaction.put('results', result.id, result);
+  return { result, isNew: existingResult === undefined };
+}
+
+/** A run that has ended takes no new revision, so a later correction is not counted. */
+export function changeResultCount(transaction: Transaction, run: Run, difference: number): void {
+  if (difference === 0 || !isRunOpen(run)) return;
+  transaction.put(
+    'runs',
+    run.id,
+    reviseRecord(run, { result_count: run.result_count + difference }),
+  );
+}
+
+/** Whether notes refer to the result that `input` has not yet created. */
+export function hasNotesWithoutResult({ state }: Transaction, input: TaskInput): boolean {
+  return !(input.result_id in state.results) && getNotes(state.notes, input.result_id).length > 0;
+}
+
+/** Removes `input`. Notes written for an unsaved correction move to the original result. */
+export function cancelTaskInput(transaction: Transaction, input: TaskInput): void {
+  removeTaskInput(transaction, input);
+  if (input.corrected_result_id === null || !hasNotesWithoutResult(transaction, input)) return;
+  for (const note of getNotes(transaction.state.notes, input.result_id)) {
+    transaction.put('notes', note.id, reviseRecord(note, { parent_id: input.corrected_result_id }));
+  }
+}

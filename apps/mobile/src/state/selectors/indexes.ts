@@ -1,0 +1,74 @@
+import type { Procedure, ProcedureNode, Task } from '@gaugewalk/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { isUnsynced, type Note, type Photo, type SyncFields, type TaskResult } from '../records';
+import type { Table } from '../tables';
+
+// Each index is computed once for a given table object, and is collected with it.
+
+export const NO_ROWS: never[] = [];
+
+export function groupBy<Row, Key>(
+  rows: readonly Row[],
+  getKey: (row: Row) => Key,
+): Map<Key, Row[]> {
+  const groups = new Map<Key, Row[]>();
+  for (const row of rows) {
+    const key = getKey(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+/** Compares UTC timestamps, which sort as strings. */
+export function compareTimestamps(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Merges by id. A local row replaces its remote copy, and a deleted record is left out. */
+export function mergeById<Row extends { id: string }>(
+  remoteRows: readonly Row[],
+  localRows: readonly Row[],
+  deletions: Table<unknown>,
+): Row[] {
+  const rowsById = new Map([...remoteRows, ...localRows].map((row) => [row.id, row]));
+  return [...rowsById.values()].filter((row) => !(row.id in deletions));
+}
+
+export const indexResultsByRunId = weakMapMemoize((results: Table<TaskResult>) =>
+  groupBy(Object.values(results), (result) => result.run_id),
+);
+
+export const indexNotesByParentId = weakMapMemoize((notes: Table<Note>) =>
+  groupBy(Object.values(notes), (note) => note.parent_id),
+);
+
+export const indexPhotosByParentId = weakMapMemoize((photos: Table<Photo>) =>
+  groupBy(
+    Object.values(photos).sort((first, second) => first.order - second.order),
+    (photo) => photo.parent_id,
+  ),
+);
+
+export const indexTasksById = weakMapMemoize(
+  (procedure: Procedure): Map<string, { node: ProcedureNode; task: Task }> =>
+    new Map(procedure.nodes.flatMap((node) => node.tasks.map((task) => [task.id, { node, task }]))),
+);
+
+export const getUnsyncedRows = weakMapMemoize(<Row extends SyncFields>(table: Table<Row>): Row[] =>
+  Object.values(table).filter(isUnsynced),
+);
+
+export function getNotes(notes: Table<Note>, parentId: string): Note[] {
+  return indexNotesByParentId(notes).get(parentId) ?? NO_ROWS;
+}
+
+export function getPhotos(photos: Table<Photo>, parentId: string): Photo[] {
+  return indexPhotosByParentId(photos).get(parentId) ?? NO_ROWS;
+}
+
+export function selectId(_state: unknown, id: string): string {
+  return id;
+}

@@ -1,0 +1,161 @@
+import { formatResultValue, LOG_CATEGORY_LABELS, PRIORITY_LABELS } from '@gaugewalk/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RecordType } from '../../api/sync-api';
+import { isRunOpen, type Run, type TaskResult } from '../records';
+import type { RootState } from '../reducer';
+import { getRecordTable, RECORD_TYPES, type Tables } from '../tables';
+import type { QueueItem } from '../views';
+import { getUnsyncedRows, indexTasksById } from './indexes';
+import { selectRunProcedure } from './runs';
+
+type Description = Pick<QueueItem, 'title' | 'subtitle' | 'target'>;
+
+type DescribedTables = Pick<
+  Tables,
+  | 'photos'
+  | 'notes'
+  | 'results'
+  | 'logs'
+  | 'workOrders'
+  | 'runs'
+  | 'procedures'
+  | 'remoteWorkOrders'
+>;
+
+const selectDescribedTables = createSelector(
+  [
+    (state: RootState) => state.photos,
+    (state: RootState) => state.notes,
+    (state: RootState) => state.results,
+    (state: RootState) => state.logs,
+    (state: RootState) => state.workOrders,
+    (state: RootState) => state.runs,
+    (state: RootState) => state.procedures,
+    (state: RootState) => state.remoteWorkOrders,
+  ],
+  (photos, notes, results, logs, workOrders, runs, procedures, remoteWorkOrders) => ({
+    photos,
+    notes,
+    results,
+    logs,
+    workOrders,
+    runs,
+    procedures,
+    remoteWorkOrders,
+  }),
+);
+
+function describeResult(tables: DescribedTables, result: TaskResult): Description {
+  const runId = result.run_id;
+  const procedure = selectRunProcedure(tables, runId);
+  const location = procedure && indexTasksById(procedure).get(result.task_id);
+  if (!location) return { title: result.value, subtitle: 'Reading', target: null };
+
+  const { node, task } = location;
+  return {
+    title: `${task.prompt}: ${formatResultValue(task, result)}`,
+    subtitle: `${procedure.code} · ${node.title}`,
+    target: { screen: 'task', runId, nodeId: node.id, taskId: task.id },
+  };
+}
+
+function describeRun(tables: DescribedTables, run: Run): Description {
+  const procedure = selectRunProcedure(tables, run.id);
+  const endLabel = run.completed_at === null ? 'Abandoned' : 'Completed';
+  return {
+    title: procedure ? `${procedure.code} ${procedure.title}` : 'Run',
+    subtitle: isRunOpen(run) ? 'In progress' : endLabel,
+    target: { screen: 'run', runId: run.id },
+  };
+}
+
+function describeChild(tables: DescribedTables, title: string, parentId: string): Description {
+  const parent = describeRecord(tables, parentId);
+  return { title, subtitle: parent.title, target: parent.target };
+}
+
+/** Ids are unique across tables, so the id alone identifies the record. */
+function describeRecord(tables: DescribedTables, id: string): Description {
+  const photo = tables.photos[id];
+  if (photo) return describeChild(tables, 'Photo', photo.parent_id);
+
+  const note = tables.notes[id];
+  if (note) return describeChild(tables, note.text || 'Note with photos', note.parent_id);
+
+  const result = tables.results[id];
+  if (result) return describeResult(tables, result);
+
+  const run = tables.runs[id];
+  if (run) return describeRun(tables, run);
+
+  const log = tables.logs[id];
+  if (log) {
+    const subtitle = `${LOG_CATEGORY_LABELS[log.category]} log`;
+    return { title: log.text, subtitle, target: { screen: 'log', logId: id } };
+  }
+
+  const workOrder = tables.workOrders[id] ?? tables.remoteWorkOrders[id];
+  if (workOrder) {
+    const subtitle = `${PRIORITY_LABELS[workOrder.priority]} priority`;
+    return { title: workOrder.title, subtitle, target: { screen: 'work_order', workOrderId: id } };
+  }
+  return { title: 'Task without a reading yet', subtitle: '', target: null };
+}
+
+export const selectQueueByType = createSelector(
+  [selectDescribedTables],
+  (tables): Record<RecordType, QueueItem[]> => {
+    function listItems(type: RecordType): QueueItem[] {
+      return getUnsyncedRows(getRecordTable(tables, type)).map(
+        ({ id, sync_state, sync_error, retry_count }) => ({
+          type,
+          id,
+          sync_state,
+          sync_error,
+          retry_count,
+          ...describeRecord(tables, id),
+        }),
+      );
+    }
+    return {
+      photo: listItems('photo'),
+      note: listItems('note'),
+      result: listItems('result'),
+      log: listItems('log'),
+      work_order: listItems('work_order'),
+      run: listItems('run'),
+    };
+  },
+);
+
+/** In upload order. */
+export const selectQueueItems = createSelector([selectQueueByType], (itemsByType) =>
+  RECORD_TYPES.flatMap((type) => itemsByType[type]),
+);
+
+export const selectFailedItems = createSelector([selectQueueItems], (items) =>
+  items.filter((item) => item.sync_state === 'failed'),
+);
+
+const selectUnsyncedRecords = createSelector([selectDescribedTables], (tables) =>
+  RECORD_TYPES.flatMap((type) => getUnsyncedRows(getRecordTable(tables, type))),
+);
+
+export function selectUnsyncedCount(state: RootState): number {
+  return selectUnsyncedRecords(state).length;
+}
+
+export const selectFailedCount = createSelector(
+  [selectUnsyncedRecords],
+  (records) => records.filter((record) => record.sync_state === 'failed').length,
+);
+
+export const selectMissingPhotos = createSelector(
+  [selectDescribedTables, (state: RootState) => state.missingPhotos],
+  (tables, missingPhotos) =>
+    Object.values(missingPhotos).map(({ id, parent_id }) => ({
+      id,
+      ...describeChild(tables, 'Photo', parent_id),
+    })),
+);
