@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { RoundStatus } from '../rules/round-outcomes';
 import { convertToWallClockMs, type SiteTimeZone } from '../rules/site-time';
@@ -6,6 +6,7 @@ import type { Schedule } from '../schemas/procedure';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MAX_LISTED_TIME_COUNT = 4;
+const SHIFT_DURATION_MS = 12 * millisecondsInHour;
 
 /** Keyed by the ISO weekdays in ascending order, concatenated. */
 const WEEKDAY_SET_NAMES: Record<string, string> = {
@@ -22,10 +23,16 @@ export const ROUND_STATUS_LABELS: Record<RoundStatus, string> = {
   completed: 'Completed',
 };
 
-/** Returns `Due 08:00` when `dueAt` is under a day away, else `Due Sun 17`, in the site's time. */
+/**
+ * Returns `Due 08:00` when `dueAt` is today or within a shift, else `Due Sun 17`, in the site's
+ * time. At 10:30, `Due 08:00` for the next day would read as a round that is late.
+ */
 export function formatDueLabel(site: SiteTimeZone, dueAt: Date, now: Date): string {
   const wallClock = new Date(convertToWallClockMs(site, dueAt.getTime()));
-  if (dueAt.getTime() - now.getTime() < millisecondsInDay) {
+  const currentWallClock = new Date(convertToWallClockMs(site, now.getTime()));
+  const isToday =
+    wallClock.toISOString().slice(0, 10) === currentWallClock.toISOString().slice(0, 10);
+  if (isToday || dueAt.getTime() - now.getTime() < SHIFT_DURATION_MS) {
     return `Due ${wallClock.toISOString().slice(11, 16)}`;
   }
   return `Due ${WEEKDAY_NAMES[(wallClock.getUTCDay() + 6) % 7]} ${wallClock.getUTCDate()}`;

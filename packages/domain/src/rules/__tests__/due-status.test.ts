@@ -22,7 +22,8 @@ describe('getDueStatus', () => {
     ['05:00', 'upcoming', 'Due 08:00'],
     ['07:30', 'due', 'Due 08:00'],
     ['08:30', 'overdue', 'Overdue'],
-    ['10:30', 'upcoming', 'Due 08:00'],
+    ['10:30', 'upcoming', 'Due Tue 12'],
+    ['23:00', 'upcoming', 'Due 08:00'],
   ])('at %s site time returns %s with the label %j', (time, status, label) => {
     expect(getStatus(time)).toMatchObject({ status, label });
   });
