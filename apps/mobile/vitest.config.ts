@@ -1,0 +1,14 @@
+import { defineProject } from 'vitest/config';
+
+/** Vitest runs the plain TypeScript layers. Jest runs the code that needs React Native. */
+export default defineProject({
+  test: {
+    name: 'mobile',
+    include: [
+      'src/{api,storage,state,sync,session}/**/*.test.ts',
+      'test/{contract,simulation}/**/*.test.ts',
+    ],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
