@@ -1,0 +1,1 @@
+export { UnknownRouteScreen as default } from '../src/shell/screens/unknown-route-screen';

@@ -1,0 +1,41 @@
+import { formatRelativeTime } from '@gaugewalk/domain';
+import { Banner, Button, type IconName, Text } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+
+import { useNow } from '../../../shell';
+import type { SignInForm } from '../use-sign-in';
+
+/** The failures that pass with time, which are warnings and not mistakes. */
+const WARNING_ICONS: Partial<Record<string, IconName>> = {
+  no_connection: 'wifi-off',
+  throttled: 'timer-sand',
+};
+
+interface SignInFooterProps {
+  form: SignInForm;
+  lastSyncAt: string | null;
+}
+
+export function SignInFooter({ form, lastSyncAt }: SignInFooterProps): ReactNode {
+  const { formError, isSubmitting, submit } = form;
+  const now = useNow();
+  const warningIcon = formError ? WARNING_ICONS[formError.code] : undefined;
+
+  return (
+    <>
+      {formError && (
+        <Banner
+          tone={warningIcon ? 'warning' : 'danger'}
+          icon={warningIcon}
+          title={formError.message}
+        />
+      )}
+      <Button label="Sign in" loading={isSubmitting} onPress={submit} />
+      <Text variant="secondary" className="text-center">
+        {lastSyncAt
+          ? `Last synced ${formatRelativeTime(new Date(lastSyncAt), now)}`
+          : 'Not synced on this phone yet'}
+      </Text>
+    </>
+  );
+}

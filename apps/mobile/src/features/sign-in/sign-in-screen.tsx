@@ -1,0 +1,49 @@
+import { Logo, Screen, Text } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useSession } from '../../shell';
+import { CredentialFields } from './components/credential-fields';
+import { SignInFooter } from './components/sign-in-footer';
+import { WaitingQueueNotice } from './components/waiting-queue-notice';
+import { formatServerAddress, useSignIn } from './use-sign-in';
+
+export function SignInScreen(): ReactNode {
+  const { storedAccounts } = useSession();
+  const form = useSignIn();
+
+  const waitingAccounts = storedAccounts.filter((account) => account.unsynced_count > 0);
+  const syncTimes = storedAccounts.flatMap((account) => account.last_sync_at ?? []);
+
+  return (
+    <Screen
+      contentClassName="justify-center gap-6 pt-4"
+      footer={<SignInFooter form={form} lastSyncAt={syncTimes.sort().at(-1) ?? null} />}
+    >
+      <View>
+        <Logo size={72} />
+        <Text role="heading" variant="display" className="mt-4">
+          Gaugewalk
+        </Text>
+        <Text color="muted-foreground">Operator rounds that work without signal.</Text>
+      </View>
+      {waitingAccounts.length > 0 && (
+        <View className="gap-2">
+          {waitingAccounts.map((account) => (
+            <WaitingQueueNotice
+              key={account.key}
+              account={account}
+              onPress={() =>
+                form.changeFields({
+                  serverAddress: formatServerAddress(account.server_url),
+                  email: account.user.email,
+                })
+              }
+            />
+          ))}
+        </View>
+      )}
+      <CredentialFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useCommand, useSession, useSessionController } from '../../shell';
+import type { CommandError } from '../../state';
+
+interface SignInFields {
+  serverAddress: string;
+  email: string;
+  password: string;
+}
+
+export interface SignInForm {
+  fields: SignInFields;
+  fieldErrors: Partial<Record<keyof SignInFields, string>>;
+  /** A failure that belongs to no single field. */
+  formError: CommandError | null;
+  isSubmitting: boolean;
+  changeFields(changes: Partial<SignInFields>): void;
+  submit(): void;
+}
+
+/** HTTPS is assumed when the scheme is omitted, so the field does not show it. */
+export function formatServerAddress(serverUrl: string): string {
+  return serverUrl.replace(/^https:\/\//, '');
+}
+
+export function useSignIn(onSignedIn?: () => void): SignInForm {
+  const sessionController = useSessionController();
+  const { account, serverAddress } = useSession();
+  const { run, isRunning, error, reset } = useCommand();
+  const [fields, setFields] = useState<SignInFields>({
+    serverAddress: formatServerAddress(serverAddress),
+    email: account?.user.email ?? '',
+    password: '',
+  });
+
+  const fieldErrors = error?.fieldErrors ?? {};
+  return {
+    fields,
+    fieldErrors,
+    formError: Object.keys(fieldErrors).length === 0 ? error : null,
+    isSubmitting: isRunning,
+    changeFields(changes) {
+      // Autofill changes two fields before the next render.
+      setFields((currentFields) => ({ ...currentFields, ...changes }));
+      reset();
+    },
+    submit() {
+      Keyboard.dismiss();
+      void run(() => sessionController.signIn(fields), onSignedIn);
+    },
+  };
+}
