@@ -1,0 +1,10 @@
+import accounts from '../../dev/accounts.json' with { type: 'json' };
+
+export type DemoAccount = (typeof accounts)[number];
+
+export const [OPERATOR, SECOND_OPERATOR, SUPERVISOR, OTHER_SITE_OPERATOR] = accounts as [
+  DemoAccount,
+  DemoAccount,
+  DemoAccount,
+  DemoAccount,
+];
