@@ -22,6 +22,8 @@ export interface ServerOptions {
   https?: HttpsOptions;
   trustProxy?: string;
   logger?: FastifyServerOptions['logger'];
+  /** The built console. The default is `apps/console/dist`. */
+  consoleDirectory?: string;
   /** Per account and process. */
   maxRequestsPerMinute?: number;
   /** Adds an entry point's own hooks and plugins ahead of the routes. */
@@ -69,6 +71,6 @@ export async function buildServer({
 
   await server.register(syncApi, { maxRequestsPerMinute: options.maxRequestsPerMinute });
   await server.register(consoleApi, { prefix: '/console/api' });
-  await server.register(consolePages, { directory: CONSOLE_DIRECTORY });
+  await server.register(consolePages, { directory: options.consoleDirectory ?? CONSOLE_DIRECTORY });
   return server;
 }

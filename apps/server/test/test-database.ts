@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 interface TestDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
@@ -24,11 +25,14 @@ async function executeMaintenanceStatement(statement: string): Promise<void> {
   }
 }
 
-/** Creates an empty database, without migrations, on the server of `DATABASE_URL`. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a database on the server of `DATABASE_URL`: empty, or a copy of `templateName`. */
+export async function createTestDatabase({
+  templateName = 'template0',
+} = {}): Promise<TestDatabase> {
   const name = `gaugewalk_test_${randomUUID().replaceAll('-', '')}`;
-  await executeMaintenanceStatement(`create database ${name}`);
+  await executeMaintenanceStatement(`create database ${name} template ${templateName}`);
   return {
+    name,
     url: buildDatabaseUrl(name),
     drop: () => executeMaintenanceStatement(`drop database ${name} with (force)`),
   };
