@@ -27,6 +27,8 @@ const ERROR_CATALOGUE = {
   ],
   last_supervisor: [409, 'The site needs an active supervisor. Make someone else one first.'],
   own_password_reset: [409, 'Change your own password in Settings.'],
+  asset_in_use: [409, 'A procedure still visits this asset. Remove its nodes and publish first.'],
+  concurrent_publish: [409, 'Someone has just published a procedure with this asset. Save again.'],
   email_taken: [409, 'Another account already uses this email.'],
   tag_code_taken: [409, 'Another asset already has this tag code.'],
   procedure_code_taken: [409, 'Another procedure already has this code.'],

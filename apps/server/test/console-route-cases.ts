@@ -1,3 +1,5 @@
+import { ADMINISTRATION_ROUTE_CASES } from './administration-route-cases';
+import { AUTHORING_ROUTE_CASES } from './authoring-route-cases';
 import type { TestSite } from './seed';
 import type { TestServer } from './test-server';
 
@@ -19,4 +21,7 @@ export interface RouteCase {
 }
 
 /** One row for each authenticated console route. The security test fails if one is missing. */
-export const CONSOLE_ROUTE_CASES: Record<string, RouteCase> = {};
+export const CONSOLE_ROUTE_CASES: Record<string, RouteCase> = {
+  ...ADMINISTRATION_ROUTE_CASES,
+  ...AUTHORING_ROUTE_CASES,
+};

@@ -1,7 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { sites } from './accounts';
 import { changeTrackingColumns } from './columns';
+
+/** A search must use this exact expression to use the trigram index. */
+export const ASSET_SEARCH_TEXT = sql`(tag_code || ' ' || name || ' ' || type || ' ' || location)`;
 
 export const assets = pgTable(
   'assets',
@@ -22,6 +26,10 @@ export const assets = pgTable(
   },
   (table) => [
     uniqueIndex('assets_tag_code').on(table.site_id, table.normalized_tag_code),
+    index('assets_list').on(table.site_id, table.retired, table.normalized_tag_code),
+    index('assets_search')
+      .using('gin', sql`${ASSET_SEARCH_TEXT} gin_trgm_ops`)
+      .with({ fastupdate: false }),
     index('assets_changes').on(table.site_id, table.updated_at, table.id),
   ],
 );

@@ -33,8 +33,9 @@ export const auditLog = pgTable(
     created_at: isoTimestamp().notNull().default(TRANSACTION_TIME),
   },
   (table) => [
-    index('audit_log_site').on(table.site_id, table.id),
-    index('audit_log_record_type').on(table.site_id, table.record_type, table.id),
+    index('audit_log_site').on(table.site_id, table.created_at, table.id),
+    index('audit_log_record_type').on(table.site_id, table.record_type, table.created_at, table.id),
+    index('audit_log_user').on(table.user_id, table.created_at, table.id),
     index('audit_log_record').on(table.record_id),
   ],
 );

@@ -1,0 +1,97 @@
+import { auditPageSchema, type AuditEntry } from '@gaugewalk/domain/console/audit-log';
+import { mdiClose } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+
+import { usePagedList } from '../../api/use-paged-list';
+import { Button } from '../../components/button';
+import { TextField } from '../../components/fields';
+import { FilterSelect } from '../../components/filter-select';
+import { NoMatchesState } from '../../components/no-matches-state';
+import { Page } from '../../components/page';
+import { PagedTable } from '../../components/paged-table';
+import type { Column } from '../../components/table';
+import { Toolbar } from '../../components/toolbar';
+import { useSiteTime } from '../../hooks/use-site-time';
+import { useUrlFilters } from '../../hooks/use-url-filters';
+import { UserFilter } from '../users/user-filter';
+import { AuditEntryCell } from './audit-entry-cell';
+import { RECORD_TYPE_NOUNS } from './describe-audit-entry';
+
+const DEFAULT_FILTERS = { record_type: '', record_id: '', user_id: '', until: '' };
+
+const RECORD_TYPE_OPTIONS = [
+  { value: '', label: 'All changes' },
+  ...Object.entries(RECORD_TYPE_NOUNS).map(([value, noun]) => ({
+    value,
+    label: value === 'site' ? 'Changes to the site' : `Changes to ${noun}s`,
+  })),
+];
+
+export function AuditLogPage(): ReactNode {
+  const { formatDateTime } = useSiteTime();
+  const [filters, setFilters] = useUrlFilters(DEFAULT_FILTERS);
+  const list = usePagedList(auditPageSchema, '/audit-log', filters);
+  // Differs from the filter while the year is half typed.
+  const [typedDate, setTypedDate] = useState(filters.until);
+
+  function clearFilters(): void {
+    setFilters(DEFAULT_FILTERS);
+    setTypedDate('');
+  }
+
+  const columns: Column<AuditEntry>[] = [
+    {
+      header: 'When',
+      className: 'text-muted-foreground w-40 whitespace-nowrap [td]:align-baseline',
+      render: (entry) => formatDateTime(entry.created_at),
+    },
+    {
+      header: 'Who',
+      className: 'w-1/5 font-semibold wrap-anywhere [td]:align-baseline',
+      render: (entry) => entry.display_name ?? 'Server administrator',
+    },
+    {
+      header: 'What',
+      className: '[td]:align-baseline',
+      render: (entry) => <AuditEntryCell entry={entry} />,
+    },
+  ];
+
+  return (
+    <Page title="Audit log" subtitle="Who changed what, newest first. Entries cannot be edited.">
+      <Toolbar>
+        <FilterSelect
+          label="Kind of record"
+          value={filters.record_type}
+          options={RECORD_TYPE_OPTIONS}
+          onChange={(record_type) => setFilters({ record_type })}
+        />
+        <UserFilter value={filters.user_id} onChange={(user_id) => setFilters({ user_id })} />
+        <TextField
+          label="On or before"
+          type="date"
+          min="2000-01-01"
+          max="2999-12-31"
+          className="ml-2 flex-row! items-center gap-2 whitespace-nowrap"
+          value={typedDate}
+          onChange={({ target }) => {
+            setTypedDate(target.value);
+            if (target.validity.valid) setFilters({ until: target.value });
+          }}
+        />
+        {filters.record_id !== '' && (
+          <Button variant="ghost" icon={mdiClose} onClick={() => setFilters({ record_id: '' })}>
+            Show all records
+          </Button>
+        )}
+      </Toolbar>
+      <PagedTable
+        label="Audit log"
+        list={list}
+        columns={columns}
+        getRowKey={(entry) => entry.id}
+        empty={<NoMatchesState title="No changes match" onClear={clearFilters} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { siteInputSchema, type SiteInput } from '@gaugewalk/domain/console/settings';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { sendRequest } from '../../api/client';
+import { Banner, ErrorBanner } from '../../components/banner';
+import { Button } from '../../components/button';
+import { SelectField, TextField, type SelectOption } from '../../components/fields';
+import { useToast } from '../../components/toast';
+import { useSession } from '../../session/session-context';
+
+/** The browser's list lacks UTC and aliases, and `currentTimeZone` may be one. */
+function getTimeZoneOptions(currentTimeZone: string): SelectOption[] {
+  const timeZones = new Set([currentTimeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')]);
+  return [...timeZones].sort().map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+}
+
+export function SiteForm(): ReactNode {
+  const { site } = useSession();
+  const showToast = useToast();
+  const { register, control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(siteInputSchema),
+    values: { name: site.name, time_zone: site.time_zone },
+  });
+  const timeZone = useWatch({ control, name: 'time_zone' });
+  const save = useMutation({
+    mutationFn: (input: SiteInput) => sendRequest('PUT', '/site', input),
+    onSuccess: () => showToast('Site saved'),
+  });
+
+  return (
+    <form noValidate onSubmit={handleSubmit((input) => save.mutate(input))} className="space-y-4">
+      <TextField label="Site name" error={formState.errors.name?.message} {...register('name')} />
+      <SelectField
+        label="Time zone"
+        options={getTimeZoneOptions(site.time_zone)}
+        error={formState.errors.time_zone?.message}
+        {...register('time_zone')}
+      />
+      {timeZone !== site.time_zone && (
+        <Banner tone="warning">
+          Scheduled rounds keep their clock times: a round due at 08:00 will be due at 08:00 in the
+          new time zone.
+        </Banner>
+      )}
+      <ErrorBanner error={save.error} />
+      <Button
+        type="submit"
+        variant={formState.isDirty ? 'primary' : 'secondary'}
+        isPending={save.isPending}
+      >
+        Save site
+      </Button>
+    </form>
+  );
+}

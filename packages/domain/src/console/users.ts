@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { createTextSchema, nameSchema, timestampSchema } from '../schemas/primitives';
+import {
+  emailSchema,
+  MAX_PASSWORD_LENGTH,
+  type Role,
+  roleSchema,
+  userSchema,
+} from '../schemas/session';
+import { createPageSchema, pageQuerySchema, searchSchema } from './paging';
+
+export const MIN_PASSWORD_LENGTH = 10;
+
+export const ROLE_LABELS: Record<Role, string> = { operator: 'Operator', supervisor: 'Supervisor' };
+
+export const newPasswordSchema = createTextSchema(MAX_PASSWORD_LENGTH).min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+
+export const userProfileSchema = z.object({
+  display_name: nameSchema.min(1, 'Enter a name.'),
+  email: emailSchema.regex(z.regexes.unicodeEmail, 'Enter an email such as name@example.com.'),
+  role: roleSchema,
+});
+export type UserProfile = z.infer<typeof userProfileSchema>;
+
+export const passwordResetSchema = z.object({ password: newPasswordSchema });
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const userInputSchema = userProfileSchema.extend(passwordResetSchema.shape);
+export type UserInput = z.infer<typeof userInputSchema>;
+
+export const userListItemSchema = userSchema.extend({
+  deactivated_at: timestampSchema.nullable(),
+  last_sync_at: timestampSchema.nullable(),
+});
+export type UserListItem = z.infer<typeof userListItemSchema>;
+
+export const userListQuerySchema = pageQuerySchema.extend({
+  search: searchSchema,
+  status: z.enum(['active', 'deactivated', 'all']).default('active'),
+});
+export type UserListQuery = z.infer<typeof userListQuerySchema>;
+
+export const userPageSchema = createPageSchema(userListItemSchema);
