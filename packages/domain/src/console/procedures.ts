@@ -21,6 +21,8 @@ export const procedureListQuerySchema = pageQuerySchema.extend({
   status: z.enum(['active', 'draft', 'retired']).default('active'),
 });
 
+export type ProcedureListQuery = z.infer<typeof procedureListQuerySchema>;
+
 const procedureSummarySchema = z.object({
   id: idSchema,
   code: z.string(),

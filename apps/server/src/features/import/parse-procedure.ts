@@ -1,0 +1,210 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  MAX_NODES_PER_PROCEDURE,
+  MAX_TASKS_PER_NODE,
+  normalizeTagCode,
+  type Asset,
+} from '@gaugewalk/domain';
+import { assetInputSchema } from '@gaugewalk/domain/console/assets';
+import type { CellError } from '@gaugewalk/domain/console/import';
+import {
+  indexById,
+  MAX_TASKS_PER_PROCEDURE,
+  type DraftNode,
+  type ProcedureDraft,
+} from '@gaugewalk/domain/console/procedure-draft';
+import { validateDraft, type DraftField } from '@gaugewalk/domain/console/procedure-validation';
+
+import { parseSchedule } from './parse-schedule';
+import { normalizeName, parseTask } from './parse-task';
+import {
+  PROCEDURE_COLUMNS,
+  type ProcedureCells,
+  type ProcedureColumnKey,
+  type ReportError,
+} from './procedure-columns';
+import { SpreadsheetError } from './spreadsheet/limits';
+import type { Table } from './spreadsheet/read-table';
+
+export type ProcedureTable = Table<ProcedureColumnKey>;
+
+export interface ParsedProcedure {
+  content: ProcedureDraft;
+  /** The assets of `content`, including `newAssets`. */
+  assets: Asset[];
+  newAssets: Asset[];
+  errors: CellError[];
+}
+
+const PROCEDURE_KEYS = [
+  'code',
+  'title',
+  'description',
+  'times',
+  'weekdays',
+  'minutes_before',
+  'minutes_after',
+] as const;
+
+const COLUMN_KEYS_BY_FIELD: Partial<Record<DraftField, ProcedureColumnKey>> = {
+  asset_id: 'asset_tag',
+  tag_code: 'node_tag',
+  visibility_condition: 'condition_answer',
+};
+
+/** Builds a draft from one row per task, and checks it by the rules for publishing. */
+export function parseProcedure(
+  table: ProcedureTable,
+  existingAssetsByTagCode: ReadonlyMap<string, Asset>,
+): ParsedProcedure {
+  const errors = [...table.errors];
+  const createReporter =
+    (row: number): ReportError =>
+    (key, message) =>
+      errors.push({ row, column: table.getHeading(key), message });
+
+  const assetsByTagCode = new Map(existingAssetsByTagCode);
+  const rowNumbersById = new Map<string | undefined, number>();
+  const nodes: DraftNode[] = [];
+  for (const { number, cells } of table.rows) {
+    if (!hasNodeOrTask(cells)) continue;
+    const reportError = createReporter(number);
+    let node = nodes.at(-1);
+    if (node === undefined || !continuesNode(cells, node, assetsByTagCode)) {
+      node = parseNode(cells, node, assetsByTagCode, reportError);
+      nodes.push(node);
+      rowNumbersById.set(node.id, number);
+    }
+    const task = parseTask(cells, node.tasks, reportError);
+    node.tasks.push(task);
+    rowNumbersById.set(task.id, number);
+    assertWithinLimits(nodes, rowNumbersById.size - nodes.length, number);
+  }
+
+  const firstRowNumber = table.rows[0]?.number ?? 1;
+  const cells = collectProcedureCells(table, createReporter);
+  const content: ProcedureDraft = {
+    code: cells.code ?? '',
+    title: cells.title ?? '',
+    description: cells.description ?? '',
+    schedule: parseSchedule(cells, createReporter(firstRowNumber)),
+    nodes,
+  };
+
+  const assets = [...assetsByTagCode.values()];
+  const issues = validateDraft(content, { assetsById: indexById(assets), isCodeTaken: false });
+  for (const { nodeId, taskId, field, message } of issues) {
+    const reportError = createReporter(rowNumbersById.get(taskId ?? nodeId) ?? firstRowNumber);
+    reportError(getColumnKey(field, nodeId), message);
+  }
+  const newAssets = assets.slice(existingAssetsByTagCode.size);
+  return { content, assets, newAssets, errors };
+}
+
+function hasNodeOrTask(cells: ProcedureCells): boolean {
+  const procedureKeys: readonly string[] = PROCEDURE_KEYS;
+  return Object.entries(cells).some(([key, cell]) => cell !== '' && !procedureKeys.includes(key));
+}
+
+/** The node's cells may be repeated on each of its rows, or left empty after the first. */
+function continuesNode(
+  { asset_tag, asset_name, node_title, node_tag }: ProcedureCells,
+  node: DraftNode,
+  assetsByTagCode: ReadonlyMap<string, Asset>,
+): boolean {
+  // An asset name without a tag must not put the row under the previous asset.
+  const asset = assetsByTagCode.get(normalizeTagCode(asset_tag ?? ''));
+  const previousName = findAssetById(assetsByTagCode, node.asset_id)?.name ?? '';
+  const isSameAsset = asset_tag
+    ? asset?.id === node.asset_id
+    : !asset_name || normalizeName(asset_name) === normalizeName(previousName);
+  return (
+    isSameAsset &&
+    (!node_title || normalizeName(node_title) === normalizeName(node.title)) &&
+    (!node_tag || normalizeTagCode(node_tag) === normalizeTagCode(node.tag_code))
+  );
+}
+
+function parseNode(
+  cells: ProcedureCells,
+  previousNode: DraftNode | undefined,
+  assetsByTagCode: Map<string, Asset>,
+  reportError: ReportError,
+): DraftNode {
+  const asset =
+    cells.asset_tag || cells.asset_name || previousNode === undefined
+      ? findOrAddAsset(cells, assetsByTagCode, reportError)
+      : findAssetById(assetsByTagCode, previousNode.asset_id);
+  return {
+    id: randomUUID(),
+    asset_id: asset?.id ?? null,
+    title: cells.node_title || asset?.name || 'Node',
+    tag_code: cells.node_tag ?? '',
+    tasks: [],
+  };
+}
+
+function findAssetById(assets: ReadonlyMap<string, Asset>, id: string | null): Asset | undefined {
+  return [...assets.values()].find((asset) => asset.id === id);
+}
+
+function findOrAddAsset(
+  { asset_tag: tag_code = '', asset_name: name = '' }: ProcedureCells,
+  assetsByTagCode: Map<string, Asset>,
+  reportError: ReportError,
+): Asset {
+  const existing = assetsByTagCode.get(normalizeTagCode(tag_code));
+  if (existing !== undefined) return existing;
+
+  const input = { tag_code, name, type: '', location: '', attributes: {} };
+  const [issue] = assetInputSchema.safeParse(input).error?.issues ?? [];
+  if (tag_code !== '' && name === '') {
+    reportError(
+      'asset_tag',
+      `No asset has the tag “${tag_code}”. Correct the tag, or fill in “Asset name” to add the asset.`,
+    );
+  } else if (issue !== undefined) {
+    reportError(issue.path[0] === 'name' ? 'asset_name' : 'asset_tag', issue.message);
+  }
+  // An invalid asset is added too, so that its other rows do not repeat the error.
+  const asset = { ...input, id: randomUUID(), retired: false };
+  assetsByTagCode.set(normalizeTagCode(tag_code), asset);
+  return asset;
+}
+
+/** The procedure's cells may be filled in once or repeated, but must not differ. */
+function collectProcedureCells(
+  table: ProcedureTable,
+  createReporter: (row: number) => ReportError,
+): ProcedureCells {
+  const cells: ProcedureCells = {};
+  for (const key of PROCEDURE_KEYS) {
+    const [first, ...others] = table.rows.filter((row) => row.cells[key]);
+    cells[key] = first?.cells[key];
+    const conflict = others.find((row) => row.cells[key] !== cells[key]);
+    if (conflict === undefined) continue;
+    createReporter(conflict.number)(
+      key,
+      `This differs from row ${first?.number}. A file holds one procedure, so repeat the value or leave the cell empty.`,
+    );
+  }
+  return cells;
+}
+
+function assertWithinLimits(nodes: DraftNode[], taskCount: number, rowNumber: number): void {
+  const isWithinLimits =
+    nodes.length <= MAX_NODES_PER_PROCEDURE &&
+    (nodes.at(-1)?.tasks.length ?? 0) <= MAX_TASKS_PER_NODE &&
+    taskCount <= MAX_TASKS_PER_PROCEDURE;
+  if (isWithinLimits) return;
+  throw new SpreadsheetError(
+    `From row ${rowNumber} this procedure is too long. It can have ${MAX_NODES_PER_PROCEDURE} nodes, ${MAX_TASKS_PER_NODE} tasks in a node and ${MAX_TASKS_PER_PROCEDURE} tasks in all. Split it into several procedures.`,
+  );
+}
+
+function getColumnKey(field: DraftField, nodeId: string | undefined): ProcedureColumnKey {
+  if (field === 'title' && nodeId !== undefined) return 'node_title';
+  if (field in PROCEDURE_COLUMNS) return field as ProcedureColumnKey;
+  return COLUMN_KEYS_BY_FIELD[field] ?? 'prompt';
+}

@@ -1,0 +1,138 @@
+import { normalizeTagCode, type Asset } from '@gaugewalk/domain';
+import {
+  assetInputSchema,
+  attributeNameSchema,
+  type AssetInput,
+} from '@gaugewalk/domain/console/assets';
+import type { AssetChange, AssetImport, CellError } from '@gaugewalk/domain/console/import';
+import { diffFields } from '@gaugewalk/domain/console/procedure-diff';
+
+import { MAX_PREVIEW_ITEM_COUNT, summarizeErrors } from './import-errors';
+import { SpreadsheetError } from './spreadsheet/limits';
+import type { Column, Table, TableRow } from './spreadsheet/read-table';
+
+export const ASSET_COLUMNS = {
+  tag_code: { heading: 'Tag', aliases: ['Asset tag'], isRequired: true },
+  name: { heading: 'Name', aliases: ['Asset name', 'Asset'], isRequired: true },
+  type: { heading: 'Type', aliases: ['Asset type'] },
+  location: { heading: 'Location' },
+} satisfies Record<string, Column>;
+
+type AssetColumnKey = keyof typeof ASSET_COLUMNS;
+export type AssetTable = Table<AssetColumnKey>;
+
+export interface AssetImportPlan {
+  preview: AssetImport;
+  additions: AssetInput[];
+  updates: { before: Asset; after: Asset }[];
+}
+
+export function planAssetImport(
+  table: AssetTable,
+  assetsByTagCode: ReadonlyMap<string, Asset>,
+): AssetImportPlan {
+  assertValidAttributeNames(table.otherHeadings);
+  const errors = [...table.errors, ...findDuplicateTags(table)];
+  const additions: AssetImportPlan['additions'] = [];
+  const updates: AssetImportPlan['updates'] = [];
+  const changes: AssetChange[] = [];
+  let unchangedCount = 0;
+
+  for (const row of table.rows) {
+    const existing = assetsByTagCode.get(normalizeTagCode(row.cells.tag_code ?? ''));
+    const { data: input, error } = assetInputSchema.safeParse(mergeRow(table, row, existing));
+    if (input === undefined) {
+      for (const { path, message } of error.issues) {
+        errors.push({ row: row.number, column: getColumnHeading(table, path), message });
+      }
+      continue;
+    }
+
+    const before = existing ? describeAsset(existing, table) : { Name: input.name };
+    const fields = diffFields(before, describeAsset(input, table));
+    const change = { row: row.number, tag_code: input.tag_code, name: input.name, fields };
+    if (existing === undefined) {
+      additions.push(input);
+      changes.push({ ...change, kind: 'added' });
+    } else if (fields.length > 0) {
+      updates.push({ before: existing, after: { ...existing, ...input } });
+      changes.push({ ...change, kind: 'changed' });
+    } else {
+      unchangedCount += 1;
+    }
+  }
+
+  const preview: AssetImport = {
+    ...summarizeErrors(errors),
+    added_count: additions.length,
+    changed_count: updates.length,
+    unchanged_count: unchangedCount,
+    attribute_names: table.otherHeadings,
+    changes: [
+      ...changes.filter((change) => change.kind === 'changed'),
+      ...changes.filter((change) => change.kind === 'added'),
+    ].slice(0, MAX_PREVIEW_ITEM_COUNT),
+  };
+  return { preview, additions, updates };
+}
+
+function assertValidAttributeNames(headings: readonly string[]): void {
+  const heading = headings.find((name) => !attributeNameSchema.safeParse(name).success);
+  if (heading === undefined) return;
+  throw new SpreadsheetError(`The heading “${heading.slice(0, 40)}…” is too long. Shorten it.`);
+}
+
+function findDuplicateTags(table: AssetTable): CellError[] {
+  const rowNumbersByTagCode = new Map<string, number>();
+  return table.rows.flatMap(({ number, cells }) => {
+    const tagCode = normalizeTagCode(cells.tag_code ?? '');
+    const firstRowNumber = rowNumbersByTagCode.get(tagCode) ?? number;
+    rowNumbersByTagCode.set(tagCode, firstRowNumber);
+    if (tagCode === '' || firstRowNumber === number) return [];
+    const message = `Row ${firstRowNumber} has the same tag. Each tag can be used once.`;
+    return [{ row: number, column: table.getHeading('tag_code'), message }];
+  });
+}
+
+/** A column that the file lacks keeps its value, and an empty cell clears it. */
+function mergeRow(table: AssetTable, row: TableRow<AssetColumnKey>, existing?: Asset): AssetInput {
+  const attributes = new Map(Object.entries(existing?.attributes ?? {}));
+  for (const [index, heading] of table.otherHeadings.entries()) {
+    const name = findAttributeName(existing?.attributes ?? {}, heading);
+    const value = row.otherCells[index];
+    if (value) attributes.set(name, value);
+    else attributes.delete(name);
+  }
+  return {
+    tag_code: existing?.tag_code ?? row.cells.tag_code ?? '',
+    name: row.cells.name ?? '',
+    type: row.cells.type ?? existing?.type ?? '',
+    location: row.cells.location ?? existing?.location ?? '',
+    attributes: Object.fromEntries(attributes),
+  };
+}
+
+function findAttributeName(attributes: Asset['attributes'], heading: string): string {
+  const key = heading.toLowerCase();
+  return Object.keys(attributes).find((name) => name.toLowerCase() === key) ?? heading;
+}
+
+function describeAsset(asset: AssetInput, table: AssetTable): Record<string, string> {
+  const valuesByName = new Map(Object.entries(asset.attributes));
+  const attributes = table.otherHeadings.map((heading) => [
+    heading,
+    valuesByName.get(findAttributeName(asset.attributes, heading)) ?? '',
+  ]);
+  return {
+    Name: asset.name,
+    Type: asset.type,
+    Location: asset.location,
+    ...Object.fromEntries(attributes),
+  };
+}
+
+function getColumnHeading(table: AssetTable, [key, attributeName]: PropertyKey[]): string {
+  return key === 'attributes'
+    ? String(attributeName ?? '')
+    : table.getHeading(key as AssetColumnKey);
+}

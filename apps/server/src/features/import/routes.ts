@@ -1,0 +1,97 @@
+import multipart from '@fastify/multipart';
+import {
+  assetImportSchema,
+  FILE_TOO_LARGE_MESSAGE,
+  importKindSchema,
+  MAX_IMPORT_BYTES,
+  procedureImportSchema,
+} from '@gaugewalk/domain/console/import';
+import { revisionSchema } from '@gaugewalk/domain/console/procedures';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { createApiError } from '../../errors';
+import { runEdit } from '../console-procedures/drafts';
+import { importAssets, prepareAssetImport } from './import-assets';
+import { importProcedure, previewProcedureImport } from './import-procedure';
+import { ASSET_COLUMNS } from './plan-asset-import';
+import { PROCEDURE_COLUMNS } from './procedure-columns';
+import { SpreadsheetError } from './spreadsheet/limits';
+import { readTable } from './spreadsheet/read-table';
+import { buildCsvTemplate, buildXlsxTemplate } from './templates';
+
+const CONTENT_TYPES = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+const templateQuerySchema = z.object({ kind: importKindSchema, format: z.enum(['csv', 'xlsx']) });
+const assetOptions = { schema: { response: { 200: assetImportSchema } } };
+
+/** The server keeps nothing between a preview and its import: both send the file. */
+export const importRoutes: FastifyPluginAsyncZod = async (server) => {
+  await server.register(multipart, { limits: { fileSize: MAX_IMPORT_BYTES, parts: 1 } });
+  server.setErrorHandler((error) => {
+    if (!(error instanceof SpreadsheetError)) throw error;
+    throw createApiError('invalid_spreadsheet', 'file is not an importable table', error.message);
+  });
+
+  server.get(
+    '/import/template',
+    { schema: { querystring: templateQuerySchema } },
+    async ({ query: { kind, format } }, reply) =>
+      reply
+        .type(CONTENT_TYPES[format])
+        .header('content-disposition', `attachment; filename="${kind}-template.${format}"`)
+        .send(format === 'csv' ? buildCsvTemplate(kind) : await buildXlsxTemplate(kind)),
+  );
+
+  server.post('/import/assets/preview', assetOptions, async (request) => {
+    const table = await readTable(await readFile(request), ASSET_COLUMNS);
+    return (await prepareAssetImport(server.database, request.supervisor.site_id, table)).preview;
+  });
+
+  server.post('/import/assets', assetOptions, async (request) => {
+    const table = await readTable(await readFile(request), ASSET_COLUMNS);
+    return runEdit(request, ({ transaction, author }) => importAssets(transaction, author, table));
+  });
+
+  server.post(
+    '/import/procedure/preview',
+    { schema: { response: { 200: procedureImportSchema } } },
+    async (request) => {
+      const table = await readTable(await readFile(request), PROCEDURE_COLUMNS);
+      return runEdit(request, ({ transaction, author }) =>
+        previewProcedureImport(transaction, author.site_id, table),
+      );
+    },
+  );
+
+  server.post(
+    '/import/procedure',
+    { schema: { querystring: revisionSchema.partial() } },
+    async (request) => {
+      const table = await readTable(await readFile(request), PROCEDURE_COLUMNS);
+      const { revision } = request.query;
+      return { id: await runEdit(request, (context) => importProcedure(context, table, revision)) };
+    },
+  );
+};
+
+async function readFile(request: FastifyRequest): Promise<Buffer> {
+  const content = await request
+    .file()
+    .then((part) => part?.toBuffer())
+    .catch((error: FastifyError) => {
+      throw error.code === 'FST_REQ_FILE_TOO_LARGE'
+        ? createApiError(
+            'too_large',
+            `file exceeds ${MAX_IMPORT_BYTES} bytes`,
+            FILE_TOO_LARGE_MESSAGE,
+          )
+        : createApiError('invalid_request', `Invalid multipart body: ${error.message}`);
+    });
+  if (content === undefined) throw createApiError('invalid_request', 'Expected a file part');
+  return content;
+}

@@ -1,0 +1,51 @@
+import { isUtf8 } from 'node:buffer';
+
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+
+import {
+  MAX_COLUMN_COUNT,
+  MAX_HEADER_ROW_NUMBER,
+  MAX_ROW_NUMBER,
+  SpreadsheetError,
+} from './limits';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const PARSE_OPTIONS: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
+
+/** The delimiter is the one that gives the highest `scoreHeader` in the first rows. */
+export function readCsv(
+  file: Uint8Array,
+  scoreHeader: (cells: string[]) => number,
+): { rows: string[][]; delimiter: string } {
+  // UTF-16 without a byte order mark is valid UTF-8, but full of NUL bytes.
+  if (!isUtf8(file) || file.includes(0)) {
+    throw new SpreadsheetError(
+      'This file is not UTF-8 text, so letters such as ü or ° would be misread. In Excel, choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+    );
+  }
+  const text = new TextDecoder().decode(file).trimEnd();
+
+  const scores = DELIMITERS.map((delimiter) => {
+    const head = text.split(/\r\n|\n|\r/, MAX_HEADER_ROW_NUMBER);
+    return Math.max(...head.map((line) => scoreHeader(line.split(delimiter, MAX_COLUMN_COUNT))));
+  });
+  const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+
+  try {
+    return {
+      rows: parse(text, { ...PARSE_OPTIONS, delimiter, to: MAX_ROW_NUMBER + 1 }),
+      delimiter,
+    };
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new SpreadsheetError(
+      `Row ${Number(error.records) + 1} has a quotation mark (") that is not closed. Close or remove it.`,
+      { cause: error },
+    );
+  }
+}

@@ -1,0 +1,13 @@
+declare module 'saxen' {
+  type OpenTagListener = (
+    name: string,
+    getAttributes: () => Record<string, string> | false,
+    decodeEntities: (text: string) => string,
+    isSelfClosing: boolean,
+  ) => void;
+
+  export class Parser {
+    on(event: 'openTag', listener: OpenTagListener): this;
+    parse(xml: string): void;
+  }
+}
