@@ -4,6 +4,7 @@ import type { Database } from '@gaugewalk/server/database/database';
 import { openDatabase } from '@gaugewalk/server/database/open-database';
 import { buildServer, type ServerOptions } from '@gaugewalk/server/server';
 
+import { loadDemoSite } from '../demo/load-demo-site';
 import { createDatabaseIfMissing } from './create-database';
 import { getDevDatabaseUrl } from './database-url';
 
@@ -50,7 +51,7 @@ export async function startDevServer({
       },
     },
   });
-  if (loadDemoData) await Promise.resolve();
+  if (loadDemoData) await loadDemoSite(server.database, systemClock.now());
 
   const url = await server.listen({ host, port });
   return {

@@ -1,0 +1,118 @@
+import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+
+import { TEST_PASSWORD } from '../../test/seed';
+import { createTestDatabase } from '../../test/test-database';
+
+const testDatabase = await createTestDatabase();
+afterAll(testDatabase.drop);
+
+interface Command {
+  child: ChildProcessWithoutNullStreams;
+  exitCode: Promise<number | null>;
+  getOutput(): string;
+}
+
+function startCommand(
+  name: string,
+  commandArguments: string[] = [],
+  environment: NodeJS.ProcessEnv = {},
+): Command {
+  const scriptPath = fileURLToPath(new URL(`../${name}.ts`, import.meta.url));
+  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...commandArguments], {
+    env: {
+      ...process.env,
+      DATABASE_URL: testDatabase.url,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      TLS_CERT_FILE: '',
+      TLS_KEY_FILE: '',
+      TRUST_PROXY: 'loopback',
+      ...environment,
+    },
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  let output = '';
+  child.stdout.on('data', (chunk) => (output += chunk));
+  child.stderr.on('data', (chunk) => (output += chunk));
+  return { child, exitCode: once(child, 'close').then(([code]) => code), getOutput: () => output };
+}
+
+async function startServer() {
+  const command = startCommand('main');
+  const url = await vi.waitUntil(() => /listening at (http:[^"]+)/.exec(command.getOutput())?.[1], {
+    timeout: 50_000,
+  });
+  return { ...command, url };
+}
+
+function createSite(email: string, password: string): Command {
+  const command = startCommand('create-site', [
+    '--name',
+    'Plant',
+    '--time-zone',
+    'Europe/Berlin',
+    '--email',
+    email,
+  ]);
+  command.child.stdin.end(`${password}\n`);
+  return command;
+}
+
+function logIn(serverUrl: string, email: string, protocol: string) {
+  return fetch(`${serverUrl}/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'x-forwarded-proto': protocol },
+    body: JSON.stringify({ email, password: TEST_PASSWORD }),
+  });
+}
+
+test('the first supervisor signs in, and the log holds neither password nor token', async () => {
+  await createSite('first@example.com', TEST_PASSWORD).exitCode;
+  const server = await startServer();
+  const { token } = (await (await logIn(server.url, 'first@example.com', 'https')).json()) as {
+    token: string;
+  };
+  const response = await fetch(`${server.url}/site`, {
+    headers: { authorization: `Bearer ${token}`, 'x-forwarded-proto': 'https' },
+  });
+  server.child.kill('SIGTERM');
+  await server.exitCode;
+
+  expect(await response.json()).toMatchObject({ name: 'Plant' });
+  expect(server.getOutput()).not.toMatch(new RegExp(`${token}|${TEST_PASSWORD}`));
+}, 120_000);
+
+test('create-site refuses a short password', async () => {
+  const command = createSite('second@example.com', 'short');
+  expect([await command.exitCode, command.getOutput()]).toEqual([
+    1,
+    expect.stringContaining('at least 10 characters'),
+  ]);
+});
+
+test('a request that reached the proxy over plain HTTP is refused', async () => {
+  const server = await startServer();
+  expect(await (await logIn(server.url, 'first@example.com', 'http')).json()).toMatchObject({
+    code: 'https_required',
+  });
+});
+
+test('SIGTERM ends the server with status 0', async () => {
+  const server = await startServer();
+  server.child.kill('SIGTERM');
+  expect(await server.exitCode).toBe(0);
+});
+
+test('an unusable database ends the server with the address tried and without the password', async () => {
+  const url = new URL(`${testDatabase.url}_missing`);
+  url.password = 'database-secret';
+  const command = startCommand('main', [], { DATABASE_URL: url.href });
+  expect(await command.exitCode).toBe(1);
+  expect(command.getOutput()).toContain(`${testDatabase.name}_missing`);
+  expect(command.getOutput()).not.toContain('database-secret');
+});

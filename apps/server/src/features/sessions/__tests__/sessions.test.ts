@@ -1,0 +1,105 @@
+import { sessionSchema } from '@gaugewalk/domain';
+import { eq } from 'drizzle-orm';
+import { beforeEach, expect, test } from 'vitest';
+
+import { seedSite, seedUser, TEST_PASSWORD, type TestUser } from '../../../../test/seed';
+import { setUpTestServer } from '../../../../test/test-server';
+import { sessions, users } from '../../../database/schema';
+import { LOGIN_WINDOW_MINUTES, MAX_LOGIN_ATTEMPT_COUNT } from '../credentials';
+
+const testServer = await setUpTestServer({ maxRequestsPerMinute: 5 });
+const { server, database, clock } = testServer;
+const { site } = await seedSite(testServer);
+let operator: TestUser;
+
+beforeEach(async () => {
+  operator = await seedUser(testServer, site.id);
+});
+
+function logIn(email: string, password = TEST_PASSWORD) {
+  return server.inject({ method: 'POST', url: '/auth/login', payload: { email, password } });
+}
+
+function failLogins(email: string, count = MAX_LOGIN_ATTEMPT_COUNT) {
+  return Promise.all(Array.from({ length: count }, () => logIn(email, 'wrong')));
+}
+
+function deactivate(user: TestUser) {
+  return database
+    .update(users)
+    .set({ deactivated_at: clock.now().toISOString() })
+    .where(eq(users.id, user.id));
+}
+
+test('a padded, upper-case email signs in for 14 days', async () => {
+  const response = await logIn(` ${operator.email.toUpperCase()} `);
+  expect(sessionSchema.parse(response.json())).toMatchObject({
+    expires_at: '2026-03-24T08:00:00.000Z',
+    user: { id: operator.id },
+  });
+});
+
+test('the token is not stored in clear', async () => {
+  expect(JSON.stringify(await database.select().from(sessions))).not.toContain(operator.token);
+});
+
+test('an unknown email gets the same answer as a wrong password', async () => {
+  const wrongPassword = await logIn(operator.email, 'wrong');
+  const unknownEmail = await logIn('nobody@example.com');
+  expect([unknownEmail.statusCode, unknownEmail.body]).toEqual([401, wrongPassword.body]);
+});
+
+test('after too many failures, the right password is throttled too', async () => {
+  await failLogins(operator.email);
+  expect((await logIn(operator.email)).json()).toMatchObject({ code: 'too_many_logins' });
+});
+
+test('parallel attempts on an unknown email are throttled at the same limit', async () => {
+  const responses = await failLogins('unknown@example.com', MAX_LOGIN_ATTEMPT_COUNT + 3);
+  expect(responses.filter((response) => response.statusCode === 429)).toHaveLength(3);
+});
+
+test('throttling ends with its window', async () => {
+  await failLogins(operator.email);
+  clock.advanceMinutes(LOGIN_WINDOW_MINUTES);
+  expect((await logIn(operator.email)).statusCode).toBe(200);
+});
+
+test('throttling one account leaves another free', async () => {
+  await failLogins('someone-else@example.com');
+  expect((await logIn(operator.email)).statusCode).toBe(200);
+});
+
+test('a deactivated user cannot sign in', async () => {
+  await deactivate(operator);
+  expect((await logIn(operator.email)).json()).toMatchObject({ code: 'account_deactivated' });
+});
+
+test('the token of a deactivated user answers 401', async () => {
+  await deactivate(operator);
+  expect((await operator.get('/site')).statusCode).toBe(401);
+});
+
+test('an expired token answers 401', async () => {
+  clock.advanceMinutes(14 * 24 * 60);
+  expect((await operator.get('/site')).statusCode).toBe(401);
+});
+
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'logout with an empty %s body revokes the token',
+  async (contentType) => {
+    await server.inject({
+      method: 'POST',
+      url: '/auth/logout',
+      headers: { authorization: `Bearer ${operator.token}`, 'content-type': contentType },
+    });
+    expect((await operator.get('/site')).statusCode).toBe(401);
+  },
+);
+
+test('the rate limit counts per account, not per address', async () => {
+  const colleague = await seedUser(testServer, site.id);
+  await Promise.all(Array.from({ length: 5 }, () => operator.get('/site')));
+  expect((await operator.get('/assets')).json()).toMatchObject({ code: 'rate_limited' });
+  expect((await colleague.get('/assets')).statusCode).toBe(200);
+});
