@@ -23,3 +23,7 @@ export function normalizeTagCode(code: string): string {
 export function matchesTagCode(scannedCode: string, tagCode: string): boolean {
   return normalizeTagCode(scannedCode) === normalizeTagCode(tagCode);
 }
+
+export function endsWithScanTerminator(input: string): boolean {
+  return SCAN_TERMINATORS.test(input.slice(-1));
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../../shell';
+import type { Scan } from '../scan-decoder';
+import { FullScreenModal } from './full-screen-modal';
+import { ScanView } from './scan-view';
+
+interface CodeScannerProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onScan(scan: Scan): void;
+  onClose(): void;
+}
+
+/** Reads any one code over the current screen. It calls `onClose` and then `onScan`. */
+export function CodeScanner({
+  visible,
+  title,
+  subtitle,
+  onScan,
+  onClose,
+}: CodeScannerProps): ReactNode {
+  const { haptics } = useServices();
+  if (!visible) return null;
+
+  function acceptScan(scan: Scan): void {
+    haptics.play('success');
+    onClose();
+    onScan(scan);
+  }
+
+  return (
+    <FullScreenModal label={title} onClose={onClose}>
+      <ScanView
+        title={title}
+        subtitle={subtitle}
+        instruction="Point the camera at the code"
+        manualSubmitLabel="Use code"
+        onScan={acceptScan}
+        onClose={onClose}
+      />
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,29 @@
+import { TextField } from '@gaugewalk/ui';
+import { type ReactNode, useState } from 'react';
+
+import { type ScannerInputOptions, useScannerInput } from '../use-scanner-input';
+
+interface ScannerFieldProps extends ScannerInputOptions {
+  error?: string | null;
+}
+
+export function ScannerField({ error, ...options }: ScannerFieldProps): ReactNode {
+  const { onBlur, ...inputProps } = useScannerInput(options);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <TextField
+      {...inputProps}
+      hideLabel
+      label="Handheld scanner"
+      icon="barcode"
+      placeholder={isFocused ? 'Ready for handheld scanner' : 'Tap to use a handheld scanner'}
+      error={error}
+      onFocus={() => setIsFocused(true)}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { Phone } from './phone';
+
+/** Starts a run from Procedures and stays on Procedure detail. */
+export async function startRun(phone: Phone, procedureTitle: string): Promise<void> {
+  await phone.getField('Search procedures').fill(procedureTitle);
+  await phone.tap(new RegExp(`^${procedureTitle}`));
+  await phone.tap('Start run');
+  await phone.getButton('Summary').waitFor();
+}
+
+/** Starts a run from Procedures and unlocks one node with the camera, which opens Task entry. */
+export async function openNode(
+  phone: Phone,
+  node: { procedureTitle: string; nodeTitle: string; tagCode: string },
+): Promise<void> {
+  await startRun(phone, node.procedureTitle);
+  await phone.tap(new RegExp(`^${node.nodeTitle}`));
+  await phone.scanWithCamera(node.tagCode);
+  await phone.page.waitForURL(/\/nodes\//);
+}
