@@ -21,6 +21,7 @@ export * from './selectors/procedures';
 export * from './selectors/queue';
 export * from './selectors/runs';
 export * from './selectors/status';
+export * from './selectors/unsaved-inputs';
 export type { AppDispatch, AppStore, Command } from './store';
 export type * from './sync-status';
 export type * from './views';

@@ -1,5 +1,6 @@
 import { HISTORY_RESULTS_PER_TASK } from '../constants';
 import type { HistoryItem } from '../schemas/downloads';
+import type { Task } from '../schemas/procedure';
 import { sortNewestFirst } from './collections';
 import { excludeCorrectedResults } from './corrections';
 import { isPlainDecimal } from './reading';
@@ -11,15 +12,44 @@ type PastResult = Pick<
   Partial<Pick<HistoryItem, 'not_applicable'>>;
 
 /**
+ * Returns the results of one task whose values count, newest first. A correction replaces the
+ * result that it corrects and takes its `recorded_at`, which is when the value was observed.
+ */
+export function getCountedResults<Result extends PastResult>(results: readonly Result[]): Result[] {
+  const resultsById = new Map(results.map((result) => [result.id, result]));
+
+  function getObservationTime(result: Result): string {
+    const original = resultsById.get(result.corrected_result_id ?? '');
+    return original ? getObservationTime(original) : result.recorded_at;
+  }
+
+  const countedResults = excludeCorrectedResults(results)
+    .filter((result) => !result.skipped && !result.not_applicable)
+    .map((result) => ({ ...result, recorded_at: getObservationTime(result) }));
+  return sortNewestFirst(countedResults, (result) => result.recorded_at);
+}
+
+/**
  * Returns the latest numeric values that count among the results of one task, oldest first.
  * Values from a version in which the task was not a number are left out.
  */
 export function getRecentReadings(results: readonly PastResult[]): string[] {
-  const readings = excludeCorrectedResults(results).filter(
-    (result) => !result.skipped && !result.not_applicable && isPlainDecimal(result.value),
+  return getLatestNumericResults(getCountedResults(results)).map((result) => result.value);
+}
+
+/** The results behind `getRecentReadings`, without those in a unit other than `task.unit`. */
+export function getComparableResults<Result extends PastResult & Pick<HistoryItem, 'unit'>>(
+  task: Pick<Task, 'unit'>,
+  results: readonly Result[],
+): Result[] {
+  return getLatestNumericResults(
+    getCountedResults(results).filter((result) => result.unit === task.unit),
   );
-  return sortNewestFirst(readings, (result) => result.recorded_at)
+}
+
+function getLatestNumericResults<Result extends PastResult>(newestFirst: Result[]): Result[] {
+  return newestFirst
+    .filter((result) => isPlainDecimal(result.value))
     .slice(0, HISTORY_RESULTS_PER_TASK)
-    .map((result) => result.value)
     .reverse();
 }
