@@ -7,6 +7,43 @@ import { NotFoundPage } from './layout/not-found-page';
 
 const pageRoutes: RouteObject[] = [
   {
+    path: 'procedures',
+    lazy: {
+      Component: async () => (await import('./features/procedures/procedures-page')).ProceduresPage,
+    },
+  },
+  {
+    path: 'procedures/import',
+    lazy: {
+      Component: async () =>
+        (await import('./features/import/procedure-import-page')).ProcedureImportPage,
+    },
+  },
+  {
+    path: 'procedures/:id',
+    lazy: {
+      Component: async () => (await import('./features/procedures/procedure-page')).ProcedurePage,
+    },
+  },
+  {
+    path: 'procedures/:id/versions/:version',
+    lazy: {
+      Component: async () => (await import('./features/procedures/procedure-page')).ProcedurePage,
+    },
+  },
+  {
+    path: 'procedures/:id/edit',
+    lazy: {
+      Component: async () => (await import('./features/procedures/editor/editor-page')).EditorPage,
+    },
+  },
+  {
+    path: 'assets/import',
+    lazy: {
+      Component: async () => (await import('./features/import/asset-import-page')).AssetImportPage,
+    },
+  },
+  {
     path: 'assets',
     lazy: { Component: async () => (await import('./features/assets/assets-page')).AssetsPage },
   },

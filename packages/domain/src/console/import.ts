@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { countSchema } from '../schemas/primitives';
 import { assetSchema } from '../schemas/procedure';
-import { fieldChangeSchema, procedureChangeSchema } from './procedure-diff';
+import { changeSchema } from './procedure-diff';
 import { procedureDraftSchema } from './procedure-draft';
 
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
@@ -20,22 +20,13 @@ export type CellError = z.infer<typeof cellErrorSchema>;
 const importErrorsSchema = z.object({ error_count: countSchema, errors: z.array(cellErrorSchema) });
 export type ImportErrors = z.infer<typeof importErrorsSchema>;
 
-const assetChangeSchema = z.object({
-  row: z.int(),
-  kind: z.enum(['added', 'changed']),
-  tag_code: z.string(),
-  name: z.string(),
-  fields: z.array(fieldChangeSchema),
-});
-export type AssetChange = z.infer<typeof assetChangeSchema>;
-
 export const assetImportSchema = importErrorsSchema.extend({
   added_count: countSchema,
   changed_count: countSchema,
   unchanged_count: countSchema,
   attribute_names: z.array(z.string()),
   /** The first changes, with those to existing assets before the additions. */
-  changes: z.array(assetChangeSchema),
+  changes: z.array(changeSchema),
 });
 export type AssetImport = z.infer<typeof assetImportSchema>;
 
@@ -51,7 +42,7 @@ export const procedureImportSchema = importErrorsSchema.extend({
     })
     .nullable(),
   /** Relative to the existing draft or version. */
-  changes: z.array(procedureChangeSchema),
+  changes: z.array(changeSchema),
   /** What the file would become. Null when it has errors. */
   draft: z.object({ content: procedureDraftSchema, assets: z.array(assetSchema) }).nullable(),
 });

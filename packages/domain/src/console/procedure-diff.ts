@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { INPUT_TYPE_LABELS } from '../display/labels';
 import { formatCount } from '../display/values';
-import type { Asset } from '../schemas/procedure';
+import type { Asset, Procedure } from '../schemas/procedure';
 import {
   describeAnswers,
   describeCondition,
@@ -10,6 +10,7 @@ import {
   describeScheduleWindow,
 } from './procedure-descriptions';
 import {
+  convertToDraft,
   indexById,
   normalizeDraft,
   type DraftNode,
@@ -17,26 +18,25 @@ import {
   type ProcedureDraft,
 } from './procedure-draft';
 
-export const fieldChangeSchema = z.object({
+const fieldChangeSchema = z.object({
   label: z.string(),
   before: z.string(),
   after: z.string(),
 });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
-/** One added, removed or changed part of a procedure, in the supervisor's words. */
-export const procedureChangeSchema = z.object({
+/** One added, removed or changed asset or part of a procedure, in the supervisor's words. */
+export const changeSchema = z.object({
   id: z.string(),
   kind: z.enum(['added', 'removed', 'changed']),
   title: z.string(),
   detail: z.string(),
   fields: z.array(fieldChangeSchema),
 });
-export type ProcedureChange = z.infer<typeof procedureChangeSchema>;
+export type Change = z.infer<typeof changeSchema>;
 
 /** A task whose new results would not be comparable with those under the same id. */
 export interface HistoryWarning {
-  nodeId: string;
   taskId: string;
   message: string;
 }
@@ -50,15 +50,16 @@ export interface DraftWithAssets {
 type LabelledValues = Record<string, string>;
 
 /** A part of a procedure, described so that two versions compare as text. */
-interface Part extends Pick<ProcedureChange, 'id' | 'title' | 'detail'> {
+interface Part extends Pick<Change, 'id' | 'title' | 'detail'> {
   parentId?: string;
   values: LabelledValues;
 }
 
-export function diffDrafts(
-  beforeDraft: DraftWithAssets,
-  afterDraft: DraftWithAssets,
-): ProcedureChange[] {
+export function convertToDraftWithAssets(procedure: Procedure): DraftWithAssets {
+  return { content: convertToDraft(procedure), assets: procedure.assets };
+}
+
+export function diffDrafts(beforeDraft: DraftWithAssets, afterDraft: DraftWithAssets): Change[] {
   const before = describeParts(beforeDraft, afterDraft.content);
   const after = describeParts(afterDraft, beforeDraft.content);
 
@@ -93,8 +94,8 @@ export function findHistoryWarnings(
       const previous = publishedByTaskId.get(task.id);
       const cause = previous && describeHistoryBreak(previous, { node, task });
       if (!cause) return [];
-      const message = `“${task.prompt}” ${cause}, so its history would mix old and new results.`;
-      return [{ nodeId: node.id, taskId: task.id, message }];
+      const message = `“${task.prompt}” ${cause}.`;
+      return [{ taskId: task.id, message }];
     }),
   );
 }
@@ -118,10 +119,10 @@ function hasParent(part: Part, parts: ReadonlyMap<string, Part>): boolean {
 }
 
 function toChange(
-  kind: ProcedureChange['kind'],
+  kind: Change['kind'],
   { id, title, detail }: Part,
   fields: FieldChange[] = [],
-): ProcedureChange {
+): Change {
   return { id, kind, title, detail, fields };
 }
 

@@ -193,7 +193,7 @@ function convertToDraftTask(task: Task): DraftTask {
   };
 }
 
-function normalizeTask(task: DraftTask): DraftTask {
+export function normalizeTask(task: DraftTask): DraftTask {
   const isNumber = task.input_type === 'number';
   const answerValues = getAnswerValues(task);
   const abnormalValues = trimValues(task.abnormal_values);

@@ -45,23 +45,26 @@ export const newProcedureSchema = z.object({
 });
 export type NewProcedure = z.infer<typeof newProcedureSchema>;
 
-export const procedureStateSchema = revisionSchema.extend({
+export const savedDraftSchema = revisionSchema.extend({
+  has_draft: z.boolean(),
+  is_code_taken: z.boolean(),
+});
+export type SavedDraft = z.infer<typeof savedDraftSchema>;
+
+export const procedureStateSchema = savedDraftSchema.extend({
   id: idSchema,
   /** The draft, or without one the published version as a draft. */
   content: procedureDraftSchema,
   /** The assets of `content` as they are now. */
   assets: z.array(assetSchema),
-  is_code_taken: z.boolean(),
-  draft: z.object({ author_name: z.string(), updated_at: timestampSchema }).nullable(),
+  /** Who saved the draft last. */
+  last_edit: z.object({ author_name: z.string(), updated_at: timestampSchema }).nullable(),
   published: procedureSchema.nullable(),
 });
 export type ProcedureState = z.infer<typeof procedureStateSchema>;
 
 export const draftSaveSchema = revisionSchema.extend({ content: procedureDraftSchema });
 export type DraftSave = z.infer<typeof draftSaveSchema>;
-
-export const savedDraftSchema = revisionSchema.extend({ is_code_taken: z.boolean() });
-export type SavedDraft = z.infer<typeof savedDraftSchema>;
 
 export const publishedVersionSchema = z.object({ version: versionSchema });
 
@@ -76,6 +79,5 @@ export const versionPageSchema = createPageSchema(versionSummarySchema);
 export const versionDetailSchema = z.object({
   procedure: procedureSchema,
   previous: procedureSchema.nullable(),
-  author_name: z.string(),
 });
 export type VersionDetail = z.infer<typeof versionDetailSchema>;

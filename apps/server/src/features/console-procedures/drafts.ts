@@ -58,6 +58,7 @@ export async function saveDraft(
   assertRevision(state.revision, revision);
   return {
     revision: await storeDraft(context, id, content),
+    has_draft: true,
     is_code_taken: await isCodeTaken(transaction, author.site_id, { id, code: content.code }),
   };
 }
@@ -69,7 +70,7 @@ export async function discardDraft(
 ): Promise<void> {
   const state = await lockProcedureState(transaction, author.site_id, id);
   assertRevision(state.revision, revision);
-  if (state.draft === null) return;
+  if (!state.has_draft) return;
 
   await deleteDraft(transaction, id);
   await writeAuditEntry(transaction, author, {

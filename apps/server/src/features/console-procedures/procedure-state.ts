@@ -51,7 +51,8 @@ export async function getProcedureState(
     content,
     assets: await getAssets(database, siteId, getAssetIds(content.nodes)),
     is_code_taken: await isCodeTaken(database, siteId, { id, code: content.code }),
-    draft: draft ? { author_name: draft.author_name, updated_at: draft.updated_at } : null,
+    has_draft: draft !== undefined,
+    last_edit: draft ? { author_name: draft.author_name, updated_at: draft.updated_at } : null,
     published: latest?.document ?? null,
   };
 }

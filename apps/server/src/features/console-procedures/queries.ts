@@ -124,9 +124,8 @@ export async function getVersion(
   { id, version }: { id: string; version: number },
 ): Promise<VersionDetail> {
   const [row, previousRow] = await database
-    .select({ procedure: procedureVersions.document, author_name: users.display_name })
+    .select({ procedure: procedureVersions.document })
     .from(procedureVersions)
-    .innerJoin(users, eq(users.id, procedureVersions.published_by))
     .where(and(matchVersions(siteId, id), lte(procedureVersions.version, version)))
     .orderBy(desc(procedureVersions.version))
     .limit(2);

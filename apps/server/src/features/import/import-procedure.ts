@@ -46,7 +46,7 @@ export async function previewProcedureImport(
       ? {
           revision: existing.revision,
           version: existing.published?.version ?? null,
-          draft_author_name: existing.draft?.author_name ?? null,
+          draft_author_name: existing.last_edit?.author_name ?? null,
         }
       : null,
     changes: existing && isValid ? diffDrafts(existing, { content, assets }) : [],
@@ -77,7 +77,7 @@ export async function importProcedure(
     action: 'imported',
     record_type: 'procedure',
     record_id: id,
-    old_content: existing?.draft ? existing.content : null,
+    old_content: existing?.has_draft ? existing.content : null,
     new_content: { code: content.code, title: content.title },
   });
   return id;

@@ -4,8 +4,8 @@ import {
   attributeNameSchema,
   type AssetInput,
 } from '@gaugewalk/domain/console/assets';
-import type { AssetChange, AssetImport, CellError } from '@gaugewalk/domain/console/import';
-import { diffFields } from '@gaugewalk/domain/console/procedure-diff';
+import type { AssetImport, CellError } from '@gaugewalk/domain/console/import';
+import { diffFields, type Change } from '@gaugewalk/domain/console/procedure-diff';
 
 import { MAX_PREVIEW_ITEM_COUNT, summarizeErrors } from './import-errors';
 import { SpreadsheetError } from './spreadsheet/limits';
@@ -35,7 +35,7 @@ export function planAssetImport(
   const errors = [...table.errors, ...findDuplicateTags(table)];
   const additions: AssetImportPlan['additions'] = [];
   const updates: AssetImportPlan['updates'] = [];
-  const changes: AssetChange[] = [];
+  const changes: Change[] = [];
   let unchangedCount = 0;
 
   for (const row of table.rows) {
@@ -48,9 +48,11 @@ export function planAssetImport(
       continue;
     }
 
-    const before = existing ? describeAsset(existing, table) : { Name: input.name };
-    const fields = diffFields(before, describeAsset(input, table));
-    const change = { row: row.number, tag_code: input.tag_code, name: input.name, fields };
+    const fields = existing
+      ? diffFields(describeAsset(existing, table), describeAsset(input, table))
+      : [];
+    const detail = [input.tag_code, input.type, input.location].filter(Boolean).join(' · ');
+    const change = { id: `row-${row.number}`, title: input.name, detail, fields };
     if (existing === undefined) {
       additions.push(input);
       changes.push({ ...change, kind: 'added' });

@@ -1,0 +1,60 @@
+import type { FieldChange, Change } from '@gaugewalk/domain/console/procedure-diff';
+import { mdiArrowRight } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+
+import { Badge } from '../../../components/badge';
+import { Button } from '../../../components/button';
+import { Icon } from '../../../components/icon';
+
+const INITIAL_CHANGE_COUNT = 20;
+
+const BADGES_BY_KIND = {
+  added: <Badge tone="success">Added</Badge>,
+  changed: <Badge tone="primary">Changed</Badge>,
+  removed: <Badge tone="warning">Removed</Badge>,
+};
+
+export function ChangeList({ changes }: { changes: readonly Change[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleChanges = isExpanded ? changes : changes.slice(0, INITIAL_CHANGE_COUNT);
+
+  return (
+    <div>
+      <ul className="divide-muted divide-y">
+        {visibleChanges.map(({ id, kind, title, detail, fields }) => (
+          <li key={id} className="flex items-start gap-3 py-2.5 first:pt-0 last:pb-0">
+            <div className="w-20 shrink-0">{BADGES_BY_KIND[kind]}</div>
+            <div className="min-w-0 pt-0.5 wrap-anywhere">
+              <span className="mr-2 font-semibold">{title}</span>{' '}
+              <span className="text-muted-foreground text-sm">{detail}</span>
+              {fields.map((field) => (
+                <FieldChangeLine key={field.label} {...field} />
+              ))}
+            </div>
+          </li>
+        ))}
+      </ul>
+      {visibleChanges.length < changes.length && (
+        <Button variant="ghost" size="small" className="mt-3" onClick={() => setIsExpanded(true)}>
+          Show {changes.length - visibleChanges.length} more
+        </Button>
+      )}
+    </div>
+  );
+}
+
+function FieldChangeLine({ label, before, after }: FieldChange): ReactNode {
+  return (
+    <p className="mt-0.5">
+      <span className="text-muted-foreground">{label}: </span>
+      {before && (
+        <>
+          <del className="text-muted-foreground">{before}</del>
+          <Icon path={mdiArrowRight} className="text-muted-foreground mx-1.5 inline size-4" />
+          <span className="sr-only"> becomes </span>
+        </>
+      )}
+      <ins className="font-semibold no-underline">{after || 'None'}</ins>
+    </p>
+  );
+}

@@ -1,0 +1,47 @@
+import { idParamsSchema } from '@gaugewalk/domain/console/paging';
+import { newProcedureSchema, type NewProcedure } from '@gaugewalk/domain/console/procedures';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useNavigate } from 'react-router';
+
+import { hasErrorCode, requestJson } from '../../../api/client';
+import { TextField } from '../../../components/fields';
+import { FormDialog } from '../../../components/form-dialog';
+
+export function NewProcedureDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const navigate = useNavigate();
+  const { register, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(newProcedureSchema),
+    defaultValues: { code: '', title: '' },
+  });
+  const creation = useMutation({
+    mutationFn: (input: NewProcedure) => requestJson(idParamsSchema, 'POST', '/procedures', input),
+    onSuccess: ({ id }) => navigate(`/procedures/${id}/edit`),
+    onError: (error) => {
+      if (hasErrorCode(error, 'procedure_code_taken')) setError('code', { message: error.message });
+    },
+  });
+
+  return (
+    <FormDialog
+      title="New procedure"
+      description="It stays a draft until you publish it."
+      submitLabel="Create draft"
+      onSubmit={handleSubmit((input) => creation.mutate(input))}
+      isDirty={formState.isDirty}
+      isPending={creation.isPending}
+      error={hasErrorCode(creation.error, 'procedure_code_taken') ? null : creation.error}
+      onClose={onClose}
+    >
+      <TextField
+        label="Code"
+        hint="Short and unique, such as PR-101."
+        error={formState.errors.code?.message}
+        {...register('code')}
+      />
+      <TextField label="Title" error={formState.errors.title?.message} {...register('title')} />
+    </FormDialog>
+  );
+}

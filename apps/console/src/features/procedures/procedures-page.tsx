@@ -1,0 +1,149 @@
+import { formatCount } from '@gaugewalk/domain';
+import { describeSchedule } from '@gaugewalk/domain/console/procedure-descriptions';
+import { procedurePageSchema, type ProcedureSummary } from '@gaugewalk/domain/console/procedures';
+import { mdiClipboardTextOutline, mdiMagnify, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+
+import { usePagedList } from '../../api/use-paged-list';
+import { Badge } from '../../components/badge';
+import { Button, ButtonLink } from '../../components/button';
+import { Page } from '../../components/page';
+import { PagedTable } from '../../components/paged-table';
+import { SearchField } from '../../components/search-field';
+import { SegmentedControl } from '../../components/segmented-control';
+import { EmptyState } from '../../components/states';
+import { CellText, RowLink, type Column } from '../../components/table';
+import { Toolbar } from '../../components/toolbar';
+import { useSiteTime } from '../../hooks/use-site-time';
+import { useUrlFilters } from '../../hooks/use-url-filters';
+import { NewProcedureDialog } from './components/new-procedure-dialog';
+import { VersionBadge } from './components/version-badge';
+
+const STATUS_OPTIONS = [
+  { value: 'active', label: 'Active' },
+  { value: 'draft', label: 'Drafts' },
+  { value: 'retired', label: 'Retired' },
+];
+
+export function ProceduresPage(): ReactNode {
+  const [filters, setFilters] = useUrlFilters({ search: '', status: 'active' });
+  const list = usePagedList(procedurePageSchema, '/procedures', filters);
+  const [isCreating, setIsCreating] = useState(false);
+  const { formatTime } = useSiteTime();
+
+  const columns: Column<ProcedureSummary>[] = [
+    { header: 'Procedure', render: renderTitle },
+    {
+      header: 'Schedule',
+      render: ({ schedule }) =>
+        schedule ? describeSchedule(schedule) : <span className="text-muted-foreground">None</span>,
+    },
+    {
+      header: 'Size',
+      className: 'whitespace-nowrap',
+      render: ({ node_count, task_count }) =>
+        `${formatCount(node_count, 'node')}, ${formatCount(task_count, 'task')}`,
+    },
+    {
+      header: 'Changed',
+      className: 'text-muted-foreground whitespace-nowrap',
+      render: (procedure) => formatTime(procedure.changed_at),
+    },
+    { header: 'Status', render: renderStatus },
+  ];
+
+  return (
+    <Page
+      title="Procedures"
+      subtitle="The rounds that operators download to their phones"
+      actions={
+        <>
+          <ButtonLink to="/procedures/import" icon={mdiTrayArrowUp}>
+            Import
+          </ButtonLink>
+          <Button variant="primary" icon={mdiPlus} onClick={() => setIsCreating(true)}>
+            New procedure
+          </Button>
+        </>
+      }
+    >
+      <Toolbar>
+        <SearchField
+          label="Search by code or title"
+          value={filters.search}
+          onChange={(search) => setFilters({ search })}
+        />
+        <SegmentedControl
+          label="Status"
+          value={filters.status}
+          options={STATUS_OPTIONS}
+          onChange={(status) => setFilters({ status })}
+        />
+      </Toolbar>
+      <PagedTable
+        label="Procedures"
+        list={list}
+        columns={columns}
+        getRowKey={(procedure) => procedure.id}
+        empty={<NoProcedures {...filters} onCreate={() => setIsCreating(true)} />}
+      />
+      {isCreating && <NewProcedureDialog onClose={() => setIsCreating(false)} />}
+    </Page>
+  );
+}
+
+function renderTitle({ id, code, title, version }: ProcedureSummary): ReactNode {
+  const path = version === null ? `/procedures/${id}/edit` : `/procedures/${id}`;
+  return <CellText title={<RowLink to={path}>{title || 'Untitled'}</RowLink>} detail={code} />;
+}
+
+function renderStatus({ version, retired, has_draft }: ProcedureSummary): ReactNode {
+  return (
+    <div className="flex gap-1.5">
+      {version !== null && <VersionBadge version={version} retired={retired} />}
+      {has_draft && <Badge tone="warning">Draft</Badge>}
+    </div>
+  );
+}
+
+interface NoProceduresProps {
+  search: string;
+  status: string;
+  onCreate: () => void;
+}
+
+function NoProcedures({ search, status, onCreate }: NoProceduresProps): ReactNode {
+  if (search !== '') {
+    return (
+      <EmptyState
+        icon={mdiMagnify}
+        title={`Nothing matches “${search}”`}
+        description="Try another code or title, or another status."
+      />
+    );
+  }
+  if (status !== 'active') {
+    return (
+      <EmptyState
+        icon={mdiClipboardTextOutline}
+        title={status === 'draft' ? 'No drafts' : 'No retired procedures'}
+        description="Choose Active to see the procedures in use."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={mdiClipboardTextOutline}
+      title="No procedures yet"
+      description="Write your first round here, or bring it in from a spreadsheet."
+      action={
+        <>
+          <ButtonLink to="/procedures/import">Use a spreadsheet</ButtonLink>
+          <Button variant="primary" onClick={onCreate}>
+            Write a procedure
+          </Button>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,217 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, expectNoSeriousViolations, test } from './support';
+
+function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+function getField(page: Page, label: string): Locator {
+  return page.getByLabel(label, { exact: true });
+}
+
+async function waitUntilSaved(page: Page): Promise<void> {
+  await expect(page.getByText('Draft saved')).toBeVisible();
+}
+
+/** Leaves the editor open on a saved draft with one node and a reading from 10 to 50 psi. */
+async function createDraft(page: Page): Promise<void> {
+  await page.goto('/console/procedures');
+  await getButton(page, 'New procedure').click();
+  await getField(page, 'Code').fill('PR-900');
+  await getField(page, 'Title').fill('Night round');
+  await getButton(page, 'Create draft').click();
+  await getButton(page, 'Add node').click();
+  await getField(page, 'Asset').click();
+  await page.getByRole('searchbox').fill('P-12');
+  await getButton(page.getByRole('dialog'), /P-12 /).first().click();
+  await getButton(page, 'Add task').click();
+  await getField(page, 'Prompt').fill('Suction pressure');
+  await getField(page, 'Unit').fill('psi');
+  await getField(page, 'Minimum').fill('10');
+  await getField(page, 'Maximum').fill('50');
+  await waitUntilSaved(page);
+}
+
+async function publishVersion(page: Page, version: number): Promise<void> {
+  await getButton(page, 'Publish').click();
+  await getButton(page, `Publish version ${version}`).click();
+  await expect(page.getByRole('heading', { name: 'Versions' })).toBeVisible();
+}
+
+async function openReading(page: Page): Promise<void> {
+  await getButton(page, /^Suction pressure/).click();
+}
+
+async function editPublishedReading(page: Page): Promise<void> {
+  await publishVersion(page, 1);
+  await page.getByRole('link', { name: 'Edit' }).click();
+  await openReading(page);
+}
+
+async function openSecondEditor(page: Page): Promise<Page> {
+  const secondPage = await page.context().newPage();
+  await secondPage.goto(page.url());
+  await openReading(secondPage);
+  return secondPage;
+}
+
+async function addDependentTask(page: Page): Promise<void> {
+  await getButton(page, 'Add task').click();
+  await getField(page, 'Prompt').fill('Strainer');
+  await page.getByRole('radio', { name: 'Pick-list' }).click();
+  await getField(page, 'Choice 1').fill('Clean');
+  await getField(page, 'Choice 2').fill('Blocked');
+  await getButton(page, 'Blocked').click();
+  await getField(page, 'Show this task').selectOption('When “Suction pressure” is out of limit');
+}
+
+test.beforeEach(({ consolePage }) => createDraft(consolePage));
+
+test('a procedure with a schedule and a condition is published as written', async ({ page }) => {
+  await addDependentTask(page);
+  await getButton(page, /^Details and schedule/).click();
+  await getField(page, 'This round is due at set times').check();
+  await getField(page, 'Time 1').fill('22:00');
+  await getButton(page, 'Sun').click();
+
+  await publishVersion(page, 1);
+
+  await expect(page.getByText('Mon, Tue, Wed, Thu, Fri, Sat at 22:00')).toBeVisible();
+  await expect(page.getByText('Clean / Blocked · abnormal: Blocked')).toBeVisible();
+  await expect(page.getByText('shown when “Suction pressure” is out of limit')).toBeVisible();
+});
+
+test('the editor and the published page have no serious accessibility violations', async ({
+  page,
+}) => {
+  await addDependentTask(page);
+  await expectNoSeriousViolations(page);
+
+  await publishVersion(page, 1);
+  await expectNoSeriousViolations(page);
+});
+
+test('an ambiguous limit gets its message beside the field', async ({ page }) => {
+  await getField(page, 'Maximum').fill('1,234');
+
+  await expect(getField(page, 'Maximum')).toHaveAccessibleDescription(/1\.234 or 1234/);
+});
+
+test('moving a task above the one it depends on blocks publishing', async ({ page }) => {
+  await addDependentTask(page);
+  await getButton(page, 'Move task up').last().click();
+
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByRole('dialog')).toContainText('“Suction pressure” must come before');
+});
+
+test('dragging a task onto another takes its position', async ({ page }) => {
+  await addDependentTask(page);
+
+  await getButton(page, /^Strainer/).dragTo(getButton(page, /^Suction pressure/));
+
+  const taskRows = page.getByRole('list', { name: 'Tasks' }).getByRole('listitem');
+  await expect(taskRows).toContainText([/^Strainer/, /^Suction pressure/]);
+});
+
+test('leaving straight after typing saves the draft first', async ({ page }) => {
+  await getField(page, 'Maximum').fill('45');
+
+  await page.getByRole('main').getByRole('link', { name: 'Procedures' }).click();
+  await page.getByRole('link', { name: 'Night round' }).click();
+
+  await expect(getButton(page, /^Suction pressure/)).toContainText('10–45 psi');
+});
+
+test('a change made offline is saved when the connection returns', async ({
+  page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_INTERNET_DISCONNECTED/);
+  await page.context().setOffline(true);
+  await getField(page, 'Maximum').fill('45');
+  await expect(page.getByText('Your latest changes are not saved')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await waitUntilSaved(page);
+  await page.reload();
+
+  await expect(getButton(page, /^Suction pressure/)).toContainText('10–45 psi');
+});
+
+test('when two editors change one draft, the second can keep both changes', async ({
+  page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 409/);
+  const secondPage = await openSecondEditor(page);
+  await getField(page, 'Minimum').fill('15');
+  await waitUntilSaved(page);
+
+  await getField(secondPage, 'Maximum').fill('45');
+  await getButton(secondPage, 'Keep both').click();
+  await waitUntilSaved(secondPage);
+  await page.reload();
+
+  await expect(getButton(page, /^Suction pressure/)).toContainText('15–45 psi');
+});
+
+test('when someone discards the draft being edited, it can be saved as a new one', async ({
+  page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 404/);
+  const secondPage = await openSecondEditor(page);
+  const discardedUrl = page.url();
+  await getButton(page, 'Discard draft').click();
+  await getButton(page.getByRole('dialog'), 'Discard draft').click();
+  await expect(page.getByText('Draft discarded').first()).toBeVisible();
+
+  await getField(secondPage, 'Maximum').fill('45');
+  await getButton(secondPage, 'Save as a new draft').click();
+  await expect(secondPage).not.toHaveURL(discardedUrl);
+  await secondPage.reload();
+
+  await expect(getButton(secondPage, /^Suction pressure/)).toContainText('10–45 psi');
+});
+
+test('after a second version, the first can still be read', async ({ page }) => {
+  await editPublishedReading(page);
+  await getField(page, 'Maximum').fill('40');
+  await publishVersion(page, 2);
+
+  await page.getByRole('link', { name: /^Version 1/ }).click();
+
+  await expect(page.getByText('10–50 psi')).toBeVisible();
+});
+
+test('a changed unit is warned about, and can start a new history', async ({ page, runSql }) => {
+  await editPublishedReading(page);
+  await getField(page, 'Unit').fill('bar');
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('“Suction pressure” changes from psi to bar.')).toBeVisible();
+
+  await getButton(page, 'Start a new history').click();
+  await getButton(page, 'Publish version 2').click();
+  await expect(page.getByRole('heading', { name: 'Versions' })).toBeVisible();
+
+  const taskIds = await runSql(
+    `select distinct task_id from task_versions
+     join procedures on procedures.id = procedure_id where code = 'PR-900'`,
+  );
+  expect(taskIds).toHaveLength(2);
+});
+
+test('retiring and restoring each add a version', async ({ page }) => {
+  await publishVersion(page, 1);
+
+  for (const action of ['Retire', 'Restore']) {
+    await getButton(page, action).click();
+    await getButton(page.getByRole('dialog'), action).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await expect(page.getByRole('link', { name: /^Version \d/ })).toHaveCount(3);
+});
