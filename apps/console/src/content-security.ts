@@ -1,8 +1,7 @@
 import { setNonce } from 'get-nonce';
 import { z } from 'zod';
 
-// The policy forbids `new Function`. Zod reads this option when a schema is created, so this
-// module is the entry point's first import.
+// The policy forbids `new Function`, which Zod would otherwise probe for.
 z.config({ jitless: true });
 
 // Radix locks scrolling behind a dialog with a <style> element, which needs the page's nonce.

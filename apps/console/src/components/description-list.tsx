@@ -6,7 +6,7 @@ interface DescriptionListProps {
 
 export function DescriptionList({ items }: DescriptionListProps): ReactNode {
   return (
-    <dl className="grid grid-cols-[fit-content(40%)_minmax(0,1fr)] gap-x-6 gap-y-2.5">
+    <dl className="grid grid-cols-[fit-content(40%)_minmax(0,1fr)] items-baseline gap-x-6 gap-y-2.5">
       {items.map(({ label, value }, itemIndex) => (
         <Fragment key={itemIndex}>
           <dt className="text-muted-foreground wrap-anywhere">{label}</dt>

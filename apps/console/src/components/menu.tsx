@@ -1,7 +1,7 @@
 import { mdiDotsHorizontal } from '@mdi/js';
 import { clsx } from 'clsx';
 import { DropdownMenu } from 'radix-ui';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { IconButton } from './button';
 import { Icon } from './icon';
@@ -15,10 +15,18 @@ export interface MenuItem {
 }
 
 export function Menu({ label, items }: { label: string; items: MenuItem[] }): ReactNode {
+  const triggerRef = useRef<HTMLButtonElement>(null);
+
+  /** The trigger takes focus first, so that a dialog opened by the item returns focus to it. */
+  function selectItem(item: MenuItem): void {
+    triggerRef.current?.focus();
+    item.onSelect();
+  }
+
   return (
     <DropdownMenu.Root modal={false}>
       <DropdownMenu.Trigger asChild>
-        <IconButton icon={mdiDotsHorizontal} label={label} />
+        <IconButton ref={triggerRef} icon={mdiDotsHorizontal} label={label} />
       </DropdownMenu.Trigger>
       <DropdownMenu.Portal>
         <DropdownMenu.Content
@@ -30,7 +38,7 @@ export function Menu({ label, items }: { label: string; items: MenuItem[] }): Re
             <DropdownMenu.Item
               key={item.label}
               disabled={item.disabled}
-              onSelect={item.onSelect}
+              onSelect={() => selectItem(item)}
               className={clsx(
                 'data-highlighted:bg-muted flex h-10 cursor-pointer items-center gap-2.5 rounded-lg px-3 font-semibold outline-none data-disabled:cursor-default data-disabled:opacity-50',
                 item.isDestructive && 'text-danger',

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       value={value}
       onValueChange={onChange}
-      className="bg-muted flex w-fit max-w-full flex-wrap rounded-xl p-1"
+      className="bg-muted flex h-fit w-fit max-w-full flex-wrap rounded-xl p-1"
     >
       {options.map((option) => (
         <RadioGroup.Item

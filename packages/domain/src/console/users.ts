@@ -21,7 +21,11 @@ export const newPasswordSchema = createTextSchema(MAX_PASSWORD_LENGTH).min(
 
 export const userProfileSchema = z.object({
   display_name: nameSchema.min(1, 'Enter a name.'),
-  email: emailSchema.regex(z.regexes.unicodeEmail, 'Enter an email such as name@example.com.'),
+  email: z
+    .string()
+    .trim()
+    .regex(z.regexes.unicodeEmail, 'Enter an email such as name@example.com.')
+    .pipe(emailSchema),
   role: roleSchema,
 });
 export type UserProfile = z.infer<typeof userProfileSchema>;

@@ -151,7 +151,8 @@ function LinkedNodesCard({ asset }: { asset: AssetDetail }): ReactNode {
               />
               {!matchesTagCode(node.tag_code, asset.tag_code) && (
                 <span className="text-muted-foreground text-right text-sm">
-                  Own tag <TagCode code={node.tag_code} />
+                  <span className="mr-2">Own tag</span>
+                  <TagCode code={node.tag_code} />
                 </span>
               )}
             </li>

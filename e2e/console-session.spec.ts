@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectNoSeriousViolations, OPERATOR, SUPERVISOR, test } from './support';
+
+async function signIn(page: Page, { email, password }: typeof SUPERVISOR): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+test('signing in at a link opens the linked page with its filters', async ({ page }) => {
+  await page.goto('/console/assets?search=boiler');
+
+  await signIn(page, SUPERVISOR);
+
+  await expect(page.getByRole('searchbox')).toHaveValue('boiler');
+});
+
+test('an operator is told that the console is for supervisors', async ({
+  page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 403/);
+  await page.goto('/console/');
+
+  await signIn(page, OPERATOR);
+
+  await expect(page.getByRole('alert')).toContainText('The console is for supervisors');
+  await expectNoSeriousViolations(page);
+});
+
+test('signing out returns to sign-in', async ({ consolePage: page }) => {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a form keeps its input through an expired session', async ({
+  consolePage: page,
+  runSql,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 401/);
+  await page.goto('/console/assets?search=spare');
+  await page.getByRole('button', { name: 'Add asset' }).click();
+  const dialog = page.getByRole('dialog', { name: 'Add asset' });
+  await dialog.getByLabel('Name').fill('Spare pump');
+  await dialog.getByLabel('Tag').fill('SP-1');
+  await runSql('delete from sessions');
+  await dialog.getByRole('button', { name: 'Add asset' }).click();
+
+  await signIn(page, SUPERVISOR);
+  await dialog.getByRole('button', { name: 'Add asset' }).click();
+
+  await expect(page.getByRole('link', { name: 'Spare pump' })).toBeVisible();
+});
+
+test('a list that failed to load offers to try again', async ({
+  consolePage: page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await page.route('**/api/users*', (route) => route.abort());
+  await page.goto('/console/users');
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached', {
+    timeout: 30_000,
+  });
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('table', { name: 'Users' })).toBeVisible();
+});
+
+test('an unknown address shows the not-found page', async ({ consolePage: page }) => {
+  await page.goto('/console/missing');
+
+  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
