@@ -70,6 +70,10 @@ export class FakeDatabaseFiles implements DatabaseFiles {
     this.failsNextWrite = true;
   }
 
+  cancelWriteFailure(): void {
+    this.failsNextWrite = false;
+  }
+
   /** Fails the next query whose SQL matches `pattern`. */
   failNextRead(pattern = /./): void {
     this.failingReadPattern = pattern;

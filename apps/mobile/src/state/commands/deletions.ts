@@ -2,7 +2,7 @@ import { isNoteRequired } from '@gaugewalk/domain';
 
 import type { RecordType } from '../../api/sync-api';
 import { CommandError } from '../command-result';
-import { isUnsynced, type Note, type SyncFields } from '../records';
+import { isUnsynced, type Deletion, type Note, type SyncFields } from '../records';
 import type { RootState } from '../reducer';
 import { selectDrafts } from '../selectors/entries';
 import { getNotes, getPhotos } from '../selectors/indexes';
@@ -17,22 +17,35 @@ export function assertUnsynced(record: SyncFields): void {
   }
 }
 
+/** Lists the record with its notes, and the photos of both. */
+function listRecordTree(state: RootState, type: RecordType, id: string): Deletion[] {
+  return [
+    { id, type },
+    ...getPhotos(state.photos, id).flatMap((photo) => listRecordTree(state, 'photo', photo.id)),
+    ...getNotes(state.notes, id).flatMap((note) => listRecordTree(state, 'note', note.id)),
+  ];
+}
+
 /** Removes the record from this phone, with its notes, photos and drafts. */
 export function removeRecordTree(transaction: Transaction, type: RecordType, id: string): void {
-  const { state } = transaction;
-  transaction.remove(RECORD_TABLE_NAMES[type], id);
-  transaction.remove('drafts', id);
-  for (const photo of getPhotos(state.photos, id)) transaction.remove('photos', photo.id);
-  for (const note of getNotes(state.notes, id)) removeRecordTree(transaction, 'note', note.id);
-  for (const draft of selectDrafts(state, 'note')) {
+  for (const record of listRecordTree(transaction.state, type, id)) {
+    transaction.remove(RECORD_TABLE_NAMES[record.type], record.id);
+    transaction.remove('drafts', record.id);
+  }
+  for (const draft of selectDrafts(transaction.state, 'note')) {
     if (draft.fields.parent_id === id) transaction.remove('drafts', draft.id);
   }
 }
 
-/** Also queues a `DELETE`: the server may hold a record whose acknowledgement was lost. */
+/**
+ * Also queues `DELETE`s, as the server may hold records whose acknowledgement was lost. Each child
+ * gets its own: the server cannot trace a photo to a result while the note between is missing.
+ */
 export function deleteRecord(transaction: Transaction, type: RecordType, id: string): void {
   removeRecordTree(transaction, type, id);
-  transaction.put('deletions', id, { id, type });
+  for (const deletion of listRecordTree(transaction.state, type, id)) {
+    transaction.put('deletions', deletion.id, deletion);
+  }
 }
 
 function deleteEntry(transaction: Transaction, type: RecordType, id: string): void {

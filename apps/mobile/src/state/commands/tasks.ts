@@ -8,6 +8,7 @@ import {
 
 import { createFieldError, requireFound } from '../command-result';
 import { isUnsynced, type TaskResult } from '../records';
+import { selectDrafts } from '../selectors/entries';
 import { getNotes } from '../selectors/indexes';
 import { selectRunProgress, selectTaskInput } from '../selectors/runs';
 import { createCommand, createInputCommand, type Command } from '../store';
@@ -46,7 +47,13 @@ export function discardTaskInput({ runId, taskId }: TaskReference): Command {
   return createCommand((transaction) => {
     const input = selectTaskInput(transaction.state, runId, taskId);
     if (!input) return;
-    if (input.corrected_result_id === null && hasNotesWithoutResult(transaction, input)) {
+    const hasNoteDraft = selectDrafts(transaction.state, 'note').some(
+      (draft) => draft.fields.parent_id === input.result_id,
+    );
+    const isIdInUse =
+      !(input.result_id in transaction.state.results) &&
+      (hasNoteDraft || hasNotesWithoutResult(transaction, input));
+    if (input.corrected_result_id === null && isIdInUse) {
       putTaskInput(transaction, { ...input, text: '' });
     } else {
       cancelTaskInput(transaction, input);

@@ -1,4 +1,4 @@
-import type { Procedure, ProcedureNode, Task } from '@gaugewalk/domain';
+import { groupByKey, type Procedure, type ProcedureNode, type Task } from '@gaugewalk/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { isUnsynced, type Note, type Photo, type SyncFields, type TaskResult } from '../records';
@@ -7,20 +7,6 @@ import type { Table } from '../tables';
 // Each index is computed once for a given table object, and is collected with it.
 
 export const NO_ROWS: never[] = [];
-
-export function groupBy<Row, Key>(
-  rows: readonly Row[],
-  getKey: (row: Row) => Key,
-): Map<Key, Row[]> {
-  const groups = new Map<Key, Row[]>();
-  for (const row of rows) {
-    const key = getKey(row);
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  }
-  return groups;
-}
 
 /** Compares UTC timestamps, which sort as strings. */
 export function compareTimestamps(first: string, second: string): number {
@@ -38,15 +24,15 @@ export function mergeById<Row extends { id: string }>(
 }
 
 export const indexResultsByRunId = weakMapMemoize((results: Table<TaskResult>) =>
-  groupBy(Object.values(results), (result) => result.run_id),
+  groupByKey(Object.values(results), (result) => result.run_id),
 );
 
 export const indexNotesByParentId = weakMapMemoize((notes: Table<Note>) =>
-  groupBy(Object.values(notes), (note) => note.parent_id),
+  groupByKey(Object.values(notes), (note) => note.parent_id),
 );
 
 export const indexPhotosByParentId = weakMapMemoize((photos: Table<Photo>) =>
-  groupBy(
+  groupByKey(
     Object.values(photos).sort((first, second) => first.order - second.order),
     (photo) => photo.parent_id,
   ),

@@ -1,4 +1,9 @@
-import { getRunProgress, indexEffectiveResults, type Procedure } from '@gaugewalk/domain';
+import {
+  getRunProgress,
+  groupByKey,
+  indexEffectiveResults,
+  type Procedure,
+} from '@gaugewalk/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
@@ -17,7 +22,6 @@ import {
   compareTimestamps,
   getNotes,
   getUnsyncedRows,
-  groupBy,
   indexResultsByRunId,
   mergeById,
   NO_ROWS,
@@ -36,7 +40,7 @@ const selectUnsyncedRunIds = createSelector(
     const noteResults = [...getUnsyncedRows(notes), ...photoNotes].flatMap(
       (note) => results[note.parent_id] ?? [],
     );
-    return groupBy([...getUnsyncedRows(results), ...noteResults], (result) => result.run_id);
+    return groupByKey([...getUnsyncedRows(results), ...noteResults], (result) => result.run_id);
   },
 );
 

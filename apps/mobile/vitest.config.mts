@@ -8,6 +8,7 @@ export default defineProject({
       'src/{api,storage,state,sync,session}/**/*.test.ts',
       'test/{contract,simulation}/**/*.test.ts',
     ],
+    setupFiles: ['../../dev/server/test-environment.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+
+import { FakeDatabaseFiles } from '../../../test/fake-database-files';
+import { NewerSchemaError, openConnection } from '../connection';
+import { ACCOUNT_MIGRATIONS } from '../migrations';
+import { openRecordStorage } from '../record-storage';
+
+async function openStorage(files: FakeDatabaseFiles, migrations = ACCOUNT_MIGRATIONS) {
+  const connection = await openConnection(files, 'test.db', migrations);
+  const storage = await openRecordStorage(connection);
+  function save(logs: Record<string, object>): Promise<void> {
+    storage.stage({ logs });
+    return storage.commit();
+  }
+  return { ...storage, connection, save };
+}
+
+test('a commit writes only the records whose reference changed', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  const unchanged = { text: 'A' };
+  await storage.save({ a: unchanged, b: { text: 'B' } });
+  files.statements.length = 0;
+
+  await storage.save({ a: unchanged, b: { text: 'Edited' } });
+
+  expect(files.statements).toHaveLength(1);
+});
+
+test('a record that leaves the state is deleted from disk', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  await storage.save({ a: { text: 'A' } });
+  await storage.save({});
+  expect((await openStorage(files)).loadedTables).toEqual({});
+});
+
+test('of overlapping commits, the newest state wins', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  const firstCommit = storage.save({ a: { text: 'Old' } });
+  await Promise.resolve();
+  await Promise.all([firstCommit, storage.save({ a: { text: 'New' } })]);
+  expect((await openStorage(files)).loadedTables).toEqual({ logs: { a: { text: 'New' } } });
+});
+
+test('a commit on a full disk rejects with that cause', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  files.isDiskFull = true;
+  await expect(storage.save({ a: {} })).rejects.toThrow('disk is full');
+});
+
+test('the commit after a failed one writes its rows too', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  files.failNextWrite();
+  await storage.save({ a: { text: 'A' } }).catch(() => undefined);
+  await storage.commit();
+  expect((await openStorage(files)).loadedTables).toEqual({ logs: { a: { text: 'A' } } });
+});
+
+test('an unreadable row is quarantined, and the others load', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  await storage.save({ a: { text: 'A' }, b: { text: 'B' } });
+  await storage.connection.query(`UPDATE records SET json = '{"text":' WHERE key = 'b'`);
+
+  const reopened = await openStorage(files);
+
+  expect(reopened).toMatchObject({ loadedTables: { logs: { a: {} } }, quarantinedCount: 1 });
+  expect(await reopened.connection.query('SELECT json FROM quarantined_records')).toEqual([
+    { json: '{"text":' },
+  ]);
+});
+
+test('a failed migration leaves the database as it was', async () => {
+  const files = new FakeDatabaseFiles();
+  await (await openStorage(files)).save({ a: { text: 'A' } });
+  const brokenMigration = 'DELETE FROM records; SELECT * FROM missing_table';
+
+  await expect(openStorage(files, [...ACCOUNT_MIGRATIONS, brokenMigration])).rejects.toThrow();
+
+  expect((await openStorage(files)).loadedTables).toEqual({ logs: { a: { text: 'A' } } });
+});
+
+test('a database with a newer schema is refused', async () => {
+  const files = new FakeDatabaseFiles();
+  await openStorage(files, [...ACCOUNT_MIGRATIONS, 'CREATE TABLE later (id TEXT)']);
+  await expect(openStorage(files)).rejects.toBeInstanceOf(NewerSchemaError);
+});

@@ -1,0 +1,119 @@
+import type { Procedure } from '@gaugewalk/domain';
+
+import {
+  addDraftPhoto,
+  openEditDraft,
+  openLogDraft,
+  openNoteDraft,
+  openWorkOrderDraft,
+  saveDraft,
+  saveResult,
+  startRun,
+  unlockNode,
+  updateDraft,
+  type DraftFieldsByType,
+  type DraftType,
+  type TaskReference,
+} from '../src/state';
+import { buildAsset, buildProcedure, buildPumpRound } from './builders';
+import { createSignedInApp, type SignedInApp } from './signed-in-app';
+
+export interface StartedRun {
+  runId: string;
+  /** The tasks of all nodes, in order. */
+  tasks: TaskReference[];
+  getTask(index: number): TaskReference;
+  getNodeId(index: number): string;
+}
+
+function getElement<Element>(elements: readonly Element[], index: number): Element {
+  const element = elements[index];
+  if (element === undefined) throw new Error(`No element at index ${index}`);
+  return element;
+}
+
+/** Starts a run of `procedure` and unlocks its first `unlockedCount` nodes. */
+export async function startUnlockedRun(
+  app: SignedInApp,
+  procedure: Procedure,
+  unlockedCount = procedure.nodes.length,
+): Promise<StartedRun> {
+  const runId = await app.execute(startRun(procedure.id));
+  for (const { id: nodeId, tag_code: code } of procedure.nodes.slice(0, unlockedCount)) {
+    await app.execute(unlockNode({ runId, nodeId, code, method: 'camera' }));
+  }
+  const tasks = procedure.nodes.flatMap((node) =>
+    node.tasks.map(({ id }) => ({ runId, taskId: id })),
+  );
+  return {
+    runId,
+    tasks,
+    getTask: (index) => getElement(tasks, index),
+    getNodeId: (index) => getElement(procedure.nodes, index).id,
+  };
+}
+
+export async function createAppInRun(
+  procedure = buildPumpRound(),
+  unlockedCount?: number,
+): Promise<SignedInApp & StartedRun> {
+  const app = await createSignedInApp({ procedures: [procedure] });
+  return { ...app, ...(await startUnlockedRun(app, procedure, unlockedCount)) };
+}
+
+/** An open run of one node with `readingCount` number tasks, each with a pending result. */
+export async function createAppWithReadings(
+  readingCount: number,
+): Promise<SignedInApp & StartedRun & { resultIds: string[] }> {
+  const tasks = Array.from({ length: readingCount }, () => ({}));
+  const app = await createAppInRun(buildProcedure({ nodes: [{ tasks }] }));
+  const resultIds = [];
+  for (const task of app.tasks) {
+    resultIds.push((await app.execute(saveResult({ ...task, value: '30' }))).id);
+  }
+  return { ...app, resultIds };
+}
+
+export function addPhoto(app: SignedInApp, draftId: string): Promise<string> {
+  return app.execute(addDraftPhoto(draftId, app.services.photoFiles.createTemporaryImage()));
+}
+
+async function finishDraft(app: SignedInApp, id: string, photoCount: number): Promise<string> {
+  for (let index = 0; index < photoCount; index += 1) await addPhoto(app, id);
+  await app.execute(saveDraft(id));
+  return id;
+}
+
+export async function addLog(
+  app: SignedInApp,
+  fields: Partial<DraftFieldsByType['log']> = {},
+  photoCount = 0,
+): Promise<string> {
+  const id = await app.execute(openLogDraft({ text: 'Floor is wet.', ...fields }));
+  return finishDraft(app, id, photoCount);
+}
+
+export async function addNote(app: SignedInApp, resultId: string, photoCount = 0): Promise<string> {
+  const fields = {
+    parent_type: 'task_result',
+    parent_id: resultId,
+    text: 'Checked twice.',
+  } as const;
+  return finishDraft(app, await app.execute(openNoteDraft(fields)), photoCount);
+}
+
+export async function addWorkOrder(app: SignedInApp, photoCount = 0): Promise<string> {
+  const fields = { asset_id: buildAsset().id, title: 'Seal is leaking' };
+  return finishDraft(app, await app.execute(openWorkOrderDraft(fields)), photoCount);
+}
+
+export async function editRecord<Type extends DraftType>(
+  app: SignedInApp,
+  type: Type,
+  id: string,
+  fields: Partial<DraftFieldsByType[Type]>,
+): Promise<void> {
+  await app.execute(openEditDraft({ type, id }));
+  await app.execute(updateDraft(id, fields));
+  await app.execute(saveDraft(id));
+}

@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+
+import { runSchedule } from './run-schedule';
+
+// `vitest --mode exhaustive` sets MODE, which needs no shell syntax for an environment variable.
+const SCHEDULE_COUNT = process.env.MODE === 'exhaustive' ? 10_000 : 200;
+const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => index + 1);
+
+test.each(SEEDS)(
+  'seed %i: once faults stop, the server holds exactly what was saved',
+  async (seed) => {
+    const result = await runSchedule(seed);
+
+    expect(result.serverRecords).toEqual(result.phoneRecords);
+    expect(result.serverTexts).toEqual(result.savedTexts);
+    expect(result).toMatchObject({ unsyncedCount: 0, orphanFileCount: 0 });
+  },
+);
