@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifySerializerCompiler } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import packageJson from '../package.json';
 import { assetRoutes } from './features/assets/routes';
@@ -24,6 +25,12 @@ const DEFAULT_MAX_REQUESTS_PER_MINUTE = 12_000;
 interface SyncApiOptions {
   maxRequestsPerMinute?: number;
 }
+
+/** The type provider's serializer encodes, which zod cannot compile and is slow on large pages. */
+const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const compiledSchema = z.compile(schema);
+  return (data) => JSON.stringify(compiledSchema.parse(data));
+};
 
 async function authenticatedRoutes(
   server: FastifyInstance,
@@ -51,6 +58,7 @@ async function authenticatedRoutes(
 
 /** The API that phones use. */
 export async function syncApi(server: FastifyInstance, options: SyncApiOptions): Promise<void> {
+  server.setSerializerCompiler(compileSerializer);
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -28,13 +28,18 @@ function isSupportedTimestamp(timestamp: string): boolean {
   return timestampMs >= MIN_TIMESTAMP_MS && timestampMs < MAX_TIMESTAMP_MS;
 }
 
+/** `toISOString` is the slowest step of parsing a result, and most input is already in its format. */
+function convertToUtc(timestamp: string): string {
+  return /\.\d{3}Z$/.test(timestamp) ? timestamp : new Date(timestamp).toISOString();
+}
+
 export const idSchema = z.uuid().toLowerCase();
 
 /** Accepts any offset and outputs UTC, so parsed timestamps sort as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
   .refine(isSupportedTimestamp, { error: 'Expected a year from 1900 to 9998', abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite(convertToUtc);
 
 export const textSchema = createTextSchema(MAX_TEXT_LENGTH);
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).trim();

@@ -1,5 +1,5 @@
 import { HISTORY_RESULTS_PER_TASK, type HistoryItem } from '@gaugewalk/domain';
-import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import { matchAnyId, RESULT_TASK_JOIN } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
@@ -7,14 +7,24 @@ import { results, taskVersions, users } from '../../database/schema';
 import type { PageContent, PageRequest } from '../downloads/download-route';
 import { attachNotes } from '../notes/queries';
 
-export const TASKS_PER_PAGE = 200;
+export const TASKS_PER_PAGE = 100;
 
 export async function getHistoryItems(database: Queryable, ids: string[]): Promise<HistoryItem[]> {
   const rows = await database
     .select({
-      ...getTableColumns(results),
-      unit: taskVersions.unit,
+      id: results.id,
+      user_id: results.user_id,
       display_name: users.display_name,
+      run_id: results.run_id,
+      task_id: results.task_id,
+      procedure_version: results.procedure_version,
+      value: results.value,
+      unit: taskVersions.unit,
+      out_of_limit: results.out_of_limit,
+      skipped: results.skipped,
+      not_applicable: results.not_applicable,
+      corrected_result_id: results.corrected_result_id,
+      recorded_at: results.recorded_at,
     })
     .from(results)
     .innerJoin(taskVersions, RESULT_TASK_JOIN)

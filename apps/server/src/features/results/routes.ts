@@ -1,7 +1,7 @@
 import {
   acknowledgementSchema,
+  type BatchAcknowledgement,
   batchAcknowledgementSchema,
-  idSchema,
   MAX_RESULTS_PER_BATCH,
   type ResultBatchItem,
   resultBatchItemSchema,
@@ -12,30 +12,36 @@ import { z } from 'zod';
 
 import { getOnlyRow } from '../../database/database';
 import { ApiError, createApiError } from '../../errors';
-import { limitArrayLength } from '../../http/array-limit';
 import { ERROR_RESPONSES, recordParamsSchema } from '../../http/schemas';
 import { getUploadContext } from '../records/upload-context';
 import { storeResults } from './store-results';
+import { TaskRulesCache } from './task-rules';
 
-/** Requires only the ids, so that an invalid item fails alone. */
+type BatchAnswer = BatchAcknowledgement['items'][number];
+
+/** Leaves the items to `parseBatchItem`, so that an invalid one fails alone. */
 const batchSchema = z.object({
   items: z
-    .array(
-      z
-        .looseObject({ id: idSchema })
-        .meta({ description: 'The body of PUT /results/{id}, with its id' }),
-    )
+    .array(z.unknown().describe('The body of PUT /results/{id}, with its id'))
     .max(MAX_RESULTS_PER_BATCH),
 });
+const compiledItemSchema = z.compile(resultBatchItemSchema);
 
-function parseBatchItem(item: unknown): ResultBatchItem | ApiError {
-  const parsed = resultBatchItemSchema.safeParse(item);
-  return parsed.success
-    ? parsed.data
-    : createApiError('invalid_request', z.prettifyError(parsed.error));
+/** Throws for an item without a valid id, because no answer could refer to it. */
+function parseBatchItem(item: unknown, index: number): ResultBatchItem | BatchAnswer {
+  const parsed = compiledItemSchema.safeParse(item);
+  if (parsed.success) return parsed.data;
+
+  const id = recordParamsSchema.safeParse(item).data?.id;
+  if (id === undefined)
+    throw createApiError('invalid_request', `body/items/${index}/id must be a UUID`);
+  return { id, error: createApiError('invalid_request', z.prettifyError(parsed.error)).body };
 }
 
 export const resultRoutes: FastifyPluginAsyncZod = async (server) => {
+  const { database } = server;
+  const taskRules = new TaskRulesCache(database);
+
   server.put(
     '/results/:id',
     {
@@ -49,7 +55,7 @@ export const resultRoutes: FastifyPluginAsyncZod = async (server) => {
     async (request) => {
       const upload = { ...request.body, id: request.params.id };
       const outcome = getOnlyRow(
-        await storeResults(server.database, getUploadContext(request), [upload]),
+        await storeResults(database, taskRules, getUploadContext(request), [upload]),
       );
       if (outcome instanceof ApiError) throw outcome;
       return outcome;
@@ -59,7 +65,8 @@ export const resultRoutes: FastifyPluginAsyncZod = async (server) => {
   server.put(
     '/results',
     {
-      preValidation: limitArrayLength('items', MAX_RESULTS_PER_BATCH),
+      // The answer repeats ids that were just validated, so parsing it again would only cost time.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Upload a batch of results',
         body: batchSchema,
@@ -67,18 +74,17 @@ export const resultRoutes: FastifyPluginAsyncZod = async (server) => {
       },
     },
     async (request) => {
-      const { items } = request.body;
-      const outcomes = await storeResults(
-        server.database,
-        getUploadContext(request),
-        items.map(parseBatchItem),
+      const items = request.body.items.map(parseBatchItem);
+      const uploads = items.filter((item) => 'task_id' in item);
+      const outcomes = await storeResults(database, taskRules, getUploadContext(request), uploads);
+      const outcomesByItem = new Map<object, (typeof outcomes)[number] | undefined>(
+        uploads.map((upload, index) => [upload, outcomes[index]]),
       );
       return {
-        items: outcomes.map((outcome, index) =>
-          outcome instanceof ApiError
-            ? { id: String(items[index]?.id), error: outcome.body }
-            : outcome,
-        ),
+        items: items.map((item) => {
+          const outcome = outcomesByItem.get(item) ?? item;
+          return outcome instanceof ApiError ? { id: item.id, error: outcome.body } : outcome;
+        }),
       };
     },
   );

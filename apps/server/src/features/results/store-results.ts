@@ -2,7 +2,7 @@ import type { Acknowledgement, ResultBatchItem } from '@gaugewalk/domain';
 import { sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/conditions';
-import type { Database, Queryable } from '../../database/database';
+import { type Database, getOnlyRow, type Queryable } from '../../database/database';
 import { results } from '../../database/schema';
 import { ApiError } from '../../errors';
 import { runWithAuthorLock } from '../records/author-lock';
@@ -10,9 +10,9 @@ import { isNewerRevision } from '../records/revisions';
 import { storeRecord } from '../records/store-record';
 import { isClockWrong, type UploadContext } from '../records/upload-context';
 import { hasCorrection, refreshDerivedColumns } from './derived-columns';
-import { evaluateResult, getTaskKey, loadTaskRules } from './task-rules';
+import { evaluateResult, type TaskRulesCache } from './task-rules';
 
-export type ResultOutcome = Acknowledgement | ApiError;
+type ResultOutcome = Acknowledgement | ApiError;
 
 const CLEARED_ACKNOWLEDGEMENT = {
   acknowledged_at: null,
@@ -21,26 +21,23 @@ const CLEARED_ACKNOWLEDGEMENT = {
 };
 
 /**
- * Stores `uploads` and returns an outcome for each, in order. An `ApiError` among them, from an
- * earlier validation step, is passed through. New results take one INSERT; only those whose id is
- * already known go through the revision rules.
+ * Stores `uploads` and returns an outcome for each, in order. New results take one INSERT; only
+ * those whose id is already known go through the revision rules.
  */
 export async function storeResults(
   database: Database,
+  taskRules: TaskRulesCache,
   context: UploadContext,
-  uploads: readonly (ResultBatchItem | ApiError)[],
+  uploads: readonly ResultBatchItem[],
 ): Promise<ResultOutcome[]> {
   const { author } = context;
-  const tasks = await loadTaskRules(database, author.site_id, uploads.filter(isResult));
-  const evaluations = uploads.map((upload) =>
-    isResult(upload) ? evaluateResult(upload, tasks.get(getTaskKey(upload))) : upload,
-  );
+  const tasks = await taskRules.load(author.site_id, uploads);
+  const evaluations = uploads.map((upload, index) => evaluateResult(upload, tasks[index]));
   const validResults = evaluations.filter(isResult);
 
-  const affectsOtherResults = validResults.some(
-    (result) =>
-      result.corrected_result_id !== null || tasks.get(getTaskKey(result))?.node_has_conditions,
-  );
+  const affectsOtherResults =
+    tasks.some((task) => task?.node_has_conditions) ||
+    validResults.some((result) => result.corrected_result_id !== null);
   const lockMode = affectsOtherResults ? 'exclusive' : 'shared';
   const insertedResults = await runWithAuthorLock(
     database,
@@ -74,33 +71,36 @@ async function insertNewResults(
 ): Promise<ResultBatchItem[]> {
   const { author, receivedAt } = context;
   const firstUploadsById = new Map(uploads.toReversed().map((upload) => [upload.id, upload]));
-  const rows = [...firstUploadsById.values()].map((upload) => ({
-    ...upload,
-    clock_wrong: isClockWrong(context, upload.recorded_at),
-  }));
+  const rows = [...firstUploadsById.values()];
+  const clockWrongIds = rows
+    .filter((row) => isClockWrong(context, row.recorded_at))
+    .map((row) => row.id);
 
   // Inserting in id order keeps concurrent batches with the same ids from deadlocking.
-  const inserted = await transaction.execute<{ id: string }>(sql`
-    insert into results (
-      id, revision, run_id, task_id, procedure_version, value, out_of_limit, skipped,
-      corrected_result_id, recorded_at, clock_wrong, site_id, user_id, received_at, corrected
+  const inserted = await transaction.execute<{ ids: string[] | null }>(sql`
+    with inserted as (
+      insert into results (
+        id, revision, run_id, task_id, procedure_version, value, out_of_limit, skipped,
+        corrected_result_id, recorded_at, site_id, user_id, received_at, clock_wrong, corrected
+      )
+      select upload.*, ${author.site_id}, ${author.id}, ${receivedAt.toISOString()},
+        upload.id = any(${sql.param(clockWrongIds)}), ${hasCorrection(author, sql`upload`)}
+      from jsonb_to_recordset(${JSON.stringify(rows)}) as upload (
+        id uuid, revision integer, run_id uuid, task_id uuid, procedure_version integer, value text,
+        out_of_limit boolean, skipped boolean, corrected_result_id uuid, recorded_at timestamptz
+      )
+      where not exists (
+        select from tombstones
+        where id = upload.id and record_type = 'task_result' and user_id = ${author.id}
+      )
+      order by upload.id
+      on conflict (id) do nothing
+      returning id
     )
-    select upload.*, ${author.site_id}, ${author.id}, ${receivedAt.toISOString()},
-      ${hasCorrection(author, sql`upload`)}
-    from jsonb_to_recordset(${JSON.stringify(rows)}) as upload (
-      id uuid, revision integer, run_id uuid, task_id uuid, procedure_version integer, value text,
-      out_of_limit boolean, skipped boolean, corrected_result_id uuid, recorded_at timestamptz,
-      clock_wrong boolean
-    )
-    where not exists (
-      select from tombstones
-      where id = upload.id and record_type = 'task_result' and user_id = ${author.id}
-    )
-    order by upload.id
-    on conflict (id) do nothing
-    returning id
+    select json_agg(id) as ids from inserted
   `);
-  return inserted.rows.flatMap(({ id }) => firstUploadsById.get(id) ?? []);
+  const insertedIds = getOnlyRow(inserted.rows).ids ?? [];
+  return insertedIds.flatMap((id) => firstUploadsById.get(id) ?? []);
 }
 
 async function reconcileKnownResults(

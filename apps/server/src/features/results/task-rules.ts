@@ -1,13 +1,17 @@
 import { isOutOfLimit, isValidResultValue, type ResultBatchItem } from '@gaugewalk/domain';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import { LruMap } from 'toad-cache';
 
 import type { Queryable } from '../../database/database';
 import { taskVersions } from '../../database/schema';
 import { type ApiError, createApiError } from '../../errors';
 
+const MAX_CACHED_TASK_COUNT = 60_000;
+
 type TaskReference = Pick<ResultBatchItem, 'task_id' | 'procedure_version'>;
 
 const taskRuleColumns = {
+  site_id: taskVersions.site_id,
   task_id: taskVersions.task_id,
   procedure_version: taskVersions.procedure_version,
   input_type: taskVersions.input_type,
@@ -19,7 +23,7 @@ const taskRuleColumns = {
 };
 export type TaskRules = Pick<typeof taskVersions.$inferSelect, keyof typeof taskRuleColumns>;
 
-export function getTaskKey({ task_id, procedure_version }: TaskReference): string {
+function getTaskKey({ task_id, procedure_version }: TaskReference): string {
   return `${task_id}:${procedure_version}`;
 }
 
@@ -31,17 +35,36 @@ export function matchTaskVersions(references: readonly TaskReference[]): SQL {
   )`;
 }
 
-/** Returns the rules of the site's tasks that `references` name, keyed by `getTaskKey`. */
-export async function loadTaskRules(
-  database: Queryable,
-  siteId: string,
-  references: readonly TaskReference[],
-): Promise<Map<string, TaskRules>> {
-  const rows = await database
-    .select(taskRuleColumns)
-    .from(taskVersions)
-    .where(and(eq(taskVersions.site_id, siteId), matchTaskVersions(references)));
-  return new Map(rows.map((row) => [getTaskKey(row), row]));
+/** Published versions never change, so each process can keep their rules without invalidation. */
+export class TaskRulesCache {
+  private readonly rulesByKey = new LruMap<TaskRules>(MAX_CACHED_TASK_COUNT);
+
+  constructor(private readonly database: Queryable) {}
+
+  /** Returns the rules for each of `references`, or undefined where the site has no such task. */
+  async load(
+    siteId: string,
+    references: readonly TaskReference[],
+  ): Promise<(TaskRules | undefined)[]> {
+    const keys = references.map(getTaskKey);
+    const cachedRules = keys.map((key) => this.rulesByKey.get(key));
+    const loadedRules = await this.query(references.filter((_, index) => !cachedRules[index]));
+    return keys.map((key, index) => {
+      const rules = cachedRules[index] ?? loadedRules.get(key);
+      return rules?.site_id === siteId ? rules : undefined;
+    });
+  }
+
+  private async query(references: readonly TaskReference[]): Promise<Map<string, TaskRules>> {
+    if (references.length === 0) return new Map();
+    const rows = await this.database
+      .select(taskRuleColumns)
+      .from(taskVersions)
+      .where(matchTaskVersions(references));
+    const loadedRules = new Map(rows.map((row) => [getTaskKey(row), row]));
+    for (const [key, rules] of loadedRules) this.rulesByKey.set(key, rules);
+    return loadedRules;
+  }
 }
 
 /** Returns `result` with the server's own `out_of_limit`, or the reason to refuse it. */
