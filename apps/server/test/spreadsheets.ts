@@ -1,7 +1,23 @@
+import { zipSync } from 'fflate';
+
 /** A multipart body with `content` as its only file. */
 export function buildFileForm(content: string | Uint8Array): FormData {
   const form = new FormData();
   const bytes = new Uint8Array(Buffer.from(content));
   form.append('file', new Blob([bytes]), 'spreadsheet');
   return form;
+}
+
+/** A workbook whose only sheet has `sheetData` as its XML content. */
+export function buildXlsx(sheetData: string, otherParts: Record<string, string> = {}): Buffer {
+  const relationshipType =
+    'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
+  const parts = {
+    'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${sheetData}</sheetData></worksheet>`,
+    'xl/workbook.xml': '<workbook><sheets><sheet name="Sheet" r:id="rId1"/></sheets></workbook>',
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${relationshipType}" Target="worksheets/sheet1.xml"/></Relationships>`,
+    ...otherParts,
+  };
+  const entries = Object.entries(parts).map(([name, xml]) => [name, Buffer.from(xml)]);
+  return Buffer.from(zipSync(Object.fromEntries(entries)));
 }

@@ -36,7 +36,7 @@ export function replaceTaskIds(
 }
 
 export function duplicateNode(node: DraftNode, createId: () => string): DraftNode {
-  return { ...node, id: createId(), tasks: replaceTaskIds(node.tasks, createId) };
+  return { ...node, id: createId(), tasks: replaceTaskIds(node.tasks, () => createId()) };
 }
 
 /** Renames a choice, or removes it if `text` is null. Abnormal answers and conditions follow. */

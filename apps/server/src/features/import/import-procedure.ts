@@ -20,7 +20,7 @@ import {
 } from '../console-procedures/procedure-state';
 import { findAssetsByTagCode } from './find-assets';
 import { assertNoErrors, summarizeErrors } from './import-errors';
-import { reuseIds } from './match-ids';
+import { combineNodes, reuseIds } from './match-ids';
 import { parseProcedure, type ParsedProcedure, type ProcedureTable } from './parse-procedure';
 
 interface ProcedureImportPlan extends ParsedProcedure {
@@ -106,13 +106,11 @@ function applyToExisting(
 ): ProcedureDraft {
   const hasDescription = firstRow?.cells.description !== undefined;
   const hasSchedule = firstRow?.cells.times !== undefined;
-  // History belongs to published ids, which a draft may have dropped.
-  const existingNodes = (existing.published ? convertToDraft(existing.published) : existing.content)
-    .nodes;
+  const publishedNodes = existing.published ? convertToDraft(existing.published).nodes : [];
   return {
     ...imported,
     description: hasDescription ? imported.description : existing.content.description,
     schedule: hasSchedule ? imported.schedule : existing.content.schedule,
-    nodes: reuseIds(imported.nodes, existingNodes),
+    nodes: reuseIds(imported.nodes, combineNodes(publishedNodes, existing.content.nodes)),
   };
 }

@@ -1,4 +1,4 @@
-import type { DraftNode } from '@gaugewalk/domain/console/procedure-draft';
+import { indexById, type DraftNode } from '@gaugewalk/domain/console/procedure-draft';
 import { replaceTaskIds } from '@gaugewalk/domain/console/procedure-edits';
 
 import { normalizeName } from './parse-task';
@@ -19,6 +19,21 @@ export function reuseIds(imported: DraftNode[], existing: readonly DraftNode[]):
     const tasks = replaceTaskIds(node.tasks, (id) => taskMatches.get(id)?.id ?? id);
     return { ...node, id: match.id, tasks };
   });
+}
+
+/** Lists the published nodes and tasks, which have the history, before those of the draft alone. */
+export function combineNodes(published: DraftNode[], draft: DraftNode[]): DraftNode[] {
+  const draftNodesById = indexById(draft);
+  const nodes = published.map((node) => ({
+    ...node,
+    tasks: appendMissing(node.tasks, draftNodesById.get(node.id)?.tasks ?? []),
+  }));
+  return appendMissing(nodes, draft);
+}
+
+function appendMissing<Item extends { id: string }>(items: Item[], otherItems: Item[]): Item[] {
+  const itemsById = indexById(items);
+  return [...items, ...otherItems.filter(({ id }) => !itemsById.has(id))];
 }
 
 /** Pairs items one to one and in order, trying each key function on those still unpaired. */

@@ -82,20 +82,24 @@ export function parseProcedure(
     assertWithinLimits(nodes, rowNumbersById.size - nodes.length, number);
   }
 
-  const firstRowNumber = table.rows[0]?.number ?? 1;
+  const reportProcedureError: ReportError = (key, message) => {
+    const row = table.rows.find(({ cells }) => cells[key]) ?? table.rows[0];
+    createReporter(row?.number ?? 1)(key, message);
+  };
   const cells = collectProcedureCells(table, createReporter);
   const content: ProcedureDraft = {
     code: cells.code ?? '',
     title: cells.title ?? '',
     description: cells.description ?? '',
-    schedule: parseSchedule(cells, createReporter(firstRowNumber)),
+    schedule: parseSchedule(cells, reportProcedureError),
     nodes,
   };
 
   const assets = [...assetsByTagCode.values()];
   const issues = validateDraft(content, { assetsById: indexById(assets), isCodeTaken: false });
   for (const { nodeId, taskId, field, message } of issues) {
-    const reportError = createReporter(rowNumbersById.get(taskId ?? nodeId) ?? firstRowNumber);
+    const rowNumber = rowNumbersById.get(taskId ?? nodeId);
+    const reportError = rowNumber === undefined ? reportProcedureError : createReporter(rowNumber);
     reportError(getColumnKey(field, nodeId), message);
   }
   const newAssets = assets.slice(existingAssetsByTagCode.size);
@@ -115,10 +119,12 @@ function continuesNode(
 ): boolean {
   // An asset name without a tag must not put the row under the previous asset.
   const asset = assetsByTagCode.get(normalizeTagCode(asset_tag ?? ''));
-  const previousName = findAssetById(assetsByTagCode, node.asset_id)?.name ?? '';
+
   const isSameAsset = asset_tag
     ? asset?.id === node.asset_id
-    : !asset_name || normalizeName(asset_name) === normalizeName(previousName);
+    : !asset_name ||
+      normalizeName(asset_name) ===
+        normalizeName(findAssetById(assetsByTagCode, node.asset_id)?.name ?? '');
   return (
     isSameAsset &&
     (!node_title || normalizeName(node_title) === normalizeName(node.title)) &&
