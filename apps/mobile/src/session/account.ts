@@ -6,6 +6,7 @@ import { deleteOrphanPhotoFiles } from '../state/photo-files';
 import { pruneRecords } from '../state/pruning';
 import { getPhotoFileName } from '../state/records';
 import { userChanged } from '../state/reducer';
+import { selectIsSessionExpired } from '../state/selectors/status';
 import { createAppStore, type AppStore, type StoreContext } from '../state/store';
 import { openConnection } from '../storage/connection';
 import { createHistoryCache, type HistoryCache } from '../storage/history-cache';
@@ -31,7 +32,11 @@ export interface Account {
 export interface OpenAccount {
   store: AppStore;
   /** Starts sync, or moves it to a new address or token. `token` is null when it has been lost. */
-  connect(storedAccount: StoredAccount, token: StoredToken | null): Promise<Account>;
+  connect(
+    storedAccount: StoredAccount,
+    token: StoredToken | null,
+    reason: 'launch' | 'sign_in',
+  ): Promise<Account>;
   close(): Promise<void>;
 }
 
@@ -68,9 +73,14 @@ export async function openAccount(
 
   return {
     store,
-    async connect({ user: currentUser, server_url: serverUrl }, token) {
-      const is_session_expired = !token || new Date(token.expires_at) <= services.clock.now();
+    async connect({ user: currentUser, server_url: serverUrl }, token, reason) {
       store.dispatch(userChanged(currentUser));
+      const is_session_expired =
+        reason === 'launch' &&
+        (!token ||
+          new Date(token.expires_at) <= services.clock.now() ||
+          selectIsSessionExpired(store.getState()));
+      // The flag takes effect even when a full disk keeps it from being written.
       await context
         .transactInput((transaction) => updateSyncMetadata(transaction, { is_session_expired }))
         .catch(() => undefined);

@@ -104,7 +104,7 @@ export function createSessionController(services: CoreServices): SessionControll
 
     const token = isTokenUsable ? storedToken : null;
     const openedAccount = await openAccount(services, storedAccount);
-    const account = await openedAccount.connect(storedAccount, token);
+    const account = await openedAccount.connect(storedAccount, token, 'launch');
     active = { storedAccount, token, openedAccount, account };
   }
 
@@ -180,7 +180,7 @@ export function createSessionController(services: CoreServices): SessionControll
       throw error;
     }
 
-    const account = await openedAccount.connect(storedAccount, token);
+    const account = await openedAccount.connect(storedAccount, token, 'sign_in');
     active = { storedAccount, token, openedAccount, account };
     publishState(storage);
     if (previous && !isSameAccount) await releaseSession(previous);

@@ -4,6 +4,7 @@ import { CommandError, createFieldError, requireFound } from '../command-result'
 import { createSyncFields, reviseRecord, type Run } from '../records';
 import { selectLatestProcedure } from '../selectors/procedures';
 import { selectIsNodeUnlocked, selectOpenRun, selectRunProgress } from '../selectors/runs';
+import { selectUnsavedInputs } from '../selectors/unsaved-inputs';
 import { createCommand, createInputCommand, type Command } from '../store';
 import type { Transaction } from '../transaction';
 import { assertRunOpen, getTaskContext, parseReason, requireRun } from './task-context';
@@ -84,6 +85,11 @@ export function completeRun(runId: string): Command {
     const blockingCount = selectRunProgress(transaction.state, runId)?.blockingCount ?? 0;
     if (blockingCount > 0) {
       const message = `Finish ${formatCount(blockingCount, 'more task')} to complete this run.`;
+      throw new CommandError('run_incomplete', message);
+    }
+    const [unsavedInput] = selectUnsavedInputs(transaction.state, runId);
+    if (unsavedInput) {
+      const message = `“${unsavedInput.task.prompt}” has a value that is typed but not saved. Open it and tap Next.`;
       throw new CommandError('run_incomplete', message);
     }
     endRun(transaction, run, { completed_at: transaction.now });

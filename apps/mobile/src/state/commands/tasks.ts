@@ -7,7 +7,7 @@ import {
 } from '@gaugewalk/domain';
 
 import { createFieldError, requireFound } from '../command-result';
-import { isUnsynced, type TaskResult } from '../records';
+import { isRunOpen, isUnsynced, type TaskResult } from '../records';
 import { selectDrafts } from '../selectors/entries';
 import { getNotes } from '../selectors/indexes';
 import { selectRunProgress, selectTaskInput } from '../selectors/runs';
@@ -123,7 +123,7 @@ export function skipNode(request: { runId: string; nodeId: string; reason: strin
   });
 }
 
-/** Opens an input for a new result that will correct the task's synced one. */
+/** Opens an input for a new result that will correct the task's read-only one. */
 export function startCorrection(reference: TaskReference): Command {
   return createCommand((transaction) => {
     const context = getUnlockedTaskContext(transaction.state, reference);
@@ -162,10 +162,12 @@ export function deleteResult(resultId: string): Command {
   });
 }
 
-/** A result that has not synced needs no correction: it is changed in place. */
+/** An unsynced result is changed in place, unless it is an original of a run that has ended. */
 function toCorrectionContext(transaction: Transaction, context: TaskContext): TaskContext {
   const result = requireFound(context.result, 'result');
-  if (isUnsynced(result) || context.input?.corrected_result_id === result.id) return context;
+  const isEditable =
+    isUnsynced(result) && (isRunOpen(context.run) || result.corrected_result_id !== null);
+  if (isEditable || context.input?.corrected_result_id === result.id) return context;
 
   const input = {
     ...getOrCreateTaskInput(transaction, context),

@@ -1,0 +1,123 @@
+import { expect, test } from 'vitest';
+
+import { SERVER_URL } from '../../../test/builders';
+import { addLog } from '../../../test/scenarios';
+import {
+  createSignedInApp,
+  getSignedInApp,
+  killAndRelaunch,
+  killApp,
+  launchSession,
+  type SignedInApp,
+} from '../../../test/signed-in-app';
+import { selectIsSessionExpired, selectLogs, selectQuarantinedCount } from '../../state';
+import { getAccountDatabaseFileName } from '../account';
+import { createSessionController } from '../session-controller';
+
+async function createKilledAppWithLog(): Promise<SignedInApp> {
+  const app = await createSignedInApp();
+  await addLog(app, {}, 1);
+  await killApp(app);
+  app.services.setOnline(false);
+  return app;
+}
+
+async function executeAccountSql({ services, account }: SignedInApp, sql: string): Promise<void> {
+  const database = await services.databaseFiles.open(getAccountDatabaseFileName(account.key));
+  await database.execAsync(sql);
+}
+
+test('an expired session opens without a network, and asks for sign-in', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.clock.advance(15 * 24 * 60 * 60 * 1000);
+
+  const state = (await getSignedInApp(services, await launchSession(services))).getState();
+
+  expect(selectLogs(state)).toHaveLength(1);
+  expect(selectIsSessionExpired(state)).toBe(true);
+});
+
+test('a session that the server refused still asks for sign-in after an offline restart', async () => {
+  const app = await createSignedInApp();
+  app.services.server.expireSessions();
+  await app.account.sync.syncNow();
+  app.services.setOnline(false);
+  expect(selectIsSessionExpired((await killAndRelaunch(app)).getState())).toBe(true);
+});
+
+test('a lost token keeps the data', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.secureStorage.items.clear();
+  const app = await getSignedInApp(services, await launchSession(services));
+  expect(selectLogs(app.getState())).toHaveLength(1);
+});
+
+test('a slow read overwrites nothing', async () => {
+  const { services } = await createKilledAppWithLog();
+  const resumeReads = services.databaseFiles.pauseReads();
+  const session = createSessionController(services);
+  const launch = session.launch();
+  await new Promise(setImmediate);
+  services.clock.advance(6000);
+
+  resumeReads();
+  await launch;
+
+  expect(selectLogs((await getSignedInApp(services, session)).getState())).toHaveLength(1);
+});
+
+test('a failed read is reported, and a retry finds everything', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.databaseFiles.failNextRead(/FROM records/);
+  const session = await launchSession(services);
+  expect(session.getSnapshot().status).toBe('storage_failure');
+
+  await session.launch();
+
+  expect(selectLogs((await getSignedInApp(services, session)).getState())).toHaveLength(1);
+});
+
+test('a full disk does not prevent a launch', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.databaseFiles.isDiskFull = true;
+  services.secureStorage.items.clear();
+  expect((await launchSession(services)).getSnapshot().status).toBe('signed_in');
+});
+
+test('a database from a newer app is refused', async () => {
+  const app = await createKilledAppWithLog();
+  await executeAccountSql(app, 'PRAGMA user_version = 999');
+  expect((await launchSession(app.services)).getSnapshot().status).toBe('newer_schema');
+});
+
+test('an unreadable photo row is reported, and its file is kept', async () => {
+  const app = await createKilledAppWithLog();
+  await executeAccountSql(app, `UPDATE records SET json = '{' WHERE table_name = 'photos'`);
+
+  const relaunched = await getSignedInApp(app.services, await launchSession(app.services));
+
+  expect(selectQuarantinedCount(relaunched.getState())).toBe(1);
+  expect(app.services.photoFiles.listFiles()).toHaveLength(1);
+});
+
+test('a token that outlived a reinstall is discarded', async () => {
+  const { services } = await createKilledAppWithLog();
+  for (const name of services.databaseFiles.listFileNames())
+    await services.databaseFiles.delete(name);
+
+  const session = await launchSession(services);
+
+  expect(session.getSnapshot().status).toBe('signed_out');
+  expect(services.secureStorage.items.size).toBe(0);
+});
+
+test('the address and the appearance are remembered after sign-out and a restart', async () => {
+  const app = await createSignedInApp();
+  await app.session.setAppearance('dark');
+  await app.session.signOut();
+  await killApp(app);
+
+  const state = (await launchSession(app.services)).getSnapshot();
+
+  expect(state).toMatchObject({ serverAddress: SERVER_URL, appearance: 'dark' });
+});
