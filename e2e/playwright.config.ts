@@ -15,7 +15,6 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 20_000,
-    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
   },
 });

@@ -1,4 +1,4 @@
-import { startDevServer } from '../../dev/server/start-dev-server';
+import { type DevServer, startDevServer } from '../../dev/server/start-dev-server';
 import { createTestDatabase } from '@gaugewalk/server/test/test-database';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import pg from 'pg';
@@ -14,7 +14,7 @@ interface Fixtures {
   /** With `test.use({ hasDemoSite: false })` the database is migrated and has no site. */
   hasDemoSite: boolean;
   databaseUrl: string;
-  server: Awaited<ReturnType<typeof startDevServer>>;
+  server: DevServer;
   /** Runs a statement in this test's database and returns its rows. */
   runSql<Row extends pg.QueryResultRow>(statement: string, parameters?: unknown[]): Promise<Row[]>;
   browserMonitor: BrowserMonitor;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import type { Procedure } from '@gaugewalk/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
@@ -10,14 +11,13 @@ import { AppProviders } from '../src/shell/app-providers';
 import { REPEATED_TAP_WINDOW_MS } from '../src/shell/use-command';
 import type { AppStore } from '../src/state';
 import { createFakeCamera, type FakeCamera } from './fake-camera';
-import { createFakeServices } from './fake-services';
+import { createFakeServices, type FakeServices } from './fake-services';
 import { layOutLists } from './lay-out-lists';
-import { createSignedInApp } from './signed-in-app';
+import { createSignedInApp, type SignedInApp } from './signed-in-app';
 
 const APP_DIRECTORY = path.join(__dirname, '../app');
 
-export type TestServices = ReturnType<typeof createFakeServices> & { camera: FakeCamera };
-type SeededApp = Awaited<ReturnType<typeof createSignedInApp>>;
+export type TestServices = FakeServices & { camera: FakeCamera };
 
 export function createTestServices(): TestServices {
   const services = createFakeServices();
@@ -35,9 +35,9 @@ interface RenderOptions {
 
 interface SignedInRenderOptions extends RenderOptions {
   /** Published on the server and downloaded to the phone. */
-  procedures?: NonNullable<Parameters<typeof createSignedInApp>[0]>['procedures'];
+  procedures?: readonly Procedure[];
   /** Prepares the phone's data before the app renders. May return the route to open. */
-  seed?(app: SeededApp): Promise<string | void>;
+  seed?(app: SignedInApp): Promise<string | void>;
 }
 
 export interface RenderedApp {
@@ -115,6 +115,7 @@ export async function renderApp({
       await runAndSettle(() => fireEvent(viewfinder, 'scan', code));
     },
     async restart(restartUrl = '/') {
+      services.databaseFiles.dropConnections();
       screen.unmount();
       await session.close();
       session = await launchApp(services, restartUrl, extraRoutes);

@@ -1,6 +1,5 @@
 import { createAxiosSyncApi } from '@gaugewalk/mobile/src/api/axios-sync-api';
 import { appLifecycle } from '@gaugewalk/mobile/src/device/expo/app-lifecycle';
-import { databaseFiles } from '@gaugewalk/mobile/src/device/expo/database-files';
 import { imageProcessor } from '@gaugewalk/mobile/src/device/expo/image-processor';
 import type { Services } from '@gaugewalk/mobile/src/device/services';
 import { systemClock } from '@gaugewalk/mobile/src/device/system-clock';
@@ -10,6 +9,7 @@ import { fakeCamera } from './fakes/fake-camera';
 import { fakeConnectivity, isDeviceConnected } from './fakes/fake-connectivity';
 import { fakePhotoFiles } from './fakes/fake-photo-files';
 import { fakeSecureStorage } from './fakes/fake-secure-storage';
+import { shortNameDatabaseFiles } from './short-name-database-files';
 
 const LOOPBACK_HOST_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -26,7 +26,7 @@ export function createPreviewServices(): Services {
     connectivity: fakeConnectivity,
     createSyncApi: (connection) =>
       createAxiosSyncApi(connection, { clock: systemClock, adapter: sendUnlessDisconnected }),
-    databaseFiles,
+    databaseFiles: shortNameDatabaseFiles,
     generateId: () => crypto.randomUUID(),
     haptics: { play: () => undefined },
     imageProcessor,

@@ -2,6 +2,7 @@ export { goBack } from './go-back';
 export { useAppDispatch, useAppSelector } from './store-hooks';
 export { useAccount } from './use-account';
 export { type CommandRunner, useCommand } from './use-command';
+export { useFocusedSelector } from './use-focused-selector';
 export { useIsConnected } from './use-is-connected';
 export { type LeaveGuard, useLeaveGuard } from './use-leave-guard';
 export { useNow } from './use-now';

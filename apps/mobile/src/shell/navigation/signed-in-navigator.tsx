@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { CrashScreen } from '../screens/crash-screen';
 import { AccountContext } from '../use-account';
 import { useSession } from '../use-session';
 
@@ -11,7 +12,7 @@ export function SignedInNavigator(): ReactNode {
   return (
     <AccountContext value={account}>
       <Provider key={account.key} store={account.store}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
       </Provider>
     </AccountContext>
   );

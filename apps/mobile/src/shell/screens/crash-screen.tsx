@@ -1,9 +1,14 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ProblemScreen } from './problem-screen';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  function reopenApp(): void {
+    router.dismissTo('/');
+    void retry();
+  }
+
   return (
     <ProblemScreen
       icon="alert-circle-outline"
@@ -11,7 +16,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       title="Something went wrong"
       message="Everything you saved is still on this phone. If this keeps happening, tell your supervisor."
       actionLabel="Reopen Gaugewalk"
-      onAction={() => void retry()}
+      onAction={reopenApp}
     />
   );
 }

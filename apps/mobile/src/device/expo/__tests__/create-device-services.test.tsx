@@ -2,17 +2,27 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { AppState } from 'react-native';
 
+import { FakeDatabaseFiles } from '../../../../test/fake-database-files';
 import { launchApp } from '../../../../test/render-app';
 import { createDeviceServices } from '../create-device-services';
 
 jest.mock('expo-haptics');
 jest.mock('expo-secure-store');
+// jest-expo's SQLite mock cannot run SQL.
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 
 test('on a fresh install, the production services boot to Sign-in', async () => {
+  const databaseFiles = new FakeDatabaseFiles();
+  jest
+    .mocked(openDatabaseAsync)
+    .mockImplementation((fileName) => databaseFiles.open(fileName) as Promise<SQLiteDatabase>);
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
+
   await launchApp(createDeviceServices());
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
