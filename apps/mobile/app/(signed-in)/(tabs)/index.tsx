@@ -1,6 +1,1 @@
-import { TabHeader } from '@gaugewalk/ui';
-import type { ReactNode } from 'react';
-
-export default function ProceduresRoute(): ReactNode {
-  return <TabHeader title="Procedures" />;
-}
+export { ProceduresScreen as default } from '../../../src/features/procedures/procedures-screen';

@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@gaugewalk/domain';
 import { useIsFocused } from 'expo-router';
-import { type Ref, useEffect, useEffectEvent, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import { useServices } from '../../shell';
@@ -16,7 +16,7 @@ export interface ScannerInputOptions {
 export function useScannerInput({
   isEnabled = true,
   onScan,
-}: ScannerInputOptions): TextInputProps & { ref: Ref<TextInput> } {
+}: ScannerInputOptions): TextInputProps & { ref: RefObject<TextInput | null> } {
   const { clock } = useServices();
   const isListening = useIsFocused() && isEnabled;
   const inputRef = useRef<TextInput>(null);

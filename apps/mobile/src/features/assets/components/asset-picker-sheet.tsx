@@ -2,10 +2,11 @@ import { type Asset, getAssetIconName, splitScannedCodes } from '@gaugewalk/doma
 import { Button, EmptyState, Icon, ListCell, ListRow, SearchField, Sheet } from '@gaugewalk/ui';
 import { LegendList } from '@legendapp/list/react-native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAccount, useAppSelector } from '../../../shell';
 import { selectAssetByTag } from '../../../state';
+import { listStyles } from '../../runs/list-styles';
 import { formatAssetTag } from '../asset-labels';
 import { searchAssets, selectAssetSearchIndex } from '../asset-search';
 
@@ -69,8 +70,8 @@ export function AssetPickerSheet({
           estimatedItemSize={70}
           keyExtractor={(asset) => asset.id}
           keyboardShouldPersistTaps="handled"
-          style={styles.list}
-          contentContainerStyle={styles.content}
+          style={listStyles.list}
+          contentContainerStyle={listStyles.content}
           renderItem={({ item: asset, index }) => (
             <ListCell isFirst={index === 0} isLast={index === assets.length - 1}>
               <ListRow
@@ -89,8 +90,3 @@ export function AssetPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { paddingHorizontal: 16, paddingBottom: 16 },
-});

@@ -1,0 +1,1 @@
+export { AssetInfoScreen as default } from '../../../src/features/assets/asset-info-screen';

@@ -1,0 +1,1 @@
+export { AssetScanScreen as default } from '../../../src/features/assets/asset-scan-screen';

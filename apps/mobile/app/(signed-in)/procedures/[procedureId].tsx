@@ -1,0 +1,1 @@
+export { ProcedureDetailScreen as default } from '../../../src/features/procedures/procedure-detail-screen';

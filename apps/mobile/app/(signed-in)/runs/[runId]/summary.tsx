@@ -1,0 +1,1 @@
+export { RunSummaryScreen as default } from '../../../../src/features/runs/run-summary-screen';

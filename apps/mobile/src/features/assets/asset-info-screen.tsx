@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useAppSelector } from '../../shell';
+import { selectAsset } from '../../state';
+import { NotFoundScreen } from '../runs/components/not-found-screen';
+import { AssetInfo } from './components/asset-info';
+
+export function AssetInfoScreen(): ReactNode {
+  const { assetId } = useLocalSearchParams<{ assetId: string }>();
+  const asset = useAppSelector((state) => selectAsset(state, assetId));
+  return asset ? <AssetInfo asset={asset} /> : <NotFoundScreen subject="asset" />;
+}

@@ -1,0 +1,57 @@
+import { formatRelativeTime, getCountedResults } from '@gaugewalk/domain';
+import { Banner, Icon, ListRow, Text } from '@gaugewalk/ui';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useNow } from '../../../shell';
+import { formatHistoryValue } from '../../history/format-history-value';
+import { useTaskHistory } from '../../history/use-task-history';
+import { ExpandableGroup } from '../../runs/components/expandable-group';
+import type { LinkedNode } from '../linked-nodes';
+
+export function LatestReadings({ linkedNodes }: { linkedNodes: LinkedNode[] }): ReactNode {
+  const now = useNow();
+  const tasks = linkedNodes.flatMap(({ node }) => node.tasks.map((task) => ({ node, task })));
+  const { status, itemsByTaskId } = useTaskHistory(tasks.map(({ task }) => task.id));
+  if (status === 'failed')
+    return <Banner tone="warning" title="Couldn’t load the latest readings" />;
+
+  const readings = tasks
+    .flatMap(({ node, task }) => {
+      const [item] = getCountedResults(itemsByTaskId.get(task.id) ?? []);
+      const isReading = task.input_type === 'number' || item?.out_of_limit;
+      return item && isReading ? [{ node, task, item }] : [];
+    })
+    .sort((left, right) => Number(right.item.out_of_limit) - Number(left.item.out_of_limit));
+
+  return (
+    <ExpandableGroup
+      title="Latest readings"
+      items={readings}
+      renderRow={({ node, task, item }) => (
+        <ListRow
+          key={task.id}
+          title={task.prompt}
+          subtitle={[
+            node.title,
+            formatRelativeTime(new Date(item.recorded_at), now),
+            ...(item.out_of_limit ? ['out of limit'] : []),
+          ].join(' · ')}
+          trailing={
+            <>
+              {item.out_of_limit && <Icon name="alert-outline" size={18} color="danger" />}
+              <Text
+                variant="heading"
+                color={item.out_of_limit ? 'danger' : undefined}
+                className="shrink"
+              >
+                {formatHistoryValue(task, item)}
+              </Text>
+            </>
+          }
+          onPress={() => router.navigate(`/tasks/${task.id}/history`)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { formatLimits, INPUT_TYPE_LABELS, type ProcedureNode, type Task } from '@gaugewalk/domain';
+import { Button, ListRow, Sheet } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+
+import { ExpandableGroup } from '../../runs/components/expandable-group';
+
+function describeTask(task: Task): string {
+  return [
+    formatLimits(task) ?? task.unit ?? INPUT_TYPE_LABELS[task.input_type],
+    !task.required && 'optional',
+    task.visibility_condition && 'depends on an earlier answer',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface NodePreviewSheetProps {
+  node: ProcedureNode;
+  /** Undefined for a retired procedure. */
+  onStart?(): void;
+  onClose(): void;
+}
+
+/** Shows what a node asks before a run has started. */
+export function NodePreviewSheet({ node, onStart, onClose }: NodePreviewSheetProps): ReactNode {
+  return (
+    <Sheet
+      visible
+      title={node.title}
+      footer={onStart && <Button icon="play" label="Start run here" onPress={onStart} />}
+      onClose={onClose}
+    >
+      <ExpandableGroup
+        title="Tasks"
+        initialCount={20}
+        items={node.tasks}
+        renderRow={(task) => (
+          <ListRow key={task.id} title={task.prompt} subtitle={describeTask(task)} />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatCount, formatSchedule } from '@gaugewalk/domain';
+import { Badge, Banner, Icon, ProgressBar, Text } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useNow } from '../../../shell';
+import { countRecordedTasks, formatStartTime, formatTaskProgress } from '../../runs/run-labels';
+import { formatOtherOperator, getStatusBadge } from '../procedure-status';
+import type { ProcedureDetail } from '../use-procedure-detail';
+
+export function ProcedureOverview({ detail }: { detail: ProcedureDetail }): ReactNode {
+  const { procedure, status, run, progress } = detail;
+  const { retired, schedule, version: latestVersion } = status.procedure;
+  const now = useNow();
+
+  return (
+    <View className="gap-3 pt-1">
+      <View className="gap-1">
+        <Text role="heading" variant="title">
+          {procedure.title}
+        </Text>
+        <Text variant="secondary">
+          {[`Version ${procedure.version}`, procedure.description].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {retired && (
+        <Banner
+          tone="warning"
+          icon="archive-outline"
+          title="This procedure has been retired"
+          message={run ? 'You can still finish this run.' : 'No new runs can be started.'}
+        />
+      )}
+      {!retired && latestVersion > procedure.version && (
+        <Banner
+          title="Newer version available"
+          message={`Version ${latestVersion} applies to your next run.`}
+        />
+      )}
+      {status.otherOperatorName ? (
+        <Banner icon="walk" title={formatOtherOperator(status.otherOperatorName)} />
+      ) : null}
+      {run && (
+        <View className="gap-2 px-1">
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text variant="label">{formatTaskProgress(progress)}</Text>
+            <Text variant="secondary">{`Started ${formatStartTime(run, now)}`}</Text>
+          </View>
+          <ProgressBar
+            label="Progress of the run"
+            value={countRecordedTasks(progress)}
+            max={progress.taskCount}
+          />
+        </View>
+      )}
+      {!run && !retired && (
+        <View className="flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3">
+          <Icon name={schedule ? 'calendar-clock-outline' : 'map-marker-path'} />
+          <View className="flex-1">
+            <Text variant="label">
+              {`${formatCount(procedure.nodes.length, 'node')} · ${formatCount(progress.taskCount, 'task')}`}
+            </Text>
+            <Text variant="secondary">{schedule ? formatSchedule(schedule) : 'Not scheduled'}</Text>
+          </View>
+          <Badge {...getStatusBadge(status)} className="max-w-1/2" />
+        </View>
+      )}
+    </View>
+  );
+}

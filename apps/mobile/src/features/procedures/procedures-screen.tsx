@@ -1,0 +1,93 @@
+import { IconButton, Screen, SearchField, SegmentedControl, TabHeader } from '@gaugewalk/ui';
+import { LegendList } from '@legendapp/list/react-native';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { listStyles } from '../runs/list-styles';
+import { DownloadFooter } from './components/download-footer';
+import { ProcedureCard } from './components/procedure-card';
+import { ProceduresEmptyState } from './components/procedures-empty-state';
+import { useDownload } from './use-download';
+import { useProcedures } from './use-procedures';
+
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'in_progress', label: 'In progress' },
+  { value: 'completed_today', label: 'Completed today' },
+] as const;
+
+export function ProceduresScreen(): ReactNode {
+  const { matches, hasProcedures, query, setQuery, filter, setFilter } = useProcedures();
+  const download = useDownload();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  function showAll(): void {
+    setQuery('');
+    setFilter('all');
+  }
+
+  return (
+    <Screen
+      hasTabBar
+      scroll={false}
+      header={<TabHeader title="Procedures" />}
+      footer={
+        !isKeyboardVisible && <DownloadFooter download={download} isPrimary={!hasProcedures} />
+      }
+    >
+      {hasProcedures && (
+        <View className="gap-3 px-4 pb-3">
+          <View className="flex-row items-center gap-2">
+            <SearchField
+              label="Search procedures"
+              placeholder="Title, code or asset"
+              className="flex-1"
+              value={query}
+              onChangeText={setQuery}
+            />
+            <IconButton
+              variant="soft"
+              icon="barcode-scan"
+              label="Scan an asset"
+              className="h-13 w-13"
+              onPress={() => router.navigate('/assets/scan')}
+            />
+          </View>
+          <SegmentedControl
+            label="Filter"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
+        </View>
+      )}
+      {matches.length === 0 ? (
+        <ProceduresEmptyState
+          hasProcedures={hasProcedures}
+          query={query}
+          filter={filter}
+          onShowAll={showAll}
+        />
+      ) : (
+        <LegendList
+          key={filter}
+          recycleItems
+          data={matches}
+          estimatedItemSize={90}
+          keyExtractor={({ item }) => item.procedure.id}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshing={download.source === 'pull'}
+          onRefresh={() => download.start('pull')}
+          style={listStyles.list}
+          contentContainerStyle={listStyles.content}
+          renderItem={({ item: { item, matchedAssetName } }) => (
+            <ProcedureCard status={item} filter={filter} matchedAssetName={matchedAssetName} />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { ActionSheet, IconButton, ReasonSheet } from '@gaugewalk/ui';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useAppDispatch, useCommand } from '../../../shell';
+import { abandonRun } from '../../../state';
+import { getSummaryRoute } from '../run-route';
+
+const ABANDON_REASONS = ['Called away', 'End of shift', 'Plant shut down', 'Started by mistake'];
+
+/** Stays mounted without `openRunId`, so that a failed write to abandon a run keeps the reason. */
+export function RunMenu({ openRunId }: { openRunId: string | undefined }): ReactNode {
+  const dispatch = useAppDispatch();
+  const command = useCommand();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'abandon' | null>(null);
+  const [runId, setRunId] = useState('');
+
+  function openMenu(menuRunId: string): void {
+    setRunId(menuRunId);
+    setOpenSheet('menu');
+  }
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+    command.reset();
+  }
+
+  return (
+    <>
+      {openRunId && (
+        <IconButton icon="dots-horizontal" label="More" onPress={() => openMenu(openRunId)} />
+      )}
+      <ActionSheet
+        visible={openSheet === 'menu'}
+        title="This run"
+        onClose={closeSheet}
+        actions={[
+          {
+            label: 'Run summary',
+            description: 'See what is done and what is left',
+            icon: 'clipboard-list-outline',
+            onPress: () => router.navigate(getSummaryRoute(runId)),
+          },
+          {
+            label: 'Abandon run',
+            description: 'Stop here and keep the readings',
+            icon: 'cancel',
+            destructive: true,
+            onPress: () => setOpenSheet('abandon'),
+          },
+        ]}
+      />
+      <ReasonSheet
+        destructive
+        visible={openSheet === 'abandon'}
+        title="Abandon this run?"
+        message="The readings you saved are kept and uploaded. The run can’t be resumed."
+        reasons={ABANDON_REASONS}
+        submitLabel="Abandon run"
+        loading={command.isRunning}
+        error={command.error?.message}
+        onSubmit={(reason) =>
+          void command.run(() => dispatch(abandonRun({ runId, reason })), closeSheet)
+        }
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { Card, Screen, StackHeader, Text } from '@gaugewalk/ui';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { goBack, useFocusedSelector } from '../../shell';
+import {
+  isRunOpen,
+  selectRun,
+  selectRunProcedure,
+  selectRunProgress,
+  selectUnsavedInputs,
+} from '../../state';
+import { NotFoundScreen } from './components/not-found-screen';
+import { RunOverview } from './components/run-overview';
+import { SectionList } from './components/section-list';
+import { SummaryFooter } from './components/summary-footer';
+import { SummaryListRow } from './components/summary-list-row';
+import { UploadState } from './components/upload-state';
+import { buildSummarySections } from './summary-rows';
+
+export function RunSummaryScreen(): ReactNode {
+  const { runId } = useLocalSearchParams<{ runId: string }>();
+  const run = useFocusedSelector((state) => selectRun(state, runId));
+  const procedure = useFocusedSelector((state) => selectRunProcedure(state, runId));
+  const progress = useFocusedSelector((state) => selectRunProgress(state, runId));
+  const unsavedInputs = useFocusedSelector((state) => selectUnsavedInputs(state, runId));
+  if (!run || !procedure || !progress) return <NotFoundScreen subject="run" />;
+
+  const header = (
+    <View className="gap-3">
+      {!isRunOpen(run) && <UploadState run={run} />}
+      <RunOverview run={run} procedure={procedure} counts={progress} />
+      {run.abandon_reason ? (
+        <Card className="gap-1">
+          <Text variant="secondary">Reason for abandoning</Text>
+          <Text>{run.abandon_reason}</Text>
+        </Card>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      header={<StackHeader title="Run summary" onBack={goBack} />}
+      footer={
+        <SummaryFooter
+          run={run}
+          isBlocked={progress.blockingCount > 0 || unsavedInputs.length > 0}
+        />
+      }
+    >
+      <SectionList
+        // Completing the run returns to the top, where its upload state is.
+        key={isRunOpen(run) ? 'open' : 'finished'}
+        header={header}
+        sections={buildSummarySections(run, progress.nodes, unsavedInputs)}
+        renderRow={(row) => <SummaryListRow runId={runId} row={row} />}
+      />
+    </Screen>
+  );
+}

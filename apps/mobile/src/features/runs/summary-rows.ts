@@ -1,0 +1,135 @@
+import {
+  formatCount,
+  formatResultValue,
+  type NodeProgress,
+  type TaskProgress,
+} from '@gaugewalk/domain';
+import type { IconName, Tone } from '@gaugewalk/ui';
+
+import { isRunOpen, type Run, type TaskResult, type UnsavedInput } from '../../state';
+import type { Section } from './components/section-list';
+
+export interface SummaryRow {
+  key: string;
+  nodeId: string;
+  /** Undefined for a row that cannot be opened. */
+  taskId: string | undefined;
+  title: string;
+  /** The parts of the subtitle. */
+  details: string[];
+  icon?: IconName;
+  tone?: Tone;
+  value?: string;
+  /** The result whose note or request the row mentions. */
+  resultId?: string;
+}
+
+type Node = NodeProgress<TaskResult>;
+type Task = TaskProgress<TaskResult>;
+
+const OUT_OF_LIMIT = { icon: 'alert-outline', tone: 'danger' } as const;
+const SKIPPED = { icon: 'debug-step-over', tone: 'warning' } as const;
+
+function createTaskRow(sectionKey: string, { node }: Node, { task, result }: Task): SummaryRow {
+  return {
+    key: `${sectionKey}:${task.id}`,
+    nodeId: node.id,
+    taskId: task.id,
+    title: task.prompt,
+    details: [node.title],
+    value: result && formatResultValue(task, result),
+  };
+}
+
+/** A locked node is one row, because one scan opens all of its tasks. */
+function listBlockingRows(progress: Node, isUnlocked: boolean): SummaryRow[] {
+  const rows = progress.tasks
+    .filter(({ isBlocking }) => isBlocking)
+    .map((task): SummaryRow => {
+      const row = createTaskRow('blocking', progress, task);
+      return task.status === 'needs_note'
+        ? { ...row, ...OUT_OF_LIMIT, details: [...row.details, 'needs a note'] }
+        : { ...row, icon: 'pencil-outline', tone: 'primary' };
+    });
+  if (isUnlocked || !rows[0]) return rows;
+
+  const details = ['Locked', `${formatCount(rows.length, 'task')} to do`];
+  return [
+    { ...rows[0], title: progress.node.title, details, icon: 'lock-outline', tone: 'neutral' },
+  ];
+}
+
+/** A node that was skipped whole is one row. */
+function listAttentionRows(progress: Node, includesMissingNotes: boolean): SummaryRow[] {
+  const rows = progress.tasks
+    .filter(({ result }) => result?.out_of_limit || result?.skipped)
+    .filter(({ status }) => includesMissingNotes || status !== 'needs_note')
+    .map((task): SummaryRow => ({
+      ...createTaskRow('attention', progress, task),
+      ...(task.result?.skipped ? SKIPPED : OUT_OF_LIMIT),
+      resultId: task.result?.id,
+    }));
+  if (!rows[0] || rows.length === 1 || progress.skippedCount < progress.taskCount) return rows;
+  return [{ ...rows[0], title: progress.node.title, details: [formatCount(rows.length, 'task')] }];
+}
+
+function createUnsavedRow({ node, task, text }: UnsavedInput): SummaryRow {
+  return {
+    key: `unsaved:${task.id}`,
+    nodeId: node.id,
+    taskId: task.id,
+    title: task.prompt,
+    details: [node.title, 'typed, not saved'],
+    icon: 'pencil-outline',
+    tone: 'warning',
+    value: text,
+  };
+}
+
+function listReadingRows(progress: Node): SummaryRow[] {
+  const visibleRows = progress.tasks.map((task): SummaryRow => {
+    const row = createTaskRow('reading', progress, task);
+    if (!task.result) return { ...row, taskId: undefined, details: ['Not recorded'] };
+    return task.result.out_of_limit
+      ? { ...row, tone: 'danger', details: ['Out of limit'], resultId: task.result.id }
+      : { ...row, details: [], resultId: task.result.id };
+  });
+  const hiddenRows = progress.notApplicableResults.flatMap((result): SummaryRow[] => {
+    const task = progress.node.tasks.find(({ id }) => id === result.task_id);
+    if (!task) return [];
+    const row = createTaskRow('reading', progress, {
+      task,
+      result,
+      status: 'done',
+      isBlocking: false,
+    });
+    return [{ ...row, taskId: undefined, details: ['Not applicable'] }];
+  });
+  return [...visibleRows, ...hiddenRows];
+}
+
+export function buildSummarySections(
+  run: Run,
+  nodes: Node[],
+  unsavedInputs: readonly UnsavedInput[],
+): Section<SummaryRow>[] {
+  const isOpen = isRunOpen(run);
+  const attentionSection = {
+    title: 'Worth a second look',
+    rows: nodes.flatMap((progress) => listAttentionRows(progress, !isOpen)),
+  };
+  if (!isOpen) {
+    return [
+      attentionSection,
+      ...nodes.map((progress) => ({ title: progress.node.title, rows: listReadingRows(progress) })),
+    ];
+  }
+
+  const unlockedNodeIds = new Set(run.node_unlocks.map((unlock) => unlock.node_id));
+  const unsavedTaskIds = new Set(unsavedInputs.map(({ task }) => task.id));
+  const blockingRows = nodes
+    .flatMap((progress) => listBlockingRows(progress, unlockedNodeIds.has(progress.node.id)))
+    .filter(({ taskId = '' }) => !unsavedTaskIds.has(taskId));
+  const rows = [...unsavedInputs.map(createUnsavedRow), ...blockingRows];
+  return [{ title: 'Before you can complete', rows }, attentionSection];
+}
