@@ -18,3 +18,13 @@ export async function openNode(
   await phone.scanWithCamera(node.tagCode);
   await phone.page.waitForURL(/\/nodes\//);
 }
+
+/** Types a reading on Task entry's keypad. */
+export async function typeReading(phone: Phone, reading: string): Promise<void> {
+  for (const key of reading) await phone.tap(key === '.' ? 'Decimal point' : key);
+}
+
+export async function downloadProcedures(phone: Phone): Promise<void> {
+  await phone.tap('Download latest');
+  await phone.getText(/procedures? downloaded$|^Procedures are up to date$/).waitFor();
+}

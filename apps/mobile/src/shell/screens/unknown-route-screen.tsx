@@ -10,7 +10,7 @@ export function UnknownRouteScreen(): ReactNode {
     <ProblemScreen
       icon="map-marker-question-outline"
       title="This screen doesn’t exist"
-      message="The link may be incomplete or out of date."
+      message="The link may be out of date."
       actionLabel={account ? 'Go to Procedures' : 'Go to sign-in'}
       onAction={() => router.dismissTo(account ? '/' : '/sign-in')}
     />
