@@ -47,11 +47,11 @@ export class Phone {
   }
 
   getField(name: string | RegExp): Locator {
-    return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+    return this.limitToTopScreen(this.page.getByLabel(name, { exact: true }));
   }
 
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.limitToTopScreen(this.page.getByText(text, { exact: true }));
   }
 
   getTab(name: TabName): Locator {
@@ -97,5 +97,10 @@ export class Phone {
     await expect(this.page.locator('input:focus, textarea:focus')).toBeAttached();
     await this.page.keyboard.type(code);
     if (suffixKey) await this.page.keyboard.press(suffixKey);
+  }
+
+  /** A visited tab stays rendered behind the current one, marked only by `aria-hidden`. */
+  private limitToTopScreen(locator: Locator): Locator {
+    return locator.and(this.page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
   }
 }
