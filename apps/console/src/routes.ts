@@ -1,6 +1,6 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
 
-import { LoadingState } from './components/states';
+import { LaunchScreen } from './components/launch-screen';
 import { ConsoleLayout } from './layout/console-layout';
 import { CrashPage } from './layout/crash-page';
 import { NotFoundPage } from './layout/not-found-page';
@@ -75,7 +75,7 @@ export const router = createBrowserRouter(
     {
       Component: ConsoleLayout,
       ErrorBoundary: CrashPage,
-      HydrateFallback: LoadingState,
+      HydrateFallback: LaunchScreen,
       children: [{ ErrorBoundary: CrashPage, children: pageRoutes }],
     },
   ],

@@ -42,7 +42,8 @@ export function LoadingState(): ReactNode {
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const isNotFound = error instanceof ApiError && error.status === 404;
+  // A query is rejected with 400 when an id or filter in the page's URL is malformed.
+  const isNotFound = error instanceof ApiError && [400, 404].includes(error.status);
   return (
     <div role="alert">
       {isNotFound ? (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { requestJson } from '../api/client';
 import { queryClient, SESSION_QUERY_KEY, type SessionState } from '../api/query-client';
+import { LaunchScreen } from '../components/launch-screen';
 import { QueryState } from '../components/states';
 import { SessionContext } from './session-context';
 import { SignInPage } from './sign-in-page';
@@ -23,6 +24,7 @@ async function fetchSessionState(): Promise<SessionState> {
 /** Renders `children` for a signed-in supervisor, and otherwise sign-in at the same URL. */
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const sessionQuery = useQuery({ queryKey: SESSION_QUERY_KEY, queryFn: fetchSessionState });
+  if (sessionQuery.isPending) return <LaunchScreen />;
 
   return (
     <QueryState query={sessionQuery}>
