@@ -9,8 +9,12 @@ import {
   type User,
 } from '@gaugewalk/domain';
 
-import { SyncApiError, type DownloadResource, type RecordType } from '../src/api/sync-api';
-import type { SyncApi } from '../src/api/sync-api';
+import {
+  SyncApiError,
+  type DownloadResource,
+  type RecordType,
+  type SyncApi,
+} from '../src/api/sync-api';
 import type { Clock } from '../src/device/services';
 import { createStableId, OPERATOR, PASSWORD, SECOND_OPERATOR } from './builders';
 

@@ -103,5 +103,7 @@ async function downloadResource(
     }
     nextPage = { cursor: page.next_cursor, next_since, has_invalid_item };
     await saveCursor({ since, next_page: nextPage });
+    // A first download of history can take minutes, which an urgent request must not wait for.
+    if (resource === 'history' && context.isAnotherPassWaiting()) return null;
   }
 }

@@ -14,6 +14,7 @@ export interface PassContext extends SyncDependencies {
   api: SyncApi;
   signal: AbortSignal;
   trigger: SyncTrigger;
+  isAnotherPassWaiting(): boolean;
   counts: Pick<SyncOutcome, 'uploadedCount' | 'failedCount' | 'updatedProcedureCount'>;
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@gaugewalk/domain';
 import type { z } from 'zod';
 
-import type { RecordType } from '../api/sync-api';
+import { SyncApiError, type RecordType } from '../api/sync-api';
 import { getPhotoFileName } from '../state/records';
 import type { LocalRecord } from '../state/tables';
 import type { PassContext } from './pass-context';
@@ -35,7 +35,11 @@ export async function sendRecord(
   const { id } = record;
   switch (type) {
     case 'photo': {
-      const file = await photoDirectory.getUploadFile(getPhotoFileName(id));
+      const file = await photoDirectory.getUploadFile(getPhotoFileName(id)).catch(() => {
+        throw new SyncApiError('rejected', {
+          message: 'This photo could not be read from the phone.',
+        });
+      });
       if (file === null) return 'missing_file';
       const { remote_key } = await api.putPhoto(id, pickFields(photoUploadSchema, record), file);
       return { remote_key };

@@ -73,7 +73,14 @@ export function startSyncEngine(
       waitingPasses.delete(key);
       const { api, abortController, hasToken } = client;
       const counts = { uploadedCount: 0, failedCount: 0, updatedProcedureCount: 0 };
-      const context = { ...dependencies, api, signal: abortController.signal, trigger, counts };
+      const context = {
+        ...dependencies,
+        api,
+        signal: abortController.signal,
+        trigger,
+        counts,
+        isAnotherPassWaiting: () => waitingPasses.size > 0,
+      };
       const outcome = await runPass(context, { ...plan, hasToken });
       scheduler.scheduleNextPass(outcome);
       unfinishedPasses.delete(pass);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { buildHistoryItem, buildProcedure, buildPumpRound, SITE } from '../../../test/builders';
-import { addLog } from '../../../test/scenarios';
+import { addLog, addWorkOrder } from '../../../test/scenarios';
 import { createSignedInApp, killAndRelaunch, type SignedInApp } from '../../../test/signed-in-app';
 import {
   selectDownloadErrors,
@@ -115,4 +115,24 @@ test('downloaded history is cached and announced', async () => {
 
   expect(await app.account.history.getByTaskIds([item.task_id])).toEqual([item]);
   expect(selectHistoryRevision(app.getState())).toBe(1);
+});
+
+test('a request submitted during the history download uploads before its next page', async () => {
+  const app = await createSignedInApp();
+  const { server } = app.services;
+  server.addDownloadItems('history', [buildHistoryItem(), buildHistoryItem()]);
+  server.pageSize = 1;
+  server.intercept = async ({ target }) => {
+    if (target !== 'history') return;
+    server.intercept = () => undefined;
+    await addWorkOrder(app);
+  };
+
+  await app.account.sync.downloadLatest();
+  await app.account.sync.waitUntilIdle();
+
+  const requests = server.requests.filter(
+    ({ method, target }) => method === 'putWorkOrder' || target === 'history',
+  );
+  expect(requests.map(({ method }) => method)).toEqual(['getPage', 'putWorkOrder', 'getPage']);
 });
