@@ -29,6 +29,7 @@ const ERROR_CATALOGUE = {
   own_password_reset: [409, 'Change your own password in Settings.'],
   asset_in_use: [409, 'A procedure still visits this asset. Remove its nodes and publish first.'],
   concurrent_publish: [409, 'Someone has just published a procedure with this asset. Save again.'],
+  review_conflict: [409, 'This changed after you opened it. Check the change, then try again.'],
   email_taken: [409, 'Another account already uses this email.'],
   tag_code_taken: [409, 'Another asset already has this tag code.'],
   procedure_code_taken: [409, 'Another procedure already has this code.'],

@@ -1,5 +1,6 @@
 import { ADMINISTRATION_ROUTE_CASES } from './administration-route-cases';
 import { AUTHORING_ROUTE_CASES } from './authoring-route-cases';
+import { REVIEW_ROUTE_CASES } from './review-route-cases';
 import type { TestSite } from './seed';
 import type { TestServer } from './test-server';
 
@@ -24,4 +25,5 @@ export interface RouteCase {
 export const CONSOLE_ROUTE_CASES: Record<string, RouteCase> = {
   ...ADMINISTRATION_ROUTE_CASES,
   ...AUTHORING_ROUTE_CASES,
+  ...REVIEW_ROUTE_CASES,
 };

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -14,6 +15,9 @@ import { isoTimestamp, TRANSACTION_TIME } from './columns';
 
 export type UploadedRecordType = 'task_result' | 'note' | 'photo' | 'log' | 'work_order' | 'run';
 export type AuditedRecordType = UploadedRecordType | 'site' | 'user' | 'asset' | 'procedure';
+
+/** The run of an edited or deleted result, or the parent of such a note. */
+export const AUDIT_PARENT_ID = sql`coalesce(old_content ->> 'run_id', old_content ->> 'parent_id')`;
 
 export const auditLog = pgTable(
   'audit_log',
@@ -37,6 +41,7 @@ export const auditLog = pgTable(
     index('audit_log_record_type').on(table.site_id, table.record_type, table.created_at, table.id),
     index('audit_log_user').on(table.user_id, table.created_at, table.id),
     index('audit_log_record').on(table.record_id),
+    index('audit_log_parent').on(AUDIT_PARENT_ID),
   ],
 );
 

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './assets';
 export * from './attachments';
 export * from './audit';
+export * from './awaited-runs';
 export * from './logs';
 export * from './procedure-drafts';
 export * from './procedures';

@@ -19,6 +19,8 @@ export const logs = pgTable(
     index('logs_changes').on(table.site_id, table.updated_at, table.id),
     index('logs_created').on(table.site_id, table.created_at, table.id),
     index('logs_category').on(table.site_id, table.category, table.created_at, table.id),
+    index('logs_user').on(table.user_id, table.created_at, table.id),
+    index('logs_search').using('gin', table.text.op('gin_trgm_ops')).with({ fastupdate: false }),
     index('logs_asset').on(table.asset_id, table.created_at, table.id),
     index('logs_corrections')
       .on(table.corrected_log_id)

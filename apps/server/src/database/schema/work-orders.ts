@@ -1,7 +1,12 @@
 import type { Priority, ReviewStatus } from '@gaugewalk/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { isoTimestamp, uploadedRecordColumns } from './columns';
+
+/** A query must use these exact expressions to use the `work_orders_open` index. */
+export const IS_OPEN_WORK_ORDER = sql`review_status in ('new', 'accepted')`;
+export const PRIORITY_RANK = sql<number>`array_position(array['low', 'medium', 'high', 'urgent'], priority)`;
 
 export const workOrders = pgTable(
   'work_orders',
@@ -32,6 +37,12 @@ export const workOrders = pgTable(
       table.created_at,
       table.id,
     ),
+    index('work_orders_open')
+      .on(table.site_id, PRIORITY_RANK, table.created_at, table.id)
+      .where(IS_OPEN_WORK_ORDER),
+    index('work_orders_search')
+      .using('gin', table.title.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
     index('work_orders_asset').on(table.asset_id, table.created_at, table.id),
     index('work_orders_result').on(table.result_id),
   ],

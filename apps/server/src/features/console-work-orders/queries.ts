@@ -1,0 +1,157 @@
+import { countSchema, type User } from '@gaugewalk/domain';
+import type { Page } from '@gaugewalk/domain/console/paging';
+import type {
+  ReviewInput,
+  WorkOrderDetail,
+  WorkOrderFilter,
+  WorkOrderListItem,
+} from '@gaugewalk/domain/console/work-orders';
+import { and, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+
+import { matchAnyId } from '../../database/conditions';
+import type { Queryable } from '../../database/database';
+import {
+  assets,
+  IS_OPEN_WORK_ORDER,
+  PRIORITY_RANK,
+  results,
+  users,
+  workOrders,
+} from '../../database/schema';
+import { createApiError } from '../../errors';
+import { writeAuditEntry } from '../audit/queries';
+import { matchDateRange } from '../console-base/date-range';
+import { createNewestFirstKeyset } from '../console-base/keysets';
+import { fetchPage, type Keyset } from '../console-base/paging';
+import { assetReferenceColumns, selectDisplayName } from '../console-base/reference-columns';
+import { matchSearch } from '../console-base/search';
+import { getDescribedResults } from '../console-results/queries';
+import { attachNotes } from '../notes/queries';
+import { attachPhotoIds } from '../photos/queries';
+import type { SiteSettings } from '../sites/queries';
+
+export type WorkOrderRow = typeof workOrders.$inferSelect & WorkOrderListItem;
+
+const WORK_ORDER_NUMBER_PATTERN = /^(?:wr-?)?(\d{1,9})$/i;
+
+const TIME_KEYSET = createNewestFirstKeyset(workOrders, 'created_at');
+const PRIORITY_KEYSET: Keyset<'priority_rank' | 'created_at' | 'id'> = {
+  direction: 'desc',
+  keys: [
+    { column: PRIORITY_RANK, field: 'priority_rank', schema: countSchema },
+    ...TIME_KEYSET.keys,
+  ],
+};
+
+export function getWorkOrders(
+  database: Queryable,
+  siteId: string,
+  condition: SQL | undefined,
+  orderBy: SQL[] = [],
+): Promise<WorkOrderRow[]> {
+  return database
+    .select({
+      ...getTableColumns(workOrders),
+      display_name: users.display_name,
+      reviewer_name: selectDisplayName(workOrders.reviewed_by),
+      asset: assetReferenceColumns,
+    })
+    .from(workOrders)
+    .innerJoin(users, eq(users.id, workOrders.user_id))
+    .innerJoin(assets, eq(assets.id, workOrders.asset_id))
+    .where(and(eq(workOrders.site_id, siteId), condition))
+    .orderBy(...orderBy);
+}
+
+/** Open requests are sorted by priority, and a list that includes closed ones by time. */
+export async function listWorkOrders(
+  database: Queryable,
+  site: SiteSettings,
+  { cursor, status, priority, search, ...dateRange }: WorkOrderFilter & { cursor?: string },
+  pageSize?: number,
+): Promise<Page<WorkOrderRow>> {
+  const isOpenOnly = ['open', 'new', 'accepted'].includes(status);
+  const searchedNumber = WORK_ORDER_NUMBER_PATTERN.exec(search)?.[1];
+  const filter = and(
+    eq(workOrders.site_id, site.id),
+    isOpenOnly ? IS_OPEN_WORK_ORDER : undefined,
+    status === 'open' || status === 'all' ? undefined : eq(workOrders.review_status, status),
+    priority && eq(workOrders.priority, priority),
+    or(
+      matchSearch(search, [workOrders.title]),
+      searchedNumber ? eq(workOrders.work_order_number, Number(searchedNumber)) : undefined,
+    ),
+    matchDateRange(workOrders.created_at, dateRange, site.time_zone),
+  );
+  const keyset = isOpenOnly ? PRIORITY_KEYSET : TIME_KEYSET;
+  const page = await fetchPage(
+    keyset,
+    cursor,
+    ({ afterCursor, orderBy, limit }) =>
+      database
+        .select({
+          id: workOrders.id,
+          created_at: workOrders.created_at,
+          priority_rank: PRIORITY_RANK,
+        })
+        .from(workOrders)
+        .where(and(filter, afterCursor))
+        .orderBy(...orderBy)
+        .limit(limit),
+    pageSize,
+  );
+  const ids = page.items.map((item) => item.id);
+  const orderBy = keyset.keys.map((key) => sql`${key.column} desc`);
+  const items = await getWorkOrders(database, site.id, matchAnyId(workOrders.id, ids), orderBy);
+  return { ...page, items };
+}
+
+export async function getWorkOrderDetail(
+  database: Queryable,
+  siteId: string,
+  id: string,
+): Promise<WorkOrderDetail> {
+  const rows = await getWorkOrders(database, siteId, eq(workOrders.id, id));
+  const rowsWithPhotos = await attachPhotoIds(database, 'work_order', rows);
+  const [workOrder] = await attachNotes(database, 'work_order', rowsWithPhotos);
+  if (workOrder === undefined) throw createApiError('not_found', `No work order with id ${id}`);
+
+  const [result = null] = workOrder.result_id
+    ? await getDescribedResults(database, siteId, eq(results.id, workOrder.result_id))
+    : [];
+  return { ...workOrder, result };
+}
+
+/** Throws if the operator or another supervisor changed the request after `input` was based on it. */
+export async function reviewWorkOrder(
+  transaction: Queryable,
+  supervisor: User,
+  { id, ...input }: ReviewInput & { id: string },
+  now: Date,
+): Promise<void> {
+  const [stored] = await transaction
+    .select()
+    .from(workOrders)
+    .where(and(eq(workOrders.id, id), eq(workOrders.site_id, supervisor.site_id)))
+    .for('update');
+  if (stored === undefined) throw createApiError('not_found', `No work order with id ${id}`);
+  if (stored.revision !== input.revision || stored.review_status !== input.previous_status) {
+    throw createApiError(
+      'review_conflict',
+      `Expected revision ${input.revision} with status ${input.previous_status}; stored is revision ${stored.revision} with status ${stored.review_status}`,
+    );
+  }
+
+  const review = { review_status: input.status, review_comment: input.comment || null };
+  await transaction
+    .update(workOrders)
+    .set({ ...review, reviewed_at: now.toISOString(), reviewed_by: supervisor.id })
+    .where(eq(workOrders.id, id));
+  await writeAuditEntry(transaction, supervisor, {
+    action: 'reviewed',
+    record_type: 'work_order',
+    record_id: id,
+    old_content: { review_status: stored.review_status, review_comment: stored.review_comment },
+    new_content: review,
+  });
+}

@@ -1,0 +1,72 @@
+import { Readable } from 'node:stream';
+
+import { tzOffset } from '@date-fns/tz';
+import { formatPlainDecimal } from '@gaugewalk/domain';
+import type { Page } from '@gaugewalk/domain/console/paging';
+import { type Options, stringify } from 'csv-stringify/sync';
+import { addMinutes } from 'date-fns';
+import type { FastifyReply } from 'fastify';
+
+/** Text is escaped against formulas, so a reading must be a number to keep its minus sign. */
+type Cell = string | number | boolean | Date | null;
+
+/** Maps each header to its cell. */
+export type CsvColumns<Row> = Record<string, (row: Row) => Cell>;
+
+interface CsvExport<Row> {
+  name: string;
+  timeZone: string;
+  now: Date;
+  columns: CsvColumns<Row>;
+  /** Read only as fast as the client downloads. */
+  batches: AsyncIterable<Row[]>;
+}
+
+/** Yields the items of each page. Every page is its own query, so no transaction stays open. */
+export async function* iteratePages<Item>(
+  getPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await getPage(cursor);
+    yield page.items;
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor !== undefined);
+}
+
+export function sendCsv<Row>(reply: FastifyReply, csvExport: CsvExport<Row>): FastifyReply {
+  const date = formatSiteTime(csvExport.now, csvExport.timeZone).slice(0, 10);
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="gaugewalk-${csvExport.name}-${date}.csv"`)
+    .send(Readable.from(generateCsv(csvExport), { objectMode: false }));
+}
+
+async function* generateCsv<Row>({
+  columns,
+  batches,
+  timeZone,
+}: CsvExport<Row>): AsyncGenerator<string> {
+  const options: Options = {
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;]/,
+    cast: {
+      number: formatPlainDecimal,
+      boolean: (value) => (value ? 'Yes' : 'No'),
+      date: (date) => formatSiteTime(date, timeZone),
+    },
+  };
+  const cellGetters = Object.values(columns);
+
+  yield stringify([[...Object.keys(columns), 'Time zone']], { ...options, bom: true });
+  for await (const rows of batches) {
+    const records = rows.map((row) => [...cellGetters.map((getCell) => getCell(row)), timeZone]);
+    yield stringify(records, options);
+  }
+}
+
+/** Returns `2026-03-10 09:00:00`, which spreadsheets read as a date in every locale. */
+function formatSiteTime(date: Date, timeZone: string): string {
+  return addMinutes(date, tzOffset(timeZone, date)).toISOString().slice(0, 19).replace('T', ' ');
+}
