@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifySerializerCompiler } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import packageJson from '../package.json';
+import packageJson from '../package.json' with { type: 'json' };
 import { assetRoutes } from './features/assets/routes';
 import { healthRoutes } from './features/health/routes';
 import { historyRoutes } from './features/history/routes';
