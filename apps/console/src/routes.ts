@@ -7,6 +7,46 @@ import { NotFoundPage } from './layout/not-found-page';
 
 const pageRoutes: RouteObject[] = [
   {
+    index: true,
+    lazy: {
+      Component: async () => (await import('./features/overview/overview-page')).OverviewPage,
+    },
+  },
+  {
+    path: 'exceptions',
+    lazy: {
+      Component: async () => (await import('./features/exceptions/exceptions-page')).ExceptionsPage,
+    },
+  },
+  {
+    path: 'rounds',
+    lazy: { Component: async () => (await import('./features/rounds/rounds-page')).RoundsPage },
+  },
+  {
+    path: 'runs',
+    lazy: { Component: async () => (await import('./features/runs/runs-page')).RunsPage },
+  },
+  {
+    path: 'runs/:runId',
+    lazy: { Component: async () => (await import('./features/runs/run-page')).RunPage },
+  },
+  {
+    path: 'requests',
+    lazy: {
+      Component: async () => (await import('./features/requests/requests-page')).RequestsPage,
+    },
+  },
+  {
+    path: 'logs',
+    lazy: { Component: async () => (await import('./features/logs/logs-page')).LogsPage },
+  },
+  {
+    path: 'handover',
+    lazy: {
+      Component: async () => (await import('./features/handover/handover-page')).HandoverPage,
+    },
+  },
+  {
     path: 'procedures',
     lazy: {
       Component: async () => (await import('./features/procedures/procedures-page')).ProceduresPage,

@@ -1,6 +1,7 @@
 import {
   mdiAccountMultipleOutline,
   mdiAlertOutline,
+  mdiCalendarClockOutline,
   mdiClipboardCheckOutline,
   mdiClipboardTextOutline,
   mdiCogOutline,
@@ -13,6 +14,8 @@ import {
 } from '@mdi/js';
 import type { ReactNode } from 'react';
 
+import { OpenCount } from '../features/review/open-count';
+
 export interface NavigationItem {
   to: string;
   label: string;
@@ -23,9 +26,20 @@ export interface NavigationItem {
 export const NAVIGATION_GROUPS: Record<string, NavigationItem[]> = {
   Review: [
     { to: '/', label: 'Overview', icon: mdiViewDashboardOutline },
-    { to: '/exceptions', label: 'Exceptions', icon: mdiAlertOutline },
+    {
+      to: '/exceptions',
+      label: 'Exceptions',
+      icon: mdiAlertOutline,
+      badge: <OpenCount name="exception_count" label="to review" />,
+    },
+    { to: '/rounds', label: 'Rounds', icon: mdiCalendarClockOutline },
     { to: '/runs', label: 'Runs', icon: mdiClipboardCheckOutline },
-    { to: '/requests', label: 'Requests', icon: mdiWrenchOutline },
+    {
+      to: '/requests',
+      label: 'Requests',
+      icon: mdiWrenchOutline,
+      badge: <OpenCount name="new_request_count" label="new" />,
+    },
     { to: '/logs', label: 'Logs', icon: mdiNotebookOutline },
     { to: '/handover', label: 'Handover', icon: mdiSwapHorizontal },
   ],

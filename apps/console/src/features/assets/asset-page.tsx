@@ -23,6 +23,7 @@ import { Page } from '../../components/page';
 import { EmptyState, QueryState } from '../../components/states';
 import { CellText, RowLink } from '../../components/table';
 import { useToast } from '../../components/toast';
+import { AssetTrends } from '../trends/asset-trends';
 import { AssetDialog } from './asset-dialog';
 import { RetireAssetDialog } from './retire-asset-dialog';
 import { TagCode } from './tag-code';
@@ -77,6 +78,7 @@ function AssetContent({ asset }: { asset: AssetDetail }): ReactNode {
         <DetailsCard asset={asset} />
         <LinkedNodesCard asset={asset} />
       </div>
+      <AssetTrends assetId={asset.id} />
       {openDialog === 'edit' && <AssetDialog asset={asset} onClose={closeDialog} />}
       {openDialog === 'retire' && <RetireAssetDialog asset={asset} onClose={closeDialog} />}
     </Page>

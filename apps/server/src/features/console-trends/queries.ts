@@ -7,7 +7,6 @@ import { and, eq, gte, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { assets, procedures, runs, taskVersions } from '../../database/schema';
-import { CURRENT_VERSION_JOIN } from '../console-assets/linked-nodes';
 import { createNewestFirstKeyset } from '../console-base/keysets';
 import { fetchPage } from '../console-base/paging';
 import {
@@ -33,6 +32,11 @@ const TASK_KEYSET = {
 
 const RUN_KEYSET = createNewestFirstKeyset(runs, 'started_at');
 
+const CURRENT_TASK_JOIN = and(
+  eq(procedures.id, taskVersions.procedure_id),
+  eq(procedures.version, taskVersions.procedure_version),
+);
+
 /** Pages through the number tasks of the asset in the current version of each procedure. */
 export async function listAssetTrends(
   database: Queryable,
@@ -47,7 +51,7 @@ export async function listAssetTrends(
       database
         .select({ task_id, procedure_id, node_order, order })
         .from(taskVersions)
-        .innerJoin(procedures, CURRENT_VERSION_JOIN)
+        .innerJoin(procedures, CURRENT_TASK_JOIN)
         .where(
           and(
             eq(taskVersions.asset_id, assetId),
@@ -118,7 +122,7 @@ async function getTrends(
       points: selectPoints({ limit: pointCount, order: 'desc' }),
     })
     .from(taskVersions)
-    .innerJoin(procedures, CURRENT_VERSION_JOIN)
+    .innerJoin(procedures, CURRENT_TASK_JOIN)
     .innerJoin(assets, eq(assets.id, taskVersions.asset_id))
     .where(and(eq(taskVersions.input_type, 'number'), condition))
     .orderBy(...TASK_KEYSET.keys.map((key) => key.column));

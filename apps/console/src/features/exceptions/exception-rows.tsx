@@ -1,0 +1,50 @@
+import type { DescribedResult } from '@gaugewalk/domain/console/review';
+import { mdiCheckCircleOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+
+import { Icon } from '../../components/icon';
+import { CellText } from '../../components/table';
+import { joinDetails } from '../review/format';
+import { ResultValue } from '../review/result-value';
+import { RowList } from '../review/row-list';
+import { ShortTime } from '../review/short-time';
+import { SelectableRow } from '../review/split-view';
+import type { Selection } from '../review/use-selection';
+
+interface ExceptionRowsProps {
+  exceptions: readonly DescribedResult[];
+  selection: Selection;
+}
+
+export function ExceptionRows({ exceptions, selection }: ExceptionRowsProps): ReactNode {
+  return (
+    <RowList>
+      {exceptions.map((exception) => (
+        <SelectableRow
+          key={exception.id}
+          isSelected={exception.id === selection.selectedId}
+          onSelect={() => selection.select(exception.id)}
+        >
+          <div className="min-w-0 flex-1">
+            <CellText
+              title={<span className="line-clamp-2">{exception.task.prompt}</span>}
+              detail={joinDetails(exception.asset.name, exception.procedure.code)}
+            />
+          </div>
+          <ResultValue
+            task={exception.task}
+            result={exception}
+            className="line-clamp-2 max-w-32 text-right"
+          />
+          {exception.acknowledged_at && (
+            <span title="Acknowledged" className="text-success">
+              <Icon path={mdiCheckCircleOutline} />
+              <span className="sr-only">Acknowledged</span>
+            </span>
+          )}
+          <ShortTime timestamp={exception.recorded_at} />
+        </SelectableRow>
+      ))}
+    </RowList>
+  );
+}

@@ -1,0 +1,137 @@
+import { exceptionPageSchema } from '@gaugewalk/domain/console/exceptions';
+import type { Overview } from '@gaugewalk/domain/console/rounds';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+
+import { appendQuery } from '../../api/client';
+import { usePagedList } from '../../api/use-paged-list';
+import { Card } from '../../components/card';
+import { Page } from '../../components/page';
+import { QueryState } from '../../components/states';
+import { CellText, RowLink } from '../../components/table';
+import { useSiteTime } from '../../hooks/use-site-time';
+import { useUrlFilters } from '../../hooks/use-url-filters';
+import { AssetIcon } from '../assets/asset-icon';
+import { ExceptionPanel } from '../exceptions/exception-panel';
+import { ExceptionRows } from '../exceptions/exception-rows';
+import { NoExceptionsState } from '../exceptions/no-exceptions-state';
+import { formatLastSync, formatOpenCount, joinDetails } from '../review/format';
+import { AUTO_REFRESH } from '../review/refresh';
+import { EmptyRow, LinkRow, RowList } from '../review/row-list';
+import { SplitView } from '../review/split-view';
+import { StaleDataBanner } from '../review/stale-data-banner';
+import { useOpenCounts } from '../review/use-open-counts';
+import { useSelection } from '../review/use-selection';
+import { DueBadge, LatestActivity } from '../rounds/due-status';
+import { PeriodControl } from '../rounds/period-control';
+import { useOverview } from '../rounds/use-overview';
+import { DriftWarnings } from '../trends/drift-warnings';
+import { GettingStarted } from './getting-started';
+import { OverviewStats } from './overview-stats';
+
+const LISTED_EXCEPTION_COUNT = 4;
+
+export function OverviewPage(): ReactNode {
+  const { toSiteDate } = useSiteTime();
+  const [{ period }, setFilters] = useUrlFilters({ period: '12h' });
+  const overviewQuery = useOverview(period);
+  const { data: overview, dataUpdatedAt } = overviewQuery;
+  const openCounts = useOpenCounts().data;
+  const exceptions = usePagedList(exceptionPageSchema, '/exceptions', undefined, AUTO_REFRESH);
+  const selection = useSelection(exceptions);
+
+  if (overview?.has_procedures === false) {
+    return (
+      <Page title="Overview" subtitle="Welcome to Gaugewalk">
+        <GettingStarted />
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title="Overview"
+      subtitle={joinDetails(
+        format(toSiteDate(new Date()), 'EEEE d MMMM'),
+        overview && dataUpdatedAt > 0 && formatLastSync(overview.last_sync_at, dataUpdatedAt),
+      )}
+      actions={<PeriodControl value={period} onChange={(period) => setFilters({ period })} />}
+    >
+      <StaleDataBanner query={overviewQuery} />
+      <OverviewStats period={period} overview={overview} openCounts={openCounts} />
+      <SplitView
+        list={
+          <>
+            <Card
+              title="Needs review"
+              actions={
+                openCounts &&
+                openCounts.exception_count > LISTED_EXCEPTION_COUNT && (
+                  <Link to="/exceptions" className="link text-sm">
+                    Show all {formatOpenCount(openCounts.exception_count)}
+                  </Link>
+                )
+              }
+            >
+              <QueryState query={exceptions.query}>
+                {() =>
+                  exceptions.items.length === 0 ? (
+                    <NoExceptionsState />
+                  ) : (
+                    <ExceptionRows
+                      exceptions={exceptions.items.slice(0, LISTED_EXCEPTION_COUNT)}
+                      selection={selection}
+                    />
+                  )
+                }
+              </QueryState>
+            </Card>
+            <RoundsDueCard query={overviewQuery} />
+            <DriftWarnings />
+          </>
+        }
+        detail={selection.selectedId && <ExceptionPanel selection={selection} />}
+      />
+    </Page>
+  );
+}
+
+function RoundsDueCard({ query }: { query: UseQueryResult<Overview> }): ReactNode {
+  return (
+    <Card
+      title="Rounds due"
+      actions={
+        <Link to="/rounds" className="link text-sm">
+          All rounds
+        </Link>
+      }
+    >
+      <QueryState query={query}>
+        {({ due_procedures }) =>
+          due_procedures.length === 0 ? (
+            <EmptyRow>No procedure has a schedule. Add one in the procedure editor.</EmptyRow>
+          ) : (
+            <RowList>
+              {due_procedures.map((procedure) => (
+                <LinkRow key={procedure.id}>
+                  <AssetIcon assetType={procedure.asset_type} />
+                  <CellText
+                    title={
+                      <RowLink to={appendQuery('/runs', { search: procedure.code })}>
+                        {procedure.title}
+                      </RowLink>
+                    }
+                    detail={<LatestActivity procedure={procedure} />}
+                  />
+                  <DueBadge due={procedure.due} />
+                </LinkRow>
+              ))}
+            </RowList>
+          )
+        }
+      </QueryState>
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+
+interface SplitViewProps {
+  list: ReactNode;
+  detail: ReactNode;
+}
+
+/** A list beside the detail of its selected item. A narrow window shows the detail first. */
+export function SplitView({ list, detail }: SplitViewProps): ReactNode {
+  return (
+    <div className="flex flex-col-reverse gap-4 lg:grid lg:grid-cols-[minmax(0,4fr)_minmax(0,5fr)] lg:items-start">
+      <div className="flex min-w-0 flex-col gap-4 lg:only:col-span-2">{list}</div>
+      {detail && (
+        <section
+          aria-label="Details"
+          className="bg-card flex flex-col rounded-2xl lg:sticky lg:top-6 lg:max-h-[calc(100dvh-3rem)] lg:overflow-y-auto"
+        >
+          <div data-detail-start />
+          {detail}
+        </section>
+      )}
+    </div>
+  );
+}
+
+interface DetailPanelProps {
+  title: ReactNode;
+  subtitle: ReactNode;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+export function DetailPanel({ title, subtitle, actions, children }: DetailPanelProps): ReactNode {
+  return (
+    <>
+      <div className="flex flex-col gap-4 p-5 pb-0">
+        <header>
+          <h2 className="font-display text-[1.375rem]/7 font-bold tracking-tight wrap-break-word">
+            {title}
+          </h2>
+          <p className="text-muted-foreground mt-0.5 text-sm wrap-break-word">{subtitle}</p>
+        </header>
+        {children}
+      </div>
+      <div className="bg-card sticky bottom-0 flex flex-wrap justify-end gap-2 rounded-b-2xl p-5">
+        {actions}
+      </div>
+    </>
+  );
+}
+
+interface SelectableRowProps {
+  isSelected: boolean;
+  onSelect: () => void;
+  children: ReactNode;
+}
+
+export function SelectableRow({ isSelected, onSelect, children }: SelectableRowProps): ReactNode {
+  function selectAndReveal(): void {
+    onSelect();
+    document.querySelector('[data-detail-start]')?.scrollIntoView({ block: 'nearest' });
+  }
+
+  return (
+    <li>
+      <button
+        type="button"
+        aria-current={isSelected}
+        onClick={selectAndReveal}
+        className="hover:bg-primary-soft/50 aria-[current=true]:bg-primary-soft flex w-full items-center gap-4 px-4 py-2.5 text-left -outline-offset-2 transition-colors"
+      >
+        {children}
+      </button>
+    </li>
+  );
+}
