@@ -23,12 +23,15 @@ export function mergeById<Row extends { id: string }>(
   return [...rowsById.values()].filter((row) => !(row.id in deletions));
 }
 
+/** Enumerating a large object is slow, so the indexes of one table share the list. */
+const listRows = weakMapMemoize(<Row>(table: Table<Row>): readonly Row[] => Object.values(table));
+
 export const indexResultsByRunId = weakMapMemoize((results: Table<TaskResult>) =>
-  groupByKey(Object.values(results), (result) => result.run_id),
+  groupByKey(listRows(results), (result) => result.run_id),
 );
 
 export const indexNotesByParentId = weakMapMemoize((notes: Table<Note>) =>
-  groupByKey(Object.values(notes), (note) => note.parent_id),
+  groupByKey(listRows(notes), (note) => note.parent_id),
 );
 
 export const indexPhotosByParentId = weakMapMemoize((photos: Table<Photo>) =>
@@ -44,7 +47,7 @@ export const indexTasksById = weakMapMemoize(
 );
 
 export const getUnsyncedRows = weakMapMemoize(<Row extends SyncFields>(table: Table<Row>): Row[] =>
-  Object.values(table).filter(isUnsynced),
+  listRows(table).filter(isUnsynced),
 );
 
 export function getNotes(notes: Table<Note>, parentId: string): Note[] {
