@@ -2,8 +2,7 @@ import { expect, test } from 'vitest';
 
 import { runSchedule } from './run-schedule';
 
-// `vitest --mode exhaustive` sets MODE, which needs no shell syntax for an environment variable.
-const SCHEDULE_COUNT = process.env.MODE === 'exhaustive' ? 10_000 : 200;
+const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 200);
 const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => index + 1);
 
 test.each(SEEDS)(
