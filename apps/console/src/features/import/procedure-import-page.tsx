@@ -20,22 +20,22 @@ import type { Upload } from './upload-file';
 const TIPS: [string, string][] = [
   [
     'One row for each task',
-    'Fill in Procedure code and Procedure title once, and Asset tag where each node starts.',
+    'Fill in “Procedure code” and “Procedure title” once, and “Asset tag” where each node starts.',
   ],
   [
     'Five types',
     'Number, Text, Pick-list, Yes/no or Scan. Separate choices with |, as in Low | Normal | High.',
   ],
-  ['A schedule', 'Schedule times such as 06:00, 18:00 and Schedule days such as Mon-Fri.'],
+  ['A schedule', '“Schedule times” such as 06:00, 18:00 and “Schedule days” such as Mon-Fri.'],
   [
     'A task that only sometimes applies',
-    'Name an earlier task in Show when task, and its answer or “Out of limit” in Show when answer.',
+    'Name an earlier task in “Show when task”, and its answer or “Out of limit” in “Show when answer”.',
   ],
   [
     'A code that exists already',
     'The file becomes its next draft. Tasks with the same wording keep their history.',
   ],
-  ['A tag that is new', 'Fill in Asset name, and the asset is added too.'],
+  ['A tag that is new', 'Fill in “Asset name”, and the asset is added too.'],
 ];
 
 export function ProcedureImportPage(): ReactNode {

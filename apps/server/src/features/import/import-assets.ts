@@ -1,10 +1,11 @@
+import { normalizeTagCode } from '@gaugewalk/domain';
 import type { AssetImport } from '@gaugewalk/domain/console/import';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import type { Queryable } from '../../database/database';
-import { assets } from '../../database/schema';
-import { createAssets } from '../assets/queries';
-import { writeAuditEntries, type Actor } from '../audit/queries';
+import { splitIntoInsertBatches, type Queryable } from '../../database/database';
+import { assets, auditLog } from '../../database/schema';
+import { rethrowTagCodeConflict } from '../assets/queries';
+import type { Actor } from '../audit/queries';
 import { acquireLock } from '../console-procedures/procedure-state';
 import { findAssetsByTagCode } from './find-assets';
 import { assertNoErrors } from './import-errors';
@@ -27,39 +28,41 @@ export async function importAssets(
   await acquireLock(transaction, `asset-import-${actor.site_id}`);
   const plan = await prepareAssetImport(transaction, actor.site_id, table);
   assertNoErrors(plan.preview);
-  await createAssets(transaction, actor, plan.additions);
-  await updateAssets(transaction, actor, plan.updates);
+  for (const batch of splitIntoInsertBatches(plan.writes)) {
+    await writeAssets(transaction, actor, batch);
+  }
   return plan.preview;
 }
 
-async function updateAssets(
+/** Sends the rows as one JSON parameter, because the query builder takes seconds for 20,000. */
+async function writeAssets(
   transaction: Queryable,
   actor: Actor,
-  updates: AssetImportPlan['updates'],
+  writes: AssetImportPlan['writes'],
 ): Promise<void> {
-  const rowsJson = JSON.stringify(updates.map((update) => update.after));
+  const rows = writes.map((write) => ({ ...write, tag: normalizeTagCode(write.after.tag_code) }));
   await transaction
-    .update(assets)
-    .set({
-      name: sql`imported.name`,
-      type: sql`imported.type`,
-      location: sql`imported.location`,
-      attributes: sql`imported.attributes`,
-    })
-    .from(
-      sql`jsonb_to_recordset(${rowsJson}::jsonb)
-        as imported(id uuid, name text, type text, location text, attributes jsonb)`,
+    .execute(
+      sql`
+        with imported as (
+          select * from jsonb_to_recordset(${JSON.stringify(rows)}::jsonb)
+            as imported(before jsonb, after jsonb, tag text)
+        ), audited as (
+          insert into ${auditLog}
+            (site_id, user_id, action, record_type, record_id, old_content, new_content)
+          select ${actor.site_id}, ${actor.id},
+            case when before is null then 'created' else 'updated' end,
+            'asset', (after ->> 'id')::uuid, before, after
+          from imported
+        )
+        insert into ${assets}
+          (id, site_id, tag_code, normalized_tag_code, name, type, location, attributes)
+        select (after ->> 'id')::uuid, ${actor.site_id}, after ->> 'tag_code', tag,
+          after ->> 'name', after ->> 'type', after ->> 'location', after -> 'attributes'
+        from imported
+        on conflict (id) do update set name = excluded.name, type = excluded.type,
+          location = excluded.location, attributes = excluded.attributes,
+          updated_at = excluded.updated_at`,
     )
-    .where(eq(assets.id, sql`imported.id`));
-  await writeAuditEntries(
-    transaction,
-    actor,
-    updates.map(({ before, after }) => ({
-      action: 'updated',
-      record_type: 'asset',
-      record_id: after.id,
-      old_content: before,
-      new_content: after,
-    })),
-  );
+    .catch(rethrowTagCodeConflict);
 }

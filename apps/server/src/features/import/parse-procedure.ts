@@ -16,6 +16,7 @@ import {
 } from '@gaugewalk/domain/console/procedure-draft';
 import { validateDraft, type DraftField } from '@gaugewalk/domain/console/procedure-validation';
 
+import { reportAmbiguousPoints } from './parse-limit';
 import { parseSchedule } from './parse-schedule';
 import { normalizeName, parseTask } from './parse-task';
 import {
@@ -63,6 +64,8 @@ export function parseProcedure(
     (row: number): ReportError =>
     (key, message) =>
       errors.push({ row, column: table.getHeading(key), message });
+
+  reportAmbiguousPoints(table, createReporter);
 
   const assetsByTagCode = new Map(existingAssetsByTagCode);
   const rowNumbersById = new Map<string | undefined, number>();

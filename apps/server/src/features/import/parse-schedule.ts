@@ -16,9 +16,13 @@ export function parseSchedule(
   return {
     times: splitList(cells.times, SEPARATORS).map(parseTime),
     weekdays: parseWeekdays(cells.weekdays ?? '', reportError),
-    minutes_before: cells.minutes_before || DEFAULT_SCHEDULE.minutes_before,
-    minutes_after: cells.minutes_after || DEFAULT_SCHEDULE.minutes_after,
+    minutes_before: removeZeroFraction(cells.minutes_before) || DEFAULT_SCHEDULE.minutes_before,
+    minutes_after: removeZeroFraction(cells.minutes_after) || DEFAULT_SCHEDULE.minutes_after,
   };
+}
+
+function removeZeroFraction(cell = ''): string {
+  return cell.replace(/[.,]00?$/, '');
 }
 
 /** Returns `HH:mm`, or `text` unchanged for `validateDraft` to reject. */

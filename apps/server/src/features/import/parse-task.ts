@@ -7,6 +7,7 @@ import {
   type DraftTask,
 } from '@gaugewalk/domain/console/procedure-draft';
 
+import { parseLimit } from './parse-limit';
 import {
   splitList,
   type ProcedureCells,
@@ -49,8 +50,8 @@ export function parseTask(
     prompt: cells.prompt ?? '',
     input_type: parseInputType(cells, reportError),
     unit: cells.unit ?? '',
-    min: removePercentSign(cells.min, cells.unit),
-    max: removePercentSign(cells.max, cells.unit),
+    min: parseLimit(cells.min, cells.unit),
+    max: parseLimit(cells.max, cells.unit),
     choices: choices.slice(0, MAX_LIST_LENGTH),
     required: parseRequired(cells.required, reportError),
     out_of_limit_instructions: cells.out_of_limit_instructions ?? '',
@@ -85,10 +86,6 @@ function parseInputType(cells: ProcedureCells, reportError: ReportError): InputT
 function inferInputType(cells: ProcedureCells): InputType | '' {
   if (cells.choices) return 'choice';
   return cells.unit || cells.min || cells.max ? 'number' : '';
-}
-
-function removePercentSign(limit = '', unit = ''): string {
-  return unit.startsWith('%') ? limit.replace(/%$/, '') : limit;
 }
 
 function parseBoolean(text: string): boolean | undefined {

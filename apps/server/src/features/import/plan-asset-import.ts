@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { normalizeTagCode, type Asset } from '@gaugewalk/domain';
 import {
   assetInputSchema,
@@ -23,8 +25,8 @@ export type AssetTable = Table<AssetColumnKey>;
 
 export interface AssetImportPlan {
   preview: AssetImport;
-  additions: AssetInput[];
-  updates: { before: Asset; after: Asset }[];
+  /** `before` is null for a new asset. */
+  writes: { before: Asset | null; after: Asset }[];
 }
 
 export function planAssetImport(
@@ -33,9 +35,9 @@ export function planAssetImport(
 ): AssetImportPlan {
   assertValidAttributeNames(table.otherHeadings);
   const errors = [...table.errors, ...findDuplicateTags(table)];
-  const additions: AssetImportPlan['additions'] = [];
-  const updates: AssetImportPlan['updates'] = [];
-  const changes: Change[] = [];
+  const writes: AssetImportPlan['writes'] = [];
+  const additions: Change[] = [];
+  const updates: Change[] = [];
   let unchangedCount = 0;
 
   for (const row of table.rows) {
@@ -54,11 +56,11 @@ export function planAssetImport(
     const detail = [input.tag_code, input.type, input.location].filter(Boolean).join(' · ');
     const change = { id: `row-${row.number}`, title: input.name, detail, fields };
     if (existing === undefined) {
-      additions.push(input);
-      changes.push({ ...change, kind: 'added' });
+      writes.push({ before: null, after: { ...input, id: randomUUID(), retired: false } });
+      additions.push({ ...change, kind: 'added' });
     } else if (fields.length > 0) {
-      updates.push({ before: existing, after: { ...existing, ...input } });
-      changes.push({ ...change, kind: 'changed' });
+      writes.push({ before: existing, after: { ...existing, ...input } });
+      updates.push({ ...change, kind: 'changed' });
     } else {
       unchangedCount += 1;
     }
@@ -70,12 +72,9 @@ export function planAssetImport(
     changed_count: updates.length,
     unchanged_count: unchangedCount,
     attribute_names: table.otherHeadings,
-    changes: [
-      ...changes.filter((change) => change.kind === 'changed'),
-      ...changes.filter((change) => change.kind === 'added'),
-    ].slice(0, MAX_PREVIEW_ITEM_COUNT),
+    changes: [...updates, ...additions].slice(0, MAX_PREVIEW_ITEM_COUNT),
   };
-  return { preview, additions, updates };
+  return { preview, writes };
 }
 
 function assertValidAttributeNames(headings: readonly string[]): void {

@@ -78,7 +78,7 @@ function TaskLine({ task, condition }: { task: DraftTask; condition: string }): 
   return (
     <li className="flex break-inside-avoid gap-3 px-4 py-2.5 wrap-anywhere">
       <Icon path={INPUT_TYPE_ICONS[task.input_type]} className="text-muted-foreground mt-px" />
-      <div className="min-w-0 flex-3">
+      <div className="min-w-0 flex-1">
         <p className="font-semibold">{task.prompt}</p>
         <div className="text-muted-foreground text-sm">
           <p>
@@ -91,7 +91,7 @@ function TaskLine({ task, condition }: { task: DraftTask; condition: string }): 
           )}
         </div>
       </div>
-      <p className="min-w-0 flex-2 text-right">{describeTaskLimits(task)}</p>
+      <p className="max-w-2/5 text-right">{describeTaskLimits(task)}</p>
     </li>
   );
 }

@@ -75,7 +75,7 @@ export function Editor({ initialState }: { initialState: ProcedureState }): Reac
     >
       <SaveErrorBanner draft={draft} />
       {conflict && <ConflictDialog conflict={conflict} />}
-      <div className="grid items-start gap-4 md:grid-cols-[15rem_minmax(0,1fr)] xl:grid-cols-[18rem_minmax(0,1fr)]">
+      <div className="grid gap-4 md:h-[calc(100dvh-9.25rem)] md:min-h-120 md:grid-rows-1 md:grid-cols-[15rem_minmax(0,1fr)] xl:grid-cols-[18rem_minmax(0,1fr)]">
         <Outline
           content={content}
           assetsById={assetsById}
@@ -85,7 +85,7 @@ export function Editor({ initialState }: { initialState: ProcedureState }): Reac
           onAddNode={addNode}
           editNodes={editNodes}
         />
-        <div key={node?.id} className="flex min-w-0 flex-col gap-4">
+        <div key={node?.id} className="relative min-w-0 space-y-4 rounded-2xl md:overflow-y-auto">
           {node === undefined ? (
             <DetailsForm
               content={content}

@@ -38,8 +38,8 @@ export function Outline({
   );
 
   return (
-    <nav aria-label="Parts of the procedure" className="flex flex-col gap-4 md:sticky md:top-4">
-      <Card>
+    <nav aria-label="Parts of the procedure" className="flex flex-col gap-4">
+      <Card className="shrink-0">
         <div className={clsx('flex pl-4', getRowClasses(selectedNodeId === undefined))}>
           <OutlineButton
             title="Details and schedule"
@@ -50,13 +50,13 @@ export function Outline({
           />
         </div>
       </Card>
-      <Card title="Nodes">
+      <Card title="Nodes" className="flex min-h-0 flex-col">
         {nodes.length === 0 && (
           <p className="text-muted-foreground px-4 pt-3">
             A node is a stop on the round. The operator scans its tag, then does its tasks.
           </p>
         )}
-        <ol className="divide-muted relative max-h-[max(12rem,100dvh-21rem)] divide-y overflow-y-auto">
+        <ol className="divide-muted relative divide-y overflow-y-auto max-md:max-h-64">
           {nodes.map((node, index) => (
             <NodeRow
               key={node.id}

@@ -65,7 +65,7 @@ export const TaskRow = memo(function TaskRow({
     <li
       ref={rowRef}
       className={clsx(
-        'border-muted scroll-my-20 border-b',
+        'border-muted scroll-mb-20 border-b',
         !isOpen && '[contain-intrinsic-size:auto_3.875rem] [content-visibility:auto]',
       )}
     >

@@ -21,7 +21,13 @@ function parseRows(firstRow: ProcedureCells, ...otherRows: ProcedureCells[]) {
     otherCells: [],
   }));
   return parseProcedure(
-    { rows, otherHeadings: [], errors: [], getHeading: (key) => PROCEDURE_COLUMNS[key].heading },
+    {
+      rows,
+      otherHeadings: [],
+      delimiter: ';',
+      errors: [],
+      getHeading: (key) => PROCEDURE_COLUMNS[key].heading,
+    },
     new Map(),
   );
 }
@@ -40,6 +46,30 @@ describe('nodes', () => {
 
   it('a node with more than 500 tasks is refused', () => {
     expect(() => parseRows({}, ...Array(500).fill(READING))).toThrow('From row 502');
+  });
+});
+
+describe('a limit', () => {
+  it.each([
+    ['-8E-01', '-0.8'],
+    ['1,200.5', '1200.5'],
+    ['1.200,5', '1200.5'],
+    ['12 000', '12000'],
+    ['85%', '85'],
+  ])('written as %s is read as %s', (max, expected) => {
+    const { content } = parseRows({ ...READING, unit: '%', max });
+
+    expect(content.nodes[0]?.tasks[0]?.max).toBe(expected);
+  });
+
+  it('written as 2.500 is ambiguous in a file with decimal commas', () => {
+    const { errors } = parseRows({ ...READING, min: '0,5', max: '2.500' });
+
+    expect(errors).toMatchObject([{ column: 'Max', message: expect.stringContaining('2500 or') }]);
+  });
+
+  it('written as 2.500 is a decimal in a file with decimal points', () => {
+    expect(parseRows({ ...READING, min: '0.5', max: '2.500' }).errors).toEqual([]);
   });
 });
 

@@ -66,6 +66,7 @@ describe('a CSV file', () => {
     ['has a column twice', 'Tag,Asset tag,Name\nA,A,B', '“Tag” and “Asset tag” mean the same'],
     ['has an unclosed quote', 'Tag,Name\nA,"B\nC,D', 'Row 2 has a quotation mark'],
     ['has 20,001 rows', `Tag,Name\n${'A,B\n'.repeat(20_001)}`, 'more than 20,000 rows'],
+    ['has over a million cells', `Tag,Name\n${','.repeat(1_000_000)}`, 'too many cells'],
     ['has 101 columns', `Tag,Name\n${','.repeat(100)}x`, 'more than 100 columns'],
   ])('that %s is refused with the cause', async (_name, content, expected) => {
     await expect(readAssetTable(content)).rejects.toThrow(expected);

@@ -60,6 +60,16 @@ describe('importing assets', () => {
     expect(await getAssets()).toEqual([{ ...site.asset, name: 'Main pump', type: '' }]);
   });
 
+  it('writes an update to the audit log with the old and new values', async () => {
+    await uploadFile('assets', 'Tag,Name\nP-12,Main pump');
+
+    expect((await client.get('/audit-log')).json().items[0]).toMatchObject({
+      action: 'updated',
+      old_content: { name: 'Feed pump' },
+      new_content: { name: 'Main pump' },
+    });
+  });
+
   it('reports a tag that occurs twice', async () => {
     const response = await uploadFile('assets/preview', 'Tag,Name\nA-1,Fan\na-1,Fan');
 

@@ -9,6 +9,7 @@ import {
   SpreadsheetError,
 } from './limits';
 
+const MAX_CELL_COUNT = 1_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const PARSE_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -25,7 +26,7 @@ export function readCsv(
   // UTF-16 without a byte order mark is valid UTF-8, but full of NUL bytes.
   if (!isUtf8(file) || file.includes(0)) {
     throw new SpreadsheetError(
-      'This file is not UTF-8 text, so letters such as ü or ° would be misread. In Excel, choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+      'This file is not plain UTF-8 text, so letters such as ü or ° would be misread. In Excel, choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
     );
   }
   const text = new TextDecoder().decode(file).trimEnd();
@@ -35,6 +36,10 @@ export function readCsv(
     return Math.max(...head.map((line) => scoreHeader(line.split(delimiter, MAX_COLUMN_COUNT))));
   });
   const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+
+  if (text.split(delimiter, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT) {
+    throw new SpreadsheetError('This file has too many cells. Delete the unused rows and columns.');
+  }
 
   try {
     return {

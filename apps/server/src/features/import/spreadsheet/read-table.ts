@@ -33,6 +33,8 @@ export interface TableRow<Key extends string> {
 export interface Table<Key extends string> {
   rows: TableRow<Key>[];
   otherHeadings: string[];
+  /** Undefined for a workbook. */
+  delimiter?: string;
   /** The heading of a column as this file spells it. */
   getHeading: (key: Key) => string;
   errors: CellError[];
@@ -70,6 +72,7 @@ export async function readTable<Key extends string>(
       otherCells: otherIndexes.map((index) => cells[index] ?? ''),
     })),
     otherHeadings: otherIndexes.map((index) => headings[index] ?? ''),
+    delimiter,
     getHeading: (key) => headings[keys.indexOf(key)] ?? columns[key].heading,
     errors: dataRows.flatMap(({ number, cells }) =>
       findLayoutErrors(cells, headings, delimiter).map((error) => ({ row: number, ...error })),
@@ -79,7 +82,10 @@ export async function readTable<Key extends string>(
 
 /** Makes `Tag code`, `TAG_CODE` and `tag-code*` compare equal. */
 export function normalizeKeyword(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 function indexColumns<Key extends string>(columns: Record<Key, Column>): Map<string, Key> {
@@ -112,7 +118,7 @@ async function readRows(
 }
 
 function cleanCell(cell: string): string {
-  return removeUnstorableCharacters(cell).replace(/\r\n?/g, '\n').trim();
+  return removeUnstorableCharacters(cell).replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ').trim();
 }
 
 function assertValidHeadings<Key extends string>(
