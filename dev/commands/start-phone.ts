@@ -8,13 +8,14 @@ import { spawnConsoleBuild, spawnExpo, waitForSuccess } from './build-tools';
 import { superviseProcesses } from './supervise';
 
 await runCommand(async () => {
-  const { TLS_CERT_FILE, TLS_KEY_FILE } = process.env;
-  if (!TLS_CERT_FILE || !TLS_KEY_FILE) {
+  const certFile = process.env.TLS_CERT_FILE;
+  const keyFile = process.env.TLS_KEY_FILE;
+  if (!certFile || !keyFile) {
     throw new UsageError(
       'Set TLS_CERT_FILE and TLS_KEY_FILE: the app accepts only HTTPS. See docs/building-for-a-phone.md.',
     );
   }
-  const https = readTlsFiles(TLS_CERT_FILE, TLS_KEY_FILE);
+  const https = readTlsFiles(certFile, keyFile);
   const server = await startDevServer({ host: '0.0.0.0', https });
   await waitForSuccess(spawnConsoleBuild([]));
 
