@@ -4,9 +4,6 @@ import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle
 import { sites } from './accounts';
 import { changeTrackingColumns } from './columns';
 
-/** A search must use this exact expression to use the trigram index. */
-export const ASSET_SEARCH_TEXT = sql`(tag_code || ' ' || name || ' ' || type || ' ' || location)`;
-
 export const assets = pgTable(
   'assets',
   {
@@ -22,13 +19,17 @@ export const assets = pgTable(
     location: text().notNull(),
     attributes: jsonb().$type<Record<string, string>>().notNull().default({}),
     retired: boolean().notNull().default(false),
+    /** Stored in lower case, because `like` on it is several times faster than `ilike`. */
+    search_text: text().generatedAlwaysAs(
+      sql`lower(tag_code || ' ' || name || ' ' || type || ' ' || location)`,
+    ),
     ...changeTrackingColumns,
   },
   (table) => [
     uniqueIndex('assets_tag_code').on(table.site_id, table.normalized_tag_code),
     index('assets_list').on(table.site_id, table.retired, table.normalized_tag_code),
     index('assets_search')
-      .using('gin', sql`${ASSET_SEARCH_TEXT} gin_trgm_ops`)
+      .using('gin', table.search_text.op('gin_trgm_ops'))
       .with({ fastupdate: false }),
     index('assets_changes').on(table.site_id, table.updated_at, table.id),
   ],

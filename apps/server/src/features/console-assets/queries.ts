@@ -11,12 +11,12 @@ import type { Page } from '@gaugewalk/domain/console/paging';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/database';
-import { ASSET_SEARCH_TEXT, assets } from '../../database/schema';
+import { assets } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { assetColumns, rethrowTagCodeConflict } from '../assets/queries';
 import { writeAuditEntry } from '../audit/queries';
 import { fetchPage } from '../console-base/paging';
-import { matchSearch } from '../console-base/search';
+import { matchLowerCaseSearch } from '../console-base/search';
 import { publishProcedure } from '../procedures/publish';
 import { getProceduresUsingAsset } from './linked-nodes';
 
@@ -26,7 +26,10 @@ const ASSET_KEYSET = {
 } as const;
 
 export function matchAssetFilter({ search, status }: AssetFilter): SQL | undefined {
-  return and(eq(assets.retired, status === 'retired'), matchSearch(search, [ASSET_SEARCH_TEXT]));
+  return and(
+    eq(assets.retired, status === 'retired'),
+    matchLowerCaseSearch(search, assets.search_text),
+  );
 }
 
 export function listAssets(
