@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { NotFoundScreen } from '../../components/not-found-screen';
 import { useAppSelector } from '../../shell';
 import { selectAsset } from '../../state';
-import { NotFoundScreen } from '../runs/components/not-found-screen';
 import { AssetInfo } from './components/asset-info';
 
 export function AssetInfoScreen(): ReactNode {

@@ -1,9 +1,9 @@
 import { formatCount, type NodeProgress, type Procedure } from '@gaugewalk/domain';
 import type { IconName, Tone } from '@gaugewalk/ui';
 
+import type { Section } from '../../components/section-list';
 import type { Run, TaskResult } from '../../state';
 import { formatAssetName } from '../assets/asset-labels';
-import type { Section } from '../runs/components/section-list';
 import { countRecordedTasks, formatTaskProgress } from '../runs/run-labels';
 import { isNodeFinished } from '../runs/run-route';
 

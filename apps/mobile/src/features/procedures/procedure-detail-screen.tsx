@@ -3,12 +3,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { NotFoundScreen } from '../../components/not-found-screen';
+import { RepeatedTapGuard } from '../../components/repeated-tap-guard';
+import { SectionList } from '../../components/section-list';
 import { goBack, useAppDispatch, useCommand } from '../../shell';
 import { startRun } from '../../state';
-import { NotFoundScreen } from '../runs/components/not-found-screen';
-import { RepeatedTapGuard } from '../runs/components/repeated-tap-guard';
 import { RunMenu } from '../runs/components/run-menu';
-import { SectionList } from '../runs/components/section-list';
 import { useRunNavigation } from '../runs/use-run-navigation';
 import { FinishedRuns } from './components/finished-runs';
 import { NodePreviewSheet } from './components/node-preview-sheet';

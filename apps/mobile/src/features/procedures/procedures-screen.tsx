@@ -1,11 +1,10 @@
 import { IconButton, Screen, SearchField, SegmentedControl, TabHeader } from '@gaugewalk/ui';
-import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { listStyles } from '../runs/list-styles';
+import { VirtualList } from '../../components/virtual-list';
 import { DownloadFooter } from './components/download-footer';
 import { ProcedureCard } from './components/procedure-card';
 import { ProceduresEmptyState } from './components/procedures-empty-state';
@@ -71,18 +70,13 @@ export function ProceduresScreen(): ReactNode {
           onShowAll={showAll}
         />
       ) : (
-        <LegendList
-          key={filter}
-          recycleItems
+        <VirtualList
+          scrollResetKey={`${filter}:${query}`}
           data={matches}
           estimatedItemSize={90}
           keyExtractor={({ item }) => item.procedure.id}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
           refreshing={download.source === 'pull'}
           onRefresh={() => download.start('pull')}
-          style={listStyles.list}
-          contentContainerStyle={listStyles.content}
           renderItem={({ item: { item, matchedAssetName } }) => (
             <ProcedureCard status={item} filter={filter} matchedAssetName={matchedAssetName} />
           )}

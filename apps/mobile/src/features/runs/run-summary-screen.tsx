@@ -3,6 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NotFoundScreen } from '../../components/not-found-screen';
+import { SectionList } from '../../components/section-list';
 import { goBack, useFocusedSelector } from '../../shell';
 import {
   isRunOpen,
@@ -11,9 +13,7 @@ import {
   selectRunProgress,
   selectUnsavedInputs,
 } from '../../state';
-import { NotFoundScreen } from './components/not-found-screen';
 import { RunOverview } from './components/run-overview';
-import { SectionList } from './components/section-list';
 import { SummaryFooter } from './components/summary-footer';
 import { SummaryListRow } from './components/summary-list-row';
 import { UploadState } from './components/upload-state';

@@ -6,8 +6,8 @@ import {
 } from '@gaugewalk/domain';
 import type { IconName, Tone } from '@gaugewalk/ui';
 
+import type { Section } from '../../components/section-list';
 import { isRunOpen, type Run, type TaskResult, type UnsavedInput } from '../../state';
-import type { Section } from './components/section-list';
 
 export interface SummaryRow {
   key: string;

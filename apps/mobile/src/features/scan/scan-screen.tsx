@@ -3,6 +3,7 @@ import { ActionSheet, DarkTheme } from '@gaugewalk/ui';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { NotFoundScreen } from '../../components/not-found-screen';
 import { goBack, useAppSelector } from '../../shell';
 import {
   isRunOpen,
@@ -12,7 +13,6 @@ import {
   type TaskResult,
 } from '../../state';
 import { formatAssetName } from '../assets/asset-labels';
-import { NotFoundScreen } from '../runs/components/not-found-screen';
 import { SkipNodeSheet } from '../runs/components/skip-node-sheet';
 import { formatTaskProgress } from '../runs/run-labels';
 import { getSummaryRoute, hasOpenTasks, type RunTarget } from '../runs/run-route';

@@ -1,12 +1,11 @@
 import { type Asset, getAssetIconName, splitScannedCodes } from '@gaugewalk/domain';
 import { Button, EmptyState, Icon, ListCell, ListRow, SearchField, Sheet } from '@gaugewalk/ui';
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { VirtualList } from '../../../components/virtual-list';
 import { useAccount, useAppSelector } from '../../../shell';
 import { selectAssetByTag } from '../../../state';
-import { listStyles } from '../../runs/list-styles';
 import { formatAssetTag } from '../asset-labels';
 import { searchAssets, selectAssetSearchIndex } from '../asset-search';
 
@@ -63,15 +62,12 @@ export function AssetPickerSheet({
           }
         />
       ) : (
-        <LegendList
-          recycleItems
+        <VirtualList
           data={assets}
           extraData={assets}
+          scrollResetKey={query}
           estimatedItemSize={70}
           keyExtractor={(asset) => asset.id}
-          keyboardShouldPersistTaps="handled"
-          style={listStyles.list}
-          contentContainerStyle={listStyles.content}
           renderItem={({ item: asset, index }) => (
             <ListCell isFirst={index === 0} isLast={index === assets.length - 1}>
               <ListRow

@@ -3,10 +3,10 @@ import { Banner, Icon, ListRow, Text } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ExpandableGroup } from '../../../components/expandable-group';
 import { useNow } from '../../../shell';
 import { formatHistoryValue } from '../../history/format-history-value';
 import { useTaskHistory } from '../../history/use-task-history';
-import { ExpandableGroup } from '../../runs/components/expandable-group';
 import type { LinkedNode } from '../linked-nodes';
 
 export function LatestReadings({ linkedNodes }: { linkedNodes: LinkedNode[] }): ReactNode {

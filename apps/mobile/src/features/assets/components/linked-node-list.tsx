@@ -3,9 +3,9 @@ import { Banner, ConfirmDialog, ListRow } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { ExpandableGroup } from '../../../components/expandable-group';
 import { useAppDispatch, useCommand } from '../../../shell';
 import { type CommandResult, startRun, unlockNode } from '../../../state';
-import { ExpandableGroup } from '../../runs/components/expandable-group';
 import { useRunNavigation } from '../../runs/use-run-navigation';
 import type { Scan } from '../../scan/scan-decoder';
 import type { LinkedNode } from '../linked-nodes';

@@ -3,9 +3,9 @@ import { ListRow } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ExpandableGroup } from '../../../components/expandable-group';
 import { useFocusedSelector, useNow } from '../../../shell';
 import { isRunOpen, selectRuns } from '../../../state';
-import { ExpandableGroup } from '../../runs/components/expandable-group';
 import { getSummaryRoute } from '../../runs/run-route';
 
 const STATUS_APPEARANCES = {

@@ -2,11 +2,12 @@ import { formatLimits, INPUT_TYPE_LABELS, type ProcedureNode, type Task } from '
 import { Button, ListRow, Sheet } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
-import { ExpandableGroup } from '../../runs/components/expandable-group';
+import { ExpandableGroup } from '../../../components/expandable-group';
 
 function describeTask(task: Task): string {
   return [
-    formatLimits(task) ?? task.unit ?? INPUT_TYPE_LABELS[task.input_type],
+    formatLimits(task) ??
+      (task.unit ? `Number in ${task.unit}` : INPUT_TYPE_LABELS[task.input_type]),
     !task.required && 'optional',
     task.visibility_condition && 'depends on an earlier answer',
   ]

@@ -52,7 +52,7 @@ export function ProcedureCard({ status, filter, matchedAssetName }: ProcedureCar
           {matchedAssetName ? (
             <CardNote icon="magnify" text={`Asset: ${matchedAssetName}`} />
           ) : null}
-          {otherOperatorName ? (
+          {otherOperatorName && !completerName ? (
             <CardNote icon="walk" text={formatOtherOperator(otherOperatorName)} />
           ) : null}
           {completerName ? (

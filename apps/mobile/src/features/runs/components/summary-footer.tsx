@@ -2,9 +2,9 @@ import { Banner, Button } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { RepeatedTapGuard } from '../../../components/repeated-tap-guard';
 import { useAppDispatch, useCommand, useServices } from '../../../shell';
 import { completeRun, isRunOpen, type Run } from '../../../state';
-import { RepeatedTapGuard } from './repeated-tap-guard';
 
 const BLOCKED_REASON = 'Finish what is listed under “Before you can complete”.';
 

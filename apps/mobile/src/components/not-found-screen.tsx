@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { goBack } from '../../../shell';
-import { ProblemScreen } from '../../../shell/screens/problem-screen';
+import { goBack } from '../shell';
+import { ProblemScreen } from '../shell/screens/problem-screen';
 
 const MESSAGES = {
   procedure: 'Download the latest procedures, then look for it again.',

@@ -1,8 +1,7 @@
 import { ListCell, SectionTitle } from '@gaugewalk/ui';
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { listStyles } from '../list-styles';
+import { VirtualList } from './virtual-list';
 
 export interface Section<Row> {
   title: string;
@@ -43,8 +42,7 @@ export function SectionList<Row extends { key: string }>({
   renderRow,
 }: SectionListProps<Row>): ReactNode {
   return (
-    <LegendList
-      recycleItems
+    <VirtualList
       data={flattenSections(sections)}
       extraData={renderRow}
       estimatedItemSize={64}
@@ -52,8 +50,6 @@ export function SectionList<Row extends { key: string }>({
       keyExtractor={(item) => item.key}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      style={listStyles.list}
-      contentContainerStyle={listStyles.content}
       renderItem={({ item }) =>
         item.type === 'title' ? (
           <SectionTitle title={item.title} className="pt-5 pb-3" />

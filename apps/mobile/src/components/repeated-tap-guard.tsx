@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '../../../shell';
-import { REPEATED_TAP_WINDOW_MS } from '../../../shell/use-command';
+import { useServices } from '../shell';
+import { REPEATED_TAP_WINDOW_MS } from '../shell/use-command';
 
 interface RepeatedTapGuardProps {
   /** Changes when a tap replaces the buttons in `children`. */
