@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+import { useAccount, useCommand } from '../../shell';
+import {
+  type Command,
+  type CommandError,
+  openEditDraft,
+  openWorkOrderDraft,
+  selectTaskInput,
+  selectTaskResult,
+  type TaskReference,
+} from '../../state';
+import { selectTaskLocation } from '../drafts/task-subject';
+import { buildTaskPrefill } from './task-prefill';
+
+interface WorkOrderFormOpener {
+  error: CommandError | null;
+  openNewRequest(assetId?: string): void;
+  /** Pre-fills the form from the task and its saved result. */
+  openTaskRequest(reference: TaskReference): void;
+  /** `workOrderId` identifies a draft or an unsynced request. */
+  openExistingRequest(workOrderId: string): void;
+}
+
+export function useOpenWorkOrderForm(): WorkOrderFormOpener {
+  const { store } = useAccount();
+  const { run, error } = useCommand();
+
+  function openForm(command: Command<string>, noteParentId?: string): void {
+    void run(
+      () => store.dispatch(command),
+      (draftId) =>
+        router.navigate({
+          pathname: '/requests/edit',
+          params: noteParentId === undefined ? { draftId } : { draftId, noteParentId },
+        }),
+    );
+  }
+
+  return {
+    error,
+    openNewRequest: (assetId) => openForm(openWorkOrderDraft({ asset_id: assetId })),
+    openExistingRequest: (id) => openForm(openEditDraft({ type: 'work_order', id })),
+    openTaskRequest(reference) {
+      const state = store.getState();
+      const location = selectTaskLocation(state, reference);
+      const result = selectTaskResult(state, reference.runId, reference.taskId);
+      // A task without a value can have notes, which belong to the result id it has reserved.
+      const reservedResultId = selectTaskInput(state, reference.runId, reference.taskId)?.result_id;
+      const fields = location && buildTaskPrefill({ ...location, result });
+      openForm(openWorkOrderDraft(fields), result ? undefined : reservedResultId);
+    },
+  };
+}
