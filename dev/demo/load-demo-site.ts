@@ -46,6 +46,9 @@ export async function loadDemoSite(database: Database, now: Date): Promise<void>
       supervisor,
       procedureVersions: await publishCatalogue(transaction, supervisor, now),
     });
+    await transaction.execute(sql`
+      update users set last_sync_at = (select max(received_at) from results where user_id = users.id)
+      where site_id = ${site.id}`);
   });
 }
 

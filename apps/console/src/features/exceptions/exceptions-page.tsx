@@ -39,7 +39,7 @@ export function ExceptionsPage(): ReactNode {
     to: '',
   });
   const list = usePagedList(exceptionPageSchema, '/exceptions', filters, AUTO_REFRESH);
-  const selection = useSelection(list);
+  const selection = useSelection(list, filters);
 
   return (
     <Page
@@ -63,6 +63,7 @@ export function ExceptionsPage(): ReactNode {
         <DateRangeFilter range={filters} onChange={setFilters} />
       </Toolbar>
       <SplitView
+        isLoading={selection.isPending}
         list={
           <Card>
             <PagedList

@@ -62,6 +62,8 @@ export function OverviewPage(): ReactNode {
       <StaleDataBanner query={overviewQuery} />
       <OverviewStats period={period} overview={overview} openCounts={openCounts} />
       <SplitView
+        isLoading={selection.isPending}
+        belowDetail={<DriftWarnings />}
         list={
           <>
             <Card
@@ -89,7 +91,6 @@ export function OverviewPage(): ReactNode {
               </QueryState>
             </Card>
             <RoundsDueCard query={overviewQuery} />
-            <DriftWarnings />
           </>
         }
         detail={selection.selectedId && <ExceptionPanel selection={selection} />}

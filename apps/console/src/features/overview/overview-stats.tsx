@@ -60,6 +60,7 @@ function describeRounds({
     active_run_count > 0 && `${active_run_count} in progress`,
     overdue > 0 && `${overdue} overdue`,
     missed > 0 && `${missed} missed`,
+    overdue + missed === 0 && due > 0 && `${due} due now`,
   );
   return scheduledCount === 0
     ? { value: String(completed_run_count), detail: detail || 'none scheduled in this period' }

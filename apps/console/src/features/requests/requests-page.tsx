@@ -43,7 +43,7 @@ export function RequestsPage(): ReactNode {
     to: '',
   });
   const list = usePagedList(workOrderPageSchema, '/work-orders', filters, AUTO_REFRESH);
-  const selection = useSelection(list);
+  const selection = useSelection(list, filters);
 
   return (
     <Page
@@ -72,6 +72,7 @@ export function RequestsPage(): ReactNode {
         <DateRangeFilter range={filters} onChange={setFilters} />
       </Toolbar>
       <SplitView
+        isLoading={selection.isPending}
         list={
           <Card>
             <PagedList

@@ -1,16 +1,21 @@
+import { formatRelativeDay, formatTimeOfDay } from '@gaugewalk/domain';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 
 import { useSiteTime } from '../../hooks/use-site-time';
 
-/** A time for the end of a row. The day is left out when it is today. */
+/** A time for the end of a row, under its day unless that is today. */
 export function ShortTime({ timestamp }: { timestamp: string }): ReactNode {
-  const { formatTime } = useSiteTime();
+  const { toSiteDate } = useSiteTime();
+  const date = toSiteDate(timestamp);
+  const now = toSiteDate(new Date());
   return (
     <time
       dateTime={timestamp}
-      className="text-muted-foreground max-w-16 min-w-10 shrink-0 text-right text-sm/4.5"
+      className="text-muted-foreground min-w-14.5 shrink-0 text-right text-sm/4.5"
     >
-      {formatTime(timestamp).replace(/^today /, '')}
+      {!isSameDay(date, now) && <span className="block">{formatRelativeDay(date, now)} </span>}
+      {formatTimeOfDay(date)}
     </time>
   );
 }

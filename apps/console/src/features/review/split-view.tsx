@@ -1,24 +1,32 @@
 import type { ReactNode } from 'react';
 
+import { LoadingState } from '../../components/states';
+
 interface SplitViewProps {
   list: ReactNode;
   detail: ReactNode;
+  /** Keeps the detail's column while the list loads, so that the list does not jump. */
+  isLoading: boolean;
+  belowDetail?: ReactNode;
 }
 
 /** A list beside the detail of its selected item. A narrow window shows the detail first. */
-export function SplitView({ list, detail }: SplitViewProps): ReactNode {
+export function SplitView({ list, detail, isLoading, belowDetail }: SplitViewProps): ReactNode {
   return (
-    <div className="flex flex-col-reverse gap-4 lg:grid lg:grid-cols-[minmax(0,4fr)_minmax(0,5fr)] lg:items-start">
-      <div className="flex min-w-0 flex-col gap-4 lg:only:col-span-2">{list}</div>
-      {detail && (
-        <section
-          aria-label="Details"
-          className="bg-card flex flex-col rounded-2xl lg:sticky lg:top-6 lg:max-h-[calc(100dvh-3rem)] lg:overflow-y-auto"
-        >
-          <div data-detail-start />
-          {detail}
-        </section>
-      )}
+    <div className="flex flex-col-reverse gap-4 lg:flex-row lg:items-start">
+      <div className="flex min-w-0 flex-col gap-4 lg:flex-4">{list}</div>
+      <div className="flex min-w-0 flex-col gap-4 empty:hidden lg:sticky lg:top-6 lg:flex-5">
+        {(detail || isLoading) && (
+          <section
+            aria-label="Details"
+            className="bg-card rounded-2xl lg:max-h-[calc(100dvh-3rem)] lg:overflow-y-auto"
+          >
+            <div data-detail-start />
+            {detail || <LoadingState />}
+          </section>
+        )}
+        {belowDetail}
+      </div>
     </div>
   );
 }
@@ -58,6 +66,7 @@ interface SelectableRowProps {
 export function SelectableRow({ isSelected, onSelect, children }: SelectableRowProps): ReactNode {
   function selectAndReveal(): void {
     onSelect();
+    // In a narrow window the detail is above the list, and may be out of view.
     document.querySelector('[data-detail-start]')?.scrollIntoView({ block: 'nearest' });
   }
 

@@ -25,7 +25,7 @@ export function NodeCard({ run, report }: { run: RunDetail; report: NodeReport }
 
   return (
     <Card
-      className="print:break-inside-avoid"
+      className="box-decoration-clone [&>header]:break-after-avoid"
       title={
         <>
           {node.title}{' '}

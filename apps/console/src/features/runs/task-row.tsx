@@ -99,7 +99,7 @@ function TaskTrail({ run, report }: TaskRowProps): ReactNode {
       {isOpenException && (
         <p className="text-muted-foreground text-sm font-semibold">
           Not yet acknowledged
-          <Link to={`/exceptions?id=${result.id}`} className="link ml-2 print:hidden">
+          <Link to={`/exceptions?id=${result.id}`} className="link ml-2 underline print:hidden">
             Review
           </Link>
         </p>

@@ -76,11 +76,12 @@ export function TrendChart({ task, points, highlightedId, height }: TrendChartPr
           />
           {limits.length > 0 && (
             <ReferenceArea
-              y1={task.min ?? undefined}
-              y2={task.max ?? undefined}
+              y1={task.min ?? domain.min}
+              y2={task.max ?? domain.max}
               fill="var(--color-success-soft)"
               fillOpacity={1}
               radius={4}
+              ifOverflow="visible"
             />
           )}
           <Tooltip
