@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from '../schemas/primitives';
 import { createPageSchema, pageQuerySchema } from './paging';
+import { dateRangeSchema } from './review';
 
 const contentSchema = z.record(z.string(), z.unknown()).nullable();
 
@@ -38,11 +39,7 @@ export const auditLogQuerySchema = pageQuerySchema.extend({
   record_type: auditedRecordTypeSchema.optional(),
   record_id: idSchema.optional(),
   user_id: idSchema.optional(),
-  /** The last day to include, in the site's time zone. */
-  until: z.iso
-    .date()
-    .refine((date) => date >= '1900' && date < '9999', 'Expected a year from 1900 to 9998')
-    .optional(),
+  ...dateRangeSchema.shape,
 });
 export type AuditLogQuery = z.infer<typeof auditLogQuerySchema>;
 

@@ -1,10 +1,9 @@
 import { auditPageSchema, type AuditEntry } from '@gaugewalk/domain/console/audit-log';
 import { mdiClose } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { Button } from '../../components/button';
-import { TextField } from '../../components/fields';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
@@ -13,11 +12,12 @@ import type { Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useUrlFilters } from '../../hooks/use-url-filters';
+import { DateRangeFilter } from '../review/date-filter';
 import { UserFilter } from '../users/user-filter';
 import { AuditEntryCell } from './audit-entry-cell';
 import { RECORD_TYPE_NOUNS } from './describe-audit-entry';
 
-const DEFAULT_FILTERS = { record_type: '', record_id: '', user_id: '', until: '' };
+const DEFAULT_FILTERS = { record_type: '', record_id: '', user_id: '', from: '', to: '' };
 
 const RECORD_TYPE_OPTIONS = [
   { value: '', label: 'All changes' },
@@ -31,13 +31,6 @@ export function AuditLogPage(): ReactNode {
   const { formatDateTime } = useSiteTime();
   const [filters, setFilters] = useUrlFilters(DEFAULT_FILTERS);
   const list = usePagedList(auditPageSchema, '/audit-log', filters);
-  // Differs from the filter while the year is half typed.
-  const [typedDate, setTypedDate] = useState(filters.until);
-
-  function clearFilters(): void {
-    setFilters(DEFAULT_FILTERS);
-    setTypedDate('');
-  }
 
   const columns: Column<AuditEntry>[] = [
     {
@@ -67,18 +60,7 @@ export function AuditLogPage(): ReactNode {
           onChange={(record_type) => setFilters({ record_type })}
         />
         <UserFilter value={filters.user_id} onChange={(user_id) => setFilters({ user_id })} />
-        <TextField
-          label="On or before"
-          type="date"
-          min="2000-01-01"
-          max="2999-12-31"
-          className="ml-2 flex-row! items-center gap-2 whitespace-nowrap"
-          value={typedDate}
-          onChange={({ target }) => {
-            setTypedDate(target.value);
-            if (target.validity.valid) setFilters({ until: target.value });
-          }}
-        />
+        <DateRangeFilter range={filters} onChange={setFilters} />
         {filters.record_id !== '' && (
           <Button variant="ghost" icon={mdiClose} onClick={() => setFilters({ record_id: '' })}>
             Show all records
@@ -90,7 +72,9 @@ export function AuditLogPage(): ReactNode {
         list={list}
         columns={columns}
         getRowKey={(entry) => entry.id}
-        empty={<NoMatchesState title="No changes match" onClear={clearFilters} />}
+        empty={
+          <NoMatchesState title="No changes match" onClear={() => setFilters(DEFAULT_FILTERS)} />
+        }
       />
     </Page>
   );

@@ -1,13 +1,12 @@
-import { tz } from '@date-fns/tz';
 import { timestampSchema } from '@gaugewalk/domain';
 import type { AuditEntry, AuditLogQuery } from '@gaugewalk/domain/console/audit-log';
 import type { Page } from '@gaugewalk/domain/console/paging';
-import { addDays, parseISO } from 'date-fns';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Queryable } from '../../database/database';
 import { auditLog, users } from '../../database/schema';
+import { matchDateRange } from '../console-base/date-range';
 import { fetchPage } from '../console-base/paging';
 import type { SiteSettings } from '../sites/queries';
 
@@ -41,14 +40,14 @@ const RECORD_NAME = sql<string | null>`case ${auditLog.record_type}
 export function listAuditEntries(
   database: Queryable,
   site: SiteSettings,
-  { cursor, record_type, record_id, user_id, until }: AuditLogQuery,
+  { cursor, record_type, record_id, user_id, ...dateRange }: AuditLogQuery,
 ): Promise<Page<AuditEntry>> {
   const filter = and(
     eq(auditLog.site_id, site.id),
     record_type ? eq(auditLog.record_type, record_type) : undefined,
     record_id ? eq(auditLog.record_id, record_id) : undefined,
     user_id ? eq(auditLog.user_id, user_id) : undefined,
-    until ? lt(auditLog.created_at, getNextDayStart(until, site.time_zone)) : undefined,
+    matchDateRange(auditLog.created_at, dateRange, site.time_zone),
   );
   return fetchPage(AUDIT_KEYSET, cursor, ({ afterCursor, orderBy, limit }) =>
     database
@@ -69,8 +68,4 @@ export function listAuditEntries(
       .orderBy(...orderBy)
       .limit(limit),
   );
-}
-
-function getNextDayStart(isoDate: string, timeZone: string): string {
-  return addDays(parseISO(isoDate, { in: tz(timeZone) }), 1).toISOString();
 }

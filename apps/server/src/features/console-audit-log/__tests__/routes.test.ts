@@ -81,12 +81,12 @@ it('filters by record', async () => {
   expect(await listEntries(`record_id=${asset.id}`)).toMatchObject([{ action: 'created' }]);
 });
 
-it('ends the day of `until` at midnight in the site’s time zone', async () => {
+it('ends the day of `to` at midnight in the site’s time zone', async () => {
   const { writeLogEntries, listEntries } = await setUpSite();
   const beforeBerlinMidnight = '2020-07-01T21:59:59.000Z';
   await writeLogEntries([beforeBerlinMidnight, '2020-07-01T22:00:00.000Z']);
 
-  expect(await listEntries('record_type=log&until=2020-07-01')).toMatchObject([
+  expect(await listEntries('record_type=log&to=2020-07-01')).toMatchObject([
     { created_at: beforeBerlinMidnight },
   ]);
 });
