@@ -1,0 +1,1 @@
+export { TaskEntryScreen as default } from '../../../../../src/features/task-entry/task-entry-screen';

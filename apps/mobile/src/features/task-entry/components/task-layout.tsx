@@ -1,0 +1,63 @@
+import { cn, Screen } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+interface TaskLayoutProps {
+  header: ReactNode;
+  prompt: ReactNode;
+  value: ReactNode;
+  details: ReactNode;
+  footer: ReactNode;
+  isCompact: boolean;
+  /** Keeps `value` in view above the keypad: `prompt` and `details` then scroll separately. */
+  isValuePinned: boolean;
+}
+
+export function TaskLayout({
+  header,
+  prompt,
+  value,
+  details,
+  footer,
+  isCompact,
+  isValuePinned,
+}: TaskLayoutProps): ReactNode {
+  const gapClassName = isCompact ? 'gap-2' : 'gap-3';
+
+  return (
+    <Screen
+      header={header}
+      footer={footer}
+      scroll={!isValuePinned}
+      contentClassName={cn('overflow-hidden px-4', isCompact ? 'pt-0' : 'pt-1', gapClassName)}
+    >
+      {isValuePinned ? (
+        <>
+          {/* Without `keyboardShouldPersistTaps`, a tap would take the focus from the scanner. */}
+          <ScrollView
+            tabIndex={0}
+            persistentScrollbar
+            keyboardShouldPersistTaps="always"
+            className="min-h-6 shrink grow-0"
+          >
+            {prompt}
+          </ScrollView>
+          {value}
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            className="min-h-12 flex-1"
+            contentContainerClassName={gapClassName}
+          >
+            {details}
+          </ScrollView>
+        </>
+      ) : (
+        <>
+          {prompt}
+          {value}
+          {details}
+        </>
+      )}
+    </Screen>
+  );
+}
