@@ -76,6 +76,11 @@ const DEFAULT_MESSAGES: Record<SyncApiErrorKind, string> = {
   rejected: 'The server had a problem. Try again in a moment.',
 };
 
+/** False for the messages that the app supplies when a failed request has none. */
+export function isServerMessage(message: string): boolean {
+  return !Object.values(DEFAULT_MESSAGES).includes(message);
+}
+
 /** `message` is shown to the operator. */
 export class SyncApiError extends Error {
   readonly kind: SyncApiErrorKind;

@@ -1,6 +1,1 @@
-import { TabHeader } from '@gaugewalk/ui';
-import type { ReactNode } from 'react';
-
-export default function SyncRoute(): ReactNode {
-  return <TabHeader title="Sync" />;
-}
+export { SyncScreen as default } from '../../../src/features/sync-status/sync-screen';

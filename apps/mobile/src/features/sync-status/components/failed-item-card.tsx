@@ -1,0 +1,56 @@
+import { Button, Card, IconTile, Text } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../../shell';
+import type { QueueItem } from '../../../state';
+import { formatAttempts, formatUploadError } from '../queue-labels';
+import { useOpenQueueTarget } from '../use-open-queue-target';
+import { useSyncPass } from '../use-sync-pass';
+
+export function FailedItemCard({ item }: { item: QueueItem }): ReactNode {
+  const { type, id, title, subtitle, target, sync_error } = item;
+  const { sync } = useAccount();
+  const retry = useSyncPass(() => sync.retryItem(type, id));
+  const openTarget = useOpenQueueTarget();
+
+  return (
+    <Card>
+      <View className="flex-row gap-3">
+        <IconTile icon="alert-circle-outline" tone="danger" />
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+          <Text variant="secondary">{formatAttempts(item)}</Text>
+        </View>
+      </View>
+      {sync_error ? <Text color="danger">{formatUploadError(sync_error)}</Text> : null}
+      <View className="flex-row gap-2">
+        {target && (
+          <Button
+            variant="muted"
+            size="sm"
+            className="flex-1"
+            label="Open"
+            aria-label={`Open ${title}`}
+            onPress={() => openTarget(target)}
+          />
+        )}
+        <Button
+          variant="soft"
+          size="sm"
+          className="flex-1"
+          icon="refresh"
+          label="Retry"
+          aria-label={`Retry ${title}`}
+          loading={retry.isRunning}
+          onPress={retry.start}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { formatCount } from '@gaugewalk/domain';
+import type { IconName, Tone } from '@gaugewalk/ui';
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  isUnsynced,
+  type RootState,
+  selectFailedCount,
+  selectIsConnected,
+  selectIsSessionExpired,
+  selectSyncProgress,
+  selectSyncTimes,
+  selectUnsyncedCount,
+} from '../../state';
+
+export interface SyncSummary {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export function selectDeletionCount(state: RootState): number {
+  return Object.keys(state.deletions).length;
+}
+
+/** The heading of the Sync screen. */
+export const selectQueueSummary = createSelector(
+  [selectUnsyncedCount, selectDeletionCount],
+  (unsyncedCount, deletionCount): SyncSummary => {
+    if (unsyncedCount === 0 && deletionCount === 0) {
+      return { label: 'Everything is sent', icon: 'cloud-check-outline', tone: 'success' };
+    }
+    const count =
+      unsyncedCount > 0
+        ? formatCount(unsyncedCount, 'item')
+        : formatCount(deletionCount, 'deletion');
+    return { label: `${count} waiting`, icon: 'cloud-upload-outline', tone: 'primary' };
+  },
+);
+
+/** The one fact about sync that matters most, in order of precedence. */
+export const selectIndicatorSummary = createSelector(
+  [
+    selectIsSessionExpired,
+    selectFailedCount,
+    (state: RootState) => selectSyncProgress(state) !== null,
+    selectUnsyncedCount,
+    selectIsConnected,
+    (state: RootState) => selectSyncTimes(state).last_sync_at !== null,
+  ],
+  (isExpired, failedCount, isSyncing, unsyncedCount, isConnected, hasSynced): SyncSummary => {
+    if (isExpired) return { label: 'Sign in', icon: 'account-clock-outline', tone: 'warning' };
+    if (failedCount > 0) {
+      return { label: `${failedCount} failed`, icon: 'alert-circle-outline', tone: 'danger' };
+    }
+    if (isSyncing) return { label: 'Syncing', icon: 'sync', tone: 'primary' };
+    if (unsyncedCount > 0) {
+      const icon = isConnected ? 'cloud-upload-outline' : 'cloud-off-outline';
+      return { label: `${unsyncedCount} queued`, icon, tone: 'warning' };
+    }
+    if (!isConnected) return { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
+    if (!hasSynced) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };
+    return { label: 'Synced', icon: 'cloud-check-outline', tone: 'success' };
+  },
+);
+
+/** Names the unsent urgent requests and safety logs. Null when there are none. */
+export const selectUnsentUrgentSubject = createSelector(
+  [(state: RootState) => state.workOrders, (state: RootState) => state.logs],
+  (workOrders, logs): string | null => {
+    const urgentRequests = Object.values(workOrders).filter(
+      (workOrder) => workOrder.priority === 'urgent' && isUnsynced(workOrder),
+    );
+    const safetyLogs = Object.values(logs).filter(
+      (log) => log.category === 'safety' && isUnsynced(log),
+    );
+    const counts = [
+      urgentRequests.length > 0 && formatCount(urgentRequests.length, 'urgent request'),
+      safetyLogs.length > 0 && formatCount(safetyLogs.length, 'safety log'),
+    ].filter(Boolean);
+    return counts.length === 0 ? null : `What you reported (${counts.join(', ')})`;
+  },
+);
