@@ -1,6 +1,1 @@
-import { TabHeader } from '@gaugewalk/ui';
-import type { ReactNode } from 'react';
-
-export default function LogsRoute(): ReactNode {
-  return <TabHeader title="Logs" />;
-}
+export { LogsScreen as default } from '../../../src/features/logs/logs-screen';

@@ -1,6 +1,1 @@
-import { TabHeader } from '@gaugewalk/ui';
-import type { ReactNode } from 'react';
-
-export default function SettingsRoute(): ReactNode {
-  return <TabHeader title="Settings" />;
-}
+export { SettingsScreen as default } from '../../../src/features/settings/settings-screen';

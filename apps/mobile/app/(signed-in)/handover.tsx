@@ -1,0 +1,1 @@
+export { HandoverScreen as default } from '../../src/features/handover/handover-screen';

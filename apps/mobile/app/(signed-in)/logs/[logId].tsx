@@ -1,0 +1,1 @@
+export { LogDetailScreen as default } from '../../../src/features/logs/log-detail-screen';

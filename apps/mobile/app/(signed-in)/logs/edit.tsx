@@ -1,0 +1,1 @@
+export { LogEditorScreen as default } from '../../../src/features/logs/log-editor-screen';

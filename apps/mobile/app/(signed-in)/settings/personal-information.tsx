@@ -1,0 +1,1 @@
+export { PersonalInformationScreen as default } from '../../../src/features/settings/personal-information-screen';

@@ -1,0 +1,31 @@
+import { Card, Text, type ThemeColor } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SiteHandover } from '../use-handover';
+
+export function HandoverCounts({ handover }: { handover: SiteHandover }): ReactNode {
+  const counts: { label: string; count: number; color: ThemeColor }[] = [
+    { label: 'Out of limit', count: handover.outOfLimitReadings.length, color: 'danger' },
+    { label: 'Skipped', count: handover.skippedNodes.length, color: 'warning' },
+    { label: 'Unfinished', count: handover.unfinishedRuns.length, color: 'warning' },
+    { label: 'Missed', count: handover.missedRounds.length, color: 'danger' },
+    { label: 'Requests', count: handover.workOrders.length, color: 'warning' },
+    { label: 'Logs', count: handover.logs.length, color: 'foreground' },
+  ];
+
+  return (
+    <Card className="flex-row flex-wrap gap-0 p-2">
+      {counts.map(({ label, count, color }) => (
+        <View key={label} accessible className="w-1/3 items-center px-1 py-2">
+          <Text variant="title" color={count > 0 ? color : 'muted-foreground'}>
+            {count}
+          </Text>
+          <Text variant="secondary" className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

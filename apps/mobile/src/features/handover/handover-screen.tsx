@@ -1,0 +1,85 @@
+import { formatRelativeTime, HANDOVER_HOURS } from '@gaugewalk/domain';
+import { Banner, Button, EmptyState, LoadingState, Screen, StackHeader } from '@gaugewalk/ui';
+import type { ReactNode } from 'react';
+
+import { goBack, useAccount, useNow } from '../../shell';
+import { useSyncPass } from '../sync-status/use-sync-pass';
+import { FreshnessNotice } from './components/freshness-notice';
+import { HandoverCounts } from './components/handover-counts';
+import { HandoverSections } from './components/handover-sections';
+import { type SiteHandover, useHandover } from './use-handover';
+
+function hasEntries({ since: _since, ...sections }: SiteHandover): boolean {
+  return Object.values(sections).some((entries) => entries.length > 0);
+}
+
+export function HandoverScreen(): ReactNode {
+  const { sync } = useAccount();
+  const now = useNow();
+  const update = useSyncPass(sync.downloadLatest);
+  const { status, handover, retryRead } = useHandover();
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Shift handover"
+          subtitle={handover ? `Since ${formatRelativeTime(handover.since, now)}` : undefined}
+          onBack={goBack}
+        />
+      }
+      footer={
+        <Button
+          variant={handover ? 'soft' : 'primary'}
+          icon="tray-arrow-down"
+          label="Update"
+          loading={update.isRunning}
+          onPress={update.start}
+        />
+      }
+    >
+      <FreshnessNotice outcome={update.outcome} />
+      {status === 'failed' && (
+        <Banner
+          tone="danger"
+          title="Couldn’t read the saved readings"
+          message="Other people’s readings and skipped nodes are missing below."
+          action={{ label: 'Try again', onPress: retryRead }}
+        />
+      )}
+      {status === 'loading' ? (
+        <LoadingState label="Loading the handover" />
+      ) : (
+        <HandoverContent handover={handover} />
+      )}
+    </Screen>
+  );
+}
+
+function HandoverContent({ handover }: { handover: SiteHandover | null }): ReactNode {
+  if (!handover) {
+    return (
+      <EmptyState
+        icon="cloud-download-outline"
+        title="No handover on this phone yet"
+        message="Connect to the server, then tap Update."
+      />
+    );
+  }
+  if (!hasEntries(handover)) {
+    return (
+      <EmptyState
+        icon="check-circle-outline"
+        tone="success"
+        title="Nothing to hand over"
+        message={`This phone knows of no problems and no shift or safety logs in the last ${HANDOVER_HOURS} hours.`}
+      />
+    );
+  }
+  return (
+    <>
+      <HandoverCounts handover={handover} />
+      <HandoverSections handover={handover} />
+    </>
+  );
+}

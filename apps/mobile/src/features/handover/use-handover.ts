@@ -1,0 +1,94 @@
+import {
+  buildHandover,
+  type Handover,
+  HANDOVER_HOURS,
+  type HistoryItem,
+  type ReviewStatus,
+} from '@gaugewalk/domain';
+import { addDays } from 'date-fns/addDays';
+import { subHours } from 'date-fns/subHours';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useAccount, useFocusedSelector, useNow } from '../../shell';
+import {
+  type HistoryView,
+  type LogView,
+  mergeHistory,
+  selectHistoryRevision,
+  selectLocalHistory,
+  selectLogs,
+  selectSite,
+  selectSiteRuns,
+  selectWorkOrders,
+  type SiteRunView,
+  type WorkOrderView,
+} from '../../state';
+
+/** A request that has not been submitted has no review status, and counts as new. */
+type HandoverWorkOrder = Pick<WorkOrderView, 'priority' | 'created_at'> & {
+  review_status: ReviewStatus;
+  view: WorkOrderView;
+};
+
+export type SiteHandover = Handover<HistoryView, SiteRunView, HandoverWorkOrder, LogView>;
+
+type CacheRead = { status: 'loading' | 'loaded' | 'failed'; items: HistoryItem[] };
+
+interface HandoverState {
+  /** The state of the read from the history cache. */
+  status: CacheRead['status'];
+  /** Null until the site has been downloaded. */
+  handover: SiteHandover | null;
+  retryRead(): void;
+}
+
+/** Merges what was downloaded with this phone's own records. Works offline. */
+export function useHandover(): HandoverState {
+  const { history } = useAccount();
+  const now = useNow();
+  const site = useFocusedSelector(selectSite);
+  const procedures = useFocusedSelector((state) => state.procedures);
+  const runs = useFocusedSelector(selectSiteRuns);
+  const workOrders = useFocusedSelector(selectWorkOrders);
+  const logs = useFocusedSelector(selectLogs);
+  const localHistory = useFocusedSelector(selectLocalHistory);
+  const historyRevision = useFocusedSelector(selectHistoryRevision);
+  const [read, setRead] = useState<CacheRead>({ status: 'loading', items: [] });
+  const [retryCount, setRetryCount] = useState(0);
+
+  const from = subHours(now, HANDOVER_HOURS).toISOString();
+  // The range ends in the future, because another phone's clock can be ahead of this one's.
+  const to = addDays(now, 1).toISOString();
+
+  useEffect(() => {
+    let isCurrent = true;
+    history.getByTimeRange(from, to).then(
+      (items) => isCurrent && setRead({ status: 'loaded', items }),
+      () => isCurrent && setRead({ status: 'failed', items: [] }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [history, from, to, historyRevision, retryCount]);
+
+  const handover = useMemo(
+    () =>
+      site &&
+      buildHandover({
+        site,
+        now,
+        procedures: Object.values(procedures),
+        historyItems: mergeHistory(read.items, localHistory, (item) => item.recorded_at >= from),
+        runs,
+        workOrders: workOrders.map((view) => ({
+          ...view,
+          review_status: view.review_status ?? 'new',
+          view,
+        })),
+        logs,
+      }),
+    [site, now, procedures, read.items, localHistory, from, runs, workOrders, logs],
+  );
+
+  return { status: read.status, handover, retryRead: () => setRetryCount(retryCount + 1) };
+}

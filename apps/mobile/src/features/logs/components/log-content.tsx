@@ -1,0 +1,51 @@
+import { formatRelativeTime, getAssetIconName, LOG_CATEGORY_LABELS } from '@gaugewalk/domain';
+import { Card, IconTile, ListGroup, ListRow, Text } from '@gaugewalk/ui';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAppSelector, useNow } from '../../../shell';
+import { type LogView, selectAsset } from '../../../state';
+import { formatAssetTag } from '../../assets/asset-labels';
+import { PhotoStrip } from '../../photos/components/photo-strip';
+import { SyncStateBadge } from '../../sync-status/components/sync-state-badge';
+import { LOG_CATEGORY_STYLES } from '../log-categories';
+
+export function LogContent({ log }: { log: LogView }): ReactNode {
+  const { category, asset_id: assetId } = log;
+  const now = useNow();
+  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const { icon, tone } = LOG_CATEGORY_STYLES[category];
+
+  return (
+    <>
+      <Card>
+        <View className="flex-row items-start gap-3">
+          <IconTile icon={icon} tone={tone} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="heading">{LOG_CATEGORY_LABELS[category]}</Text>
+              <SyncStateBadge syncState={log.sync_state} />
+            </View>
+            <Text variant="secondary">
+              {`${log.display_name} · ${formatRelativeTime(new Date(log.created_at), now)}`}
+            </Text>
+          </View>
+        </View>
+        <Text selectable>{log.text}</Text>
+        <PhotoStrip photoIds={log.photo_ids} />
+      </Card>
+      {asset && (
+        <ListGroup>
+          <ListRow
+            icon={getAssetIconName(asset.type)}
+            tone="primary"
+            title={asset.name}
+            subtitle={formatAssetTag(asset)}
+            onPress={() => router.navigate(`/assets/${asset.id}`)}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
