@@ -31,3 +31,6 @@ Uniwind.updateCSSVariables('dark', colorVariables);
 jest
   .mocked(View.prototype.measureInWindow)
   .mockImplementation((callback) => callback(16, 200, 358, 52));
+
+// The rows of a virtualized list ignore presses until they have been measured.
+jest.mocked(View.prototype.measure).mockImplementation((callback) => callback(0, 0, 390, 60, 0, 0));
