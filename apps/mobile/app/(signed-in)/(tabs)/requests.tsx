@@ -1,6 +1,1 @@
-import { TabHeader } from '@gaugewalk/ui';
-import type { ReactNode } from 'react';
-
-export default function RequestsRoute(): ReactNode {
-  return <TabHeader title="Requests" />;
-}
+export { WorkOrdersScreen as default } from '../../../src/features/work-orders/work-orders-screen';

@@ -1,0 +1,1 @@
+export { WorkOrderDetailScreen as default } from '../../../src/features/work-orders/work-order-detail-screen';

@@ -1,0 +1,71 @@
+import { formatRelativeTime, formatWorkOrderNumber } from '@gaugewalk/domain';
+import type { IconName, Tone } from '@gaugewalk/ui';
+
+import { REVIEW_BADGES } from './work-order-badges';
+import type { WorkOrderItem } from './work-order-items';
+
+export interface ProgressStep {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail?: string;
+  /** The supervisor's own words. */
+  comment?: string | null;
+}
+
+export function getUploadStep({
+  status,
+  sync_error: syncError,
+  work_order_number: number,
+}: WorkOrderItem): ProgressStep {
+  switch (status) {
+    case 'draft':
+      return {
+        icon: 'pencil-outline',
+        tone: 'warning',
+        title: 'Not submitted yet',
+        detail: 'Nobody else can see a draft.',
+      };
+    case 'queued':
+      return {
+        icon: 'cloud-upload-outline',
+        tone: 'warning',
+        title: 'Waiting to send',
+        detail:
+          syncError === null
+            ? 'It is safe on this phone and sends by itself.'
+            : `Last try: ${syncError}`,
+      };
+    case 'failed':
+      return {
+        icon: 'alert-circle-outline',
+        tone: 'danger',
+        title: 'Could not be sent',
+        detail: syncError ?? undefined,
+      };
+    case 'submitted':
+      return {
+        icon: 'check',
+        tone: 'success',
+        title: number === null ? 'Received' : `Received as ${formatWorkOrderNumber(number)}`,
+      };
+  }
+}
+
+export function getReviewStep(item: WorkOrderItem, now: Date): ProgressStep {
+  const { review_status: status, review_comment: comment, reviewed_at: reviewedAt } = item;
+  if (status === null || status === 'new') {
+    const title =
+      item.status === 'submitted' ? 'Waiting for the supervisor' : 'Supervisor’s review';
+    return { icon: 'account-clock-outline', tone: 'neutral', title, comment };
+  }
+
+  const { icon, tone, label } = REVIEW_BADGES[status];
+  return {
+    icon,
+    tone,
+    comment,
+    title: status === 'done' ? 'The work is done' : `${label} by the supervisor`,
+    detail: reviewedAt === null ? undefined : formatRelativeTime(new Date(reviewedAt), now),
+  };
+}

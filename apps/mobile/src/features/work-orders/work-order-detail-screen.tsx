@@ -1,0 +1,126 @@
+import { formatWorkOrderNumber, getAssetIconName } from '@gaugewalk/domain';
+import {
+  Badge,
+  Card,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionTitle,
+  StackHeader,
+  Text,
+} from '@gaugewalk/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { goBack, useAccount, useAppSelector, useFocusedSelector } from '../../shell';
+import { deleteWorkOrder, selectAsset } from '../../state';
+import { formatAssetTag } from '../assets/asset-labels';
+import { MissingEntryScreen } from '../drafts/missing-entry-screen';
+import { RemovalDialog } from '../drafts/removal-dialog';
+import { useLastDefined } from '../drafts/use-draft-editor';
+import { NoteList } from '../notes/components/note-list';
+import { PhotoStrip } from '../photos/components/photo-strip';
+import { ControlRoomNotice } from './components/control-room-notice';
+import { DetailFooter } from './components/detail-footer';
+import { ProgressCard } from './components/progress-card';
+import { TaskLinkRow } from './components/task-link-row';
+import { useLinkedTask } from './use-linked-task';
+import { getStatusBadge, PRIORITY_BADGES } from './work-order-badges';
+import { isUnsentUrgent, selectWorkOrderItems, type WorkOrderItem } from './work-order-items';
+
+export function WorkOrderDetailScreen(): ReactNode {
+  const { workOrderId } = useLocalSearchParams<{ workOrderId: string }>();
+  const { user } = useAccount();
+  const [deletionPhase, setDeletionPhase] = useState<'none' | 'asking' | 'done'>('none');
+  const currentItem = useFocusedSelector(selectWorkOrderItems).find(({ id }) => id === workOrderId);
+  const lastItem = useLastDefined(currentItem);
+  const item = deletionPhase === 'none' ? currentItem : lastItem;
+
+  if (!item) {
+    return (
+      <MissingEntryScreen
+        title="This request isn’t on this phone"
+        message="It was deleted, or was closed a while ago."
+      />
+    );
+  }
+
+  const { status, work_order_number: number } = item;
+  const isOwn = item.user_id === user.id;
+  const deleteButton = (
+    <IconButton
+      icon="trash-can-outline"
+      label={status === 'draft' ? 'Delete draft' : 'Delete request'}
+      onPress={() => setDeletionPhase('asking')}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={number === null ? 'Request' : formatWorkOrderNumber(number)}
+          onBack={goBack}
+          action={status !== 'submitted' && deleteButton}
+        />
+      }
+      footer={isOwn && <DetailFooter item={item} />}
+    >
+      <Text role="heading" variant="prompt">
+        {item.title}
+      </Text>
+      <View className="flex-row flex-wrap gap-1.5">
+        <Badge {...getStatusBadge(item)} />
+        <Badge {...PRIORITY_BADGES[item.priority]} />
+      </View>
+      {isUnsentUrgent(item) && <ControlRoomNotice subject="This urgent request" />}
+      <ProgressCard item={item} isOwn={isOwn} />
+      <AssetSummary item={item} />
+      {(item.description !== '' || item.photo_ids.length > 0) && (
+        <Card>
+          {item.description === '' ? null : <Text selectable>{item.description}</Text>}
+          <PhotoStrip photoIds={item.photo_ids} />
+        </Card>
+      )}
+      {item.notes.length > 0 && <SectionTitle title="Follow-up notes" />}
+      <NoteList notes={item.notes} parentId={item.id} />
+      {deletionPhase === 'asking' && (
+        <RemovalDialog
+          title={status === 'draft' ? 'Delete this draft?' : 'Delete this request?'}
+          message="It will not be sent. Its photos are deleted too."
+          confirmLabel="Delete"
+          command={deleteWorkOrder(item.id)}
+          onCancel={() => setDeletionPhase('none')}
+          onRemoved={() => {
+            setDeletionPhase('done');
+            goBack();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function AssetSummary({ item }: { item: WorkOrderItem }): ReactNode {
+  const { asset_id: assetId } = item;
+  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const linkedTask = useLinkedTask(item);
+  if (!asset) return null;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={getAssetIconName(asset.type)}
+        tone="primary"
+        title={asset.name}
+        subtitle={formatAssetTag(asset)}
+        onPress={() =>
+          router.navigate({ pathname: '/assets/[assetId]', params: { assetId: asset.id } })
+        }
+      />
+      {linkedTask && <TaskLinkRow subject={linkedTask} />}
+    </ListGroup>
+  );
+}
