@@ -24,7 +24,9 @@ export function createPool(databaseUrl: string, maxConnectionCount = 10): pg.Poo
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: TRANSACTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
-    options: '-c timezone=UTC -c jit=off',
+    // The default random_page_cost assumes a spinning disk, and makes the planner read a whole
+    // table to join one page of rows.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     keepAlive: true,
   });
   // An 'error' event without a listener ends the process. The pool discards a broken connection,
