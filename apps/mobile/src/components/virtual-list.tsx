@@ -1,19 +1,22 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 type VirtualListProps<Item> = LegendListProps<Item> & {
   /** The list returns to its top when this changes, as it should for a new search. */
   scrollResetKey?: string;
 };
 
-/** Lets the first tap reach a row while the keyboard is open. */
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <ScrollView {...props} keyboardShouldPersistTaps="handled" />;
-}
+/** The first tap reaches its row, and a drag closes the keyboard. */
+const OPEN_KEYBOARD_PROPS = {
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 /** A recycling list that fills its parent and keeps the screen's side margins. */
 export function VirtualList<Item>({ scrollResetKey, ...props }: VirtualListProps<Item>): ReactNode {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const listRef = useRef<LegendListRef>(null);
   const appliedKeyRef = useRef(scrollResetKey);
 
@@ -27,7 +30,7 @@ export function VirtualList<Item>({ scrollResetKey, ...props }: VirtualListProps
     <LegendList
       ref={listRef}
       recycleItems
-      renderScrollComponent={renderScrollView}
+      {...(isKeyboardVisible && OPEN_KEYBOARD_PROPS)}
       style={styles.list}
       contentContainerStyle={styles.content}
       {...props}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { VirtualList } from '../../components/virtual-list';
+import { SyncIndicator } from '../sync-status/components/sync-indicator';
 import { DownloadFooter } from './components/download-footer';
 import { ProcedureCard } from './components/procedure-card';
 import { ProceduresEmptyState } from './components/procedures-empty-state';
@@ -31,7 +32,7 @@ export function ProceduresScreen(): ReactNode {
     <Screen
       hasTabBar
       scroll={false}
-      header={<TabHeader title="Procedures" />}
+      header={<TabHeader title="Procedures" action={<SyncIndicator />} />}
       footer={
         !isKeyboardVisible && <DownloadFooter download={download} isPrimary={!hasProcedures} />
       }

@@ -89,7 +89,7 @@ function createUnsavedRow({ node, task, text }: UnsavedInput): SummaryRow {
 function listReadingRows(progress: Node): SummaryRow[] {
   const visibleRows = progress.tasks.map((task): SummaryRow => {
     const row = createTaskRow('reading', progress, task);
-    if (!task.result) return { ...row, taskId: undefined, details: ['Not recorded'] };
+    if (!task.result) return { ...row, details: ['Not recorded'] };
     return task.result.out_of_limit
       ? { ...row, tone: 'danger', details: ['Out of limit'], resultId: task.result.id }
       : { ...row, details: [], resultId: task.result.id };
