@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousViolations, test } from './support';
 
 const PROCEDURE_CSV =
-  'Procedure code;Procedure title;Asset tag;Asset name;Task;Min\nPR-900;Cooler round;0012;Kühler;Pressure;-0,8';
+  'Procedure code;Procedure title;Asset tag;Asset name;Task;Min\nCOOLER-1;Cooler round;0012;Kühler;Pressure;-0,8';
 
 function chooseFile(page: Page, content: string | Buffer): Promise<void> {
   return page
@@ -70,7 +70,7 @@ test('a file for a procedure that has a draft says that it replaces the draft', 
 
   await chooseFile(page, PROCEDURE_CSV.replace('-0,8', '-0,9'));
 
-  await expect(page.getByText('has an unpublished draft of PR-900')).toBeVisible();
+  await expect(page.getByText('has an unpublished draft of COOLER-1')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Replace the draft' })).toBeVisible();
 });
 

@@ -18,7 +18,7 @@ async function waitUntilSaved(page: Page): Promise<void> {
 async function createDraft(page: Page): Promise<void> {
   await page.goto('/console/procedures');
   await getButton(page, 'New procedure').click();
-  await getField(page, 'Code').fill('PR-900');
+  await getField(page, 'Code').fill('NIGHT-1');
   await getField(page, 'Title').fill('Night round');
   await getButton(page, 'Create draft').click();
   await getButton(page, 'Add node').click();
@@ -158,6 +158,23 @@ test('when two editors change one draft, the second can keep both changes', asyn
   await expect(getButton(page, /^Suction pressure/)).toContainText('15–45 psi');
 });
 
+test('when two editors change one draft, the second can undo the first one’s change', async ({
+  page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 409/);
+  const secondPage = await openSecondEditor(page);
+  await getField(page, 'Minimum').fill('15');
+  await waitUntilSaved(page);
+
+  await getField(secondPage, 'Maximum').fill('45');
+  await getButton(secondPage, 'Undo their changes').click();
+  await waitUntilSaved(secondPage);
+  await page.reload();
+
+  await expect(getButton(page, /^Suction pressure/)).toContainText('10–45 psi');
+});
+
 test('when someone discards the draft being edited, it can be saved as a new one', async ({
   page,
   browserMonitor,
@@ -199,7 +216,7 @@ test('a changed unit is warned about, and can start a new history', async ({ pag
 
   const taskIds = await runSql(
     `select distinct task_id from task_versions
-     join procedures on procedures.id = procedure_id where code = 'PR-900'`,
+     join procedures on procedures.id = procedure_id where code = 'NIGHT-1'`,
   );
   expect(taskIds).toHaveLength(2);
 });

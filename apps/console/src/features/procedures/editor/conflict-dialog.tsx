@@ -37,10 +37,11 @@ export function ConflictDialog({ conflict }: { conflict: DraftConflict }): React
       }
       footer={
         <>
+          <Button onClick={() => conflict.resolve('local')}>Undo their changes</Button>
           {hasLocalChanges && (
-            <Button onClick={conflict.discardLocalChanges}>Drop my changes</Button>
+            <Button onClick={() => conflict.resolve('remote')}>Drop my changes</Button>
           )}
-          <Button variant="primary" onClick={conflict.merge}>
+          <Button variant="primary" onClick={() => conflict.resolve('merge')}>
             {hasLocalChanges ? 'Keep both' : 'Continue'}
           </Button>
         </>

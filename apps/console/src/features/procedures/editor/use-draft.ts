@@ -16,12 +16,13 @@ import { hasErrorCode, requestJson } from '../../../api/client';
 const AUTOSAVE_DELAY_MS = 700;
 const RETRY_DELAY_MS = 4000;
 
+type Resolution = 'merge' | 'local' | 'remote';
+
 export interface DraftConflict {
   authorName: string | undefined;
   remoteChanges: Change[];
   localChanges: Change[];
-  merge: () => void;
-  discardLocalChanges: () => void;
+  resolve: (resolution: Resolution) => void;
 }
 
 export interface Draft {
@@ -62,12 +63,12 @@ export function useDraft(initialState: ProcedureState): Draft {
     setAssets((current) => [...indexById([...current, ...newAssets]).values()]);
   }
 
-  function rebaseOnto(state: ProcedureState, keepsLocalChanges: boolean): void {
-    setContent((local) =>
-      keepsLocalChanges && local !== saved.content
-        ? mergeDrafts(saved.content, local, state.content)
-        : state.content,
-    );
+  function rebaseOnto(state: ProcedureState, resolution: Resolution): void {
+    setContent((local) => {
+      if (resolution === 'local') return local;
+      if (resolution === 'remote' || local === saved.content) return state.content;
+      return mergeDrafts(saved.content, local, state.content);
+    });
     setSaved(state);
     setRemote(null);
   }
@@ -78,7 +79,7 @@ export function useDraft(initialState: ProcedureState): Draft {
     // Retiring a procedure or retagging an asset changes the revision but not the content.
     const isUnchanged =
       diffDrafts({ content: saved.content, assets: state.assets }, state).length === 0;
-    if (isUnchanged) rebaseOnto(state, true);
+    if (isUnchanged) rebaseOnto(state, 'merge');
     else setRemote(state);
   }
 
@@ -137,8 +138,7 @@ export function useDraft(initialState: ProcedureState): Draft {
       authorName: remote.last_edit?.author_name,
       remoteChanges: diffDrafts(base, remote),
       localChanges: diffDrafts(base, { content, assets }),
-      merge: () => rebaseOnto(remote, true),
-      discardLocalChanges: () => rebaseOnto(remote, false),
+      resolve: (resolution) => rebaseOnto(remote, resolution),
     },
     refresh,
     recreate,
