@@ -24,7 +24,7 @@ import {
 import { getRecordTable } from '../../src/state/tables';
 import { buildAsset, buildProcedure } from '../builders';
 import type { SignedInApp } from '../signed-in-app';
-import type { Random } from './random';
+import type { Random } from '../random';
 
 /** Has enough tasks for their results to upload in a batch. */
 export const PROCEDURE = buildProcedure({

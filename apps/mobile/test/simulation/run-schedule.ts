@@ -5,7 +5,7 @@ import { OPERATOR } from '../builders';
 import type { FakeFault } from '../fake-sync-server';
 import { createSignedInApp, killAndRelaunch, signInAs } from '../signed-in-app';
 import { performAction, PROCEDURE, type Simulation } from './actions';
-import { createRandom } from './random';
+import { createRandom } from '../random';
 
 const STEP_COUNT = 60;
 const FAULTS: readonly FakeFault[] = [
