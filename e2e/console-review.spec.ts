@@ -1,0 +1,194 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Procedure } from '@gaugewalk/domain';
+import { buildNote, buildResult, buildRun } from '@gaugewalk/server/test/builders';
+import type { APIRequestContext, Page } from '@playwright/test';
+
+import { expect, expectNoSeriousViolations, OPERATOR, test } from './support';
+
+const OPEN_REQUEST_TITLE = 'Seal leaking on feed pump 11';
+
+/** Signs in to the sync API as the operator, and uploads to the eyewash station's reading. */
+async function connectOperator(request: APIRequestContext) {
+  const { email, password } = OPERATOR;
+  const { token } = await (await request.post('/auth/login', { data: { email, password } })).json();
+  const headers = { authorization: `Bearer ${token}` };
+  const { items } = await (await request.get('/procedures', { headers })).json();
+  const procedure = (items as Procedure[]).find(({ code }) => code === 'PR-900')!;
+  const task = procedure.nodes[0]!.tasks[0]!;
+
+  async function upload<Upload extends { id: string }>(collection: string, data: Upload) {
+    await expect(await request.put(`/${collection}/${data.id}`, { data, headers })).toBeOK();
+    return data;
+  }
+  function uploadReading(overrides: Parameters<typeof buildResult>[1]) {
+    const defaults = {
+      procedure_version: procedure.version,
+      recorded_at: new Date().toISOString(),
+    };
+    return upload('results', buildResult(task, { ...defaults, ...overrides }));
+  }
+  return { procedure, upload, uploadReading };
+}
+
+function getDetails(page: Page) {
+  return page.getByRole('region', { name: 'Details' });
+}
+
+function clickDialogButton(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+async function openAcknowledgement(page: Page, resultId: string, comment: string) {
+  await page.goto(`/console/exceptions?id=${resultId}`);
+  await getDetails(page).getByRole('button', { name: 'Acknowledge' }).click();
+  await page.getByLabel('Comment').fill(comment);
+}
+
+async function openRequest(page: Page) {
+  await page.goto('/console/requests');
+  await page.getByRole('button', { name: OPEN_REQUEST_TITLE }).click();
+  await expect(getDetails(page).getByRole('heading')).toHaveText(OPEN_REQUEST_TITLE);
+}
+
+test('the overview shows a new exception by itself and keeps the one being read', async ({
+  consolePage: page,
+  request,
+}) => {
+  await page.clock.install();
+  await page.reload();
+  const heading = getDetails(page).getByRole('heading');
+  const headingBefore = await heading.innerText();
+  const operator = await connectOperator(request);
+
+  await operator.uploadReading({ value: '55' });
+  await page.clock.fastForward('00:20');
+
+  await expect(page.getByRole('button', { name: /55 °C/ })).toBeVisible();
+  await expect(heading).toHaveText(headingBefore);
+});
+
+test('an acknowledged exception leaves the list and keeps its comment', async ({
+  consolePage: page,
+  request,
+}) => {
+  const result = await (await connectOperator(request)).uploadReading({ value: '55' });
+  await openAcknowledgement(page, result.id, 'Mixing valve adjusted.');
+
+  await clickDialogButton(page, 'Acknowledge');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('button', { name: /55 °C/ })).toBeHidden();
+  await page.goto(`/console/runs/${result.run_id}`);
+  await expect(page.getByText('Mixing valve adjusted.')).toBeVisible();
+});
+
+test('a reading edited during its acknowledgement must be seen first, and the comment is kept', async ({
+  consolePage: page,
+  request,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 409/);
+  const operator = await connectOperator(request);
+  const result = await operator.uploadReading({ value: '55' });
+  await openAcknowledgement(page, result.id, 'Fitter called.');
+  await operator.uploadReading({ ...result, revision: 2, value: '85' });
+
+  await clickDialogButton(page, 'Acknowledge');
+  await clickDialogButton(page, 'Show the change');
+
+  await expect(page.getByRole('dialog')).toContainText('85 °C');
+  await expect(page.getByLabel('Comment')).toHaveValue('Fitter called.');
+  await clickDialogButton(page, 'Acknowledge');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a photo opens in the viewer at full size', async ({ consolePage: page }) => {
+  await openRequest(page);
+
+  await getDetails(page).getByRole('button', { name: 'Photo 1' }).first().click();
+
+  await expect(page.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 1600);
+});
+
+test('an accepted request shows its comment', async ({ consolePage: page }) => {
+  await openRequest(page);
+  await getDetails(page).getByRole('button', { name: 'Accept' }).click();
+  await page.getByLabel('Comment').fill('Seal kit ordered.');
+
+  await clickDialogButton(page, 'Accept');
+
+  await expect(getDetails(page).getByRole('status')).toContainText(/Accepted by.*Seal kit ordered/);
+});
+
+test('rejecting a request without a comment asks for one', async ({ consolePage: page }) => {
+  await openRequest(page);
+  await getDetails(page).getByRole('button', { name: 'Reject' }).click();
+
+  await clickDialogButton(page, 'Reject');
+
+  await expect(page.getByText('Tell the operator why.')).toBeVisible();
+});
+
+test('a run’s report says what is still to arrive', async ({ consolePage: page, request }) => {
+  const { procedure, upload, uploadReading } = await connectOperator(request);
+  const run = await upload('runs', buildRun(procedure, { result_count: 2 }));
+  const result = await uploadReading({ run_id: run.id, value: '55' });
+  await upload('notes', buildNote(result, { photo_count: 2 }));
+
+  await page.goto(`/console/runs/${run.id}`);
+
+  await expect(page.getByText('Still to arrive: 1 result, 2 photos')).toBeVisible();
+  await expectNoSeriousViolations(page);
+});
+
+test('results whose run has not arrived are found from the list of runs', async ({
+  consolePage: page,
+  request,
+}) => {
+  await (await connectOperator(request)).uploadReading({ value: '21.5' });
+  await page.goto('/console/runs');
+
+  await page.getByRole('link', { name: 'Show', exact: true }).click();
+  await page
+    .getByRole('row', { name: /Still arriving/ })
+    .getByRole('link')
+    .click();
+
+  await expect(page.getByText('21.5 °C')).toBeVisible();
+});
+
+test('a drift warning leads to the asset’s trend', async ({ consolePage: page }) => {
+  await page.getByRole('link', { name: /Feed pump 12 · .*bearing temperature/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Feed pump 12' })).toBeVisible();
+  await expect(page.getByText(/Rising over the last/)).toBeVisible();
+});
+
+test('the export holds the logs of the current filter', async ({ consolePage: page }) => {
+  await page.goto('/console/logs');
+  await page.getByLabel('Category').selectOption('Safety');
+  await page.waitForURL(/category=safety/);
+
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('link', { name: 'Export CSV' }).click();
+
+  const content = await readFile(await (await downloadPromise).path(), 'utf8');
+  const [, ...rows] = content.trim().split('\r\n');
+  expect(new Set(rows.map((row) => row.split(',')[1]))).toEqual(new Set(['Safety']));
+});
+
+for (const path of ['', 'exceptions', 'rounds', 'runs', 'requests', 'logs', 'handover']) {
+  test(`/console/${path} has no serious accessibility violation, light or dark`, async ({
+    consolePage: page,
+  }) => {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.goto(`/console/${path}`);
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+      await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+
+      await expectNoSeriousViolations(page);
+    }
+  });
+}
