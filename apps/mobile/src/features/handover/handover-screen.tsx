@@ -50,13 +50,19 @@ export function HandoverScreen(): ReactNode {
       {status === 'loading' ? (
         <LoadingState label="Loading the handover" />
       ) : (
-        <HandoverContent handover={handover} />
+        <HandoverContent handover={handover} isComplete={status === 'loaded'} />
       )}
     </Screen>
   );
 }
 
-function HandoverContent({ handover }: { handover: SiteHandover | null }): ReactNode {
+interface HandoverContentProps {
+  handover: SiteHandover | null;
+  /** False when the history cache could not be read. */
+  isComplete: boolean;
+}
+
+function HandoverContent({ handover, isComplete }: HandoverContentProps): ReactNode {
   if (!handover) {
     return (
       <EmptyState
@@ -66,7 +72,7 @@ function HandoverContent({ handover }: { handover: SiteHandover | null }): React
       />
     );
   }
-  if (!hasEntries(handover)) {
+  if (isComplete && !hasEntries(handover)) {
     return (
       <EmptyState
         icon="check-circle-outline"
