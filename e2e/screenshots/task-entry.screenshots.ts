@@ -5,7 +5,6 @@ import {
   EYEWASH_NODE,
   PUMP_INLET_NODE,
   selectAnswer,
-  syncAndResume,
 } from '../support/task-entry';
 import { captureScreen } from './capture';
 import {
@@ -106,14 +105,17 @@ test('a value that no longer applies', async ({ phone }) => {
   await captureTask(phone, 'not-applicable');
 });
 
-test('a synced reading and its correction', async ({ phone }) => {
+test('a finished run and its correction', async ({ phone }) => {
   await openDemoNode(phone, EYEWASH_NODE);
   await typeReading(phone, '21.5');
   await phone.tap('Next');
   await selectAnswer(phone, 'Yes');
-  await phone.tap('Back');
-  await phone.tap(/^Eyewash/);
-  await syncAndResume(phone, EYEWASH_NODE);
+  const taskUrl = phone.page.url();
+  await phone.tap('Next');
+  await phone.tap('Complete');
+  await expect(phone.getButton('Complete')).toBeHidden();
+  await phone.open(taskUrl);
+  await expect(phone.getText('Sent')).toBeVisible();
   await captureTask(phone, 'number-synced');
   await phone.tap('Correct');
   await typeReading(phone, '25.1');

@@ -30,8 +30,10 @@ export async function syncAndResume(
   phone: Phone,
   { procedureTitle }: { procedureTitle: string },
 ): Promise<void> {
-  await phone.getButton('Next').waitFor();
-  await phone.open('/sync');
+  await phone.tap('Back');
+  await phone.getButton('Summary').waitFor();
+  await phone.tap('Back');
+  await phone.openTab('Sync');
   await phone.tap('Sync now');
   await expect(phone.getText(/^Everything is sent/)).toBeVisible();
   await phone.openTab('Procedures');

@@ -28,7 +28,7 @@ export function HistoryScreen(): ReactNode {
   const location = useAppSelector((state) => selectHistoryTask(state, taskId, runId));
   if (!location) return <NotFoundScreen subject="procedure" />;
 
-  const subtitle = `${location.node.title} · ${location.task.prompt}`;
+  const subtitle = `${location.task.prompt} · ${location.node.title}`;
 
   return (
     <Screen
@@ -95,8 +95,10 @@ function FreshnessNote(): ReactNode {
 
   const time = formatRelativeTime(new Date(last_download_at), now);
   return (
-    <Text variant="caption" className="pt-3 text-center">
-      {`${isConnected ? '' : 'Offline. '}Results from other phones as of ${time}`}
-    </Text>
+    <View className="pt-3 pb-2">
+      <Text variant="caption" className="text-center">
+        {`${isConnected ? '' : 'Offline. '}Results from other phones as of ${time}`}
+      </Text>
+    </View>
   );
 }

@@ -1,14 +1,25 @@
-import { type Drift, formatDrift, type Task } from '@gaugewalk/domain';
+import { type Drift, formatCount, formatDrift, type Task } from '@gaugewalk/domain';
 import { Icon, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** Denser than a banner, so that it fits above the keypad on a short screen. */
-export function DriftWarning({ task, drift }: { task: Task; drift: Drift }): ReactNode {
+interface DriftWarningProps {
+  task: Task;
+  drift: Drift;
+  /** Shortens the text to one line, which fits above the keypad on a short screen. */
+  isCompact?: boolean;
+}
+
+export function DriftWarning({ task, drift, isCompact = false }: DriftWarningProps): ReactNode {
+  const sentence = formatDrift(task, drift);
+  const direction = drift.limit === 'max' ? 'Rising' : 'Falling';
+  const summary = `${direction}: reaches ${drift.limit} in about ${formatCount(drift.roundsToLimit, 'round')}`;
+
   return (
     <View
       accessible
       role="status"
+      aria-label={sentence}
       className="flex-row items-center gap-2.5 rounded-xl bg-warning-soft px-3 py-1.5"
     >
       <Icon
@@ -17,7 +28,7 @@ export function DriftWarning({ task, drift }: { task: Task; drift: Drift }): Rea
         color="warning"
       />
       <Text variant="caption" color="warning" className="flex-1 font-body-semibold">
-        {formatDrift(task, drift)}
+        {isCompact ? summary : sentence}
       </Text>
     </View>
   );

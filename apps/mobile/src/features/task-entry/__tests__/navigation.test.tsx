@@ -9,7 +9,7 @@ import {
   type TaskEntryApp,
   typeReading,
 } from '../../../../test/render-task-entry';
-import { selectNotes } from '../../../state';
+import { selectDrafts, selectNotes } from '../../../state';
 
 async function skipRequiredTask(app: TaskEntryApp): Promise<void> {
   await app.tap('Skip');
@@ -43,6 +43,29 @@ describe('a link', () => {
   it('to a run that is not on the phone says so', async () => {
     await renderSignedInApp({ url: '/runs/unknown/nodes/unknown' });
     expect(screen.getByText('This run isn’t on this phone')).toBeOnTheScreen();
+  });
+});
+
+describe('Request', () => {
+  it('saves the typed reading and links the request to it', async () => {
+    const app = await renderTaskEntry();
+    await typeReading('62');
+    await app.tap('Request');
+    expect(selectDrafts(app.store.getState(), 'work_order')).toMatchObject([
+      { fields: { result_id: app.getResult()?.id ?? 'no result' } },
+    ]);
+  });
+});
+
+describe('Add note', () => {
+  it('keeps a note that was written before the reading', async () => {
+    const app = await renderTaskEntry();
+    await app.tap('Add note');
+    await app.fill('What did you find?', 'Needle is shaking.');
+    await app.tap('Save note');
+    await typeReading('62');
+    await app.tap('Next');
+    expect(app.getStatus()).toBe('out_of_limit');
   });
 });
 

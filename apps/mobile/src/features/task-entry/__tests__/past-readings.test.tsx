@@ -63,7 +63,7 @@ describe('an unusual reading', () => {
 describe('the drift warning', () => {
   it('says when the readings will reach the limit', async () => {
     await renderTaskEntry({ history: RISING_READINGS });
-    expect(screen.getByText(/reaches the 50 psi maximum in about 2 rounds/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/reaches the 50 psi maximum in about 2 rounds/)).toBeOnTheScreen();
   });
 
   it('ignores readings in another unit', async () => {

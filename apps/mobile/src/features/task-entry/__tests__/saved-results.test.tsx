@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { runAndSettle } from '../../../../test/render-app';
 import {
   PRESSURE_TASK,
+  REMARKS_TASK,
   renderTaskEntry,
   type TaskEntryApp,
   typeReading,
@@ -47,6 +48,19 @@ describe('a pending result', () => {
     await app.tap('Delete');
     await app.tap('Delete result');
     expect(app.getStatus()).toBe('open');
+  });
+
+  it('leaves an empty text field when it is deleted', async () => {
+    const app = await renderTaskEntry({
+      tasks: [REMARKS_TASK],
+      async seed({ execute, reference, services }) {
+        services.setOnline(false);
+        await execute(saveResult({ ...reference, value: 'Rattle' }));
+      },
+    });
+    await app.tap('Delete');
+    await app.tap('Delete result');
+    expect(screen.queryByDisplayValue('Rattle')).toBeNull();
   });
 
   it('is left out of automatic sync while its node is open', async () => {

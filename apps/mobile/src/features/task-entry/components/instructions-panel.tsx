@@ -33,7 +33,7 @@ export function InstructionsPanel({
       <ScrollView
         tabIndex={0}
         persistentScrollbar
-        className={cn('mb-2', isCompact ? 'max-h-20' : 'max-h-38')}
+        className={cn('mb-2', isCompact ? 'max-h-32' : 'max-h-38')}
       >
         <Text>{instructions}</Text>
       </ScrollView>

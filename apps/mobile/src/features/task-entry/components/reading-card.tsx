@@ -17,6 +17,8 @@ import type { InputStatus } from '../input-status';
 import type { KeypadKey } from '../keypad-input';
 import { InputErrorMessage, ScannerOverlay, ValueCard } from './value-card';
 
+const MAX_LARGE_UNIT_LENGTH = 5;
+
 interface ReadingCardProps {
   target: EntryTarget;
   isCompact: boolean;
@@ -50,7 +52,7 @@ export function ReadingCard({
       <View className="flex-row items-center">
         <View
           className={cn(
-            'flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-2',
+            'flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-0.5',
             isCompact ? 'min-h-12' : 'min-h-16',
           )}
         >
@@ -63,10 +65,14 @@ export function ReadingCard({
               color={text === '' ? 'muted-foreground' : isOutOfLimit ? 'danger' : 'foreground'}
               className={cn(text === '' && 'font-body')}
             >
-              {text === '' ? '_ _' : displayText}
+              {text === '' ? '– –' : displayText}
             </Text>
             {task.unit ? (
-              <Text variant="value" color="muted-foreground" className="shrink font-heading">
+              <Text
+                variant={task.unit.length > MAX_LARGE_UNIT_LENGTH ? 'heading' : 'value'}
+                color="muted-foreground"
+                className="shrink font-heading"
+              >
                 {task.unit}
               </Text>
             ) : null}
@@ -115,5 +121,5 @@ function getReadingVariant(
 ): ComponentProps<typeof Text>['variant'] {
   if (text.length <= 6 && !isCompact) return 'reading';
   if (text.length <= 8) return 'display';
-  return text.length <= 10 ? 'title' : 'value';
+  return text.length <= 10 ? 'title' : 'prompt';
 }

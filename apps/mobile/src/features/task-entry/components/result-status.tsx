@@ -1,31 +1,33 @@
-import { formatRelativeTime } from '@gaugewalk/domain';
-import { Banner, Button, Card, Text } from '@gaugewalk/ui';
+import { formatRelativeTime, formatResultValue } from '@gaugewalk/domain';
+import { Banner, Button, Card, IconButton, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector, useNow } from '../../../shell';
 import { isUnsynced, selectIsNodeUnlocked, type TaskResult } from '../../../state';
 import { SyncStateBadge } from '../../sync-status/components/sync-state-badge';
+import { formatUploadError } from '../../sync-status/queue-labels';
 import { type EntryTarget, selectIsRunOpen } from '../entry-selectors';
 import type { TaskEntry } from '../use-task-entry';
 
 interface ResultStatusProps {
+  target: EntryTarget;
   result: TaskResult;
   entry: TaskEntry;
 }
 
-/** The state of a result that is changed in place. */
-export function PendingResultRow({ result, entry }: ResultStatusProps): ReactNode {
+/** Names the saved value, which differs from the input while the operator changes it. */
+export function PendingResultRow({ target, result, entry }: ResultStatusProps): ReactNode {
   return (
-    <View className="flex-row items-center justify-between gap-2">
+    <Card className="min-h-12 flex-row items-center gap-2 py-0 pr-1">
+      <Text variant="secondary" numberOfLines={1} className="flex-1">
+        {'Saved '}
+        <Text variant="label">{formatResultValue(target.task, result)}</Text>
+      </Text>
       <SyncStateBadge syncState={result.sync_state} />
       {isUnsynced(result) && <DeleteButton entry={entry} />}
-    </View>
+    </Card>
   );
-}
-
-interface ReadOnlyPanelProps extends ResultStatusProps {
-  target: EntryTarget;
 }
 
 /** Takes the place of the input control, and says how the result can still be changed. */
@@ -33,7 +35,7 @@ export function ReadOnlyPanel({
   result,
   entry,
   target: { runId, task },
-}: ReadOnlyPanelProps): ReactNode {
+}: ResultStatusProps): ReactNode {
   const now = useNow();
   const isRunOpen = useAppSelector((state) => selectIsRunOpen(state, runId));
   const isNodeUnlocked = useAppSelector((state) =>
@@ -87,17 +89,16 @@ export function UploadFailure({ result }: { result: TaskResult }): ReactNode {
   return (
     <Banner
       tone="danger"
-      title="The server refused this result"
-      message={result.sync_error ?? undefined}
+      title="This result could not be sent"
+      message={result.sync_error === null ? undefined : formatUploadError(result.sync_error)}
     />
   );
 }
 
 function DeleteButton({ entry }: { entry: TaskEntry }): ReactNode {
   return (
-    <Button
-      variant="text"
-      size="sm"
+    <IconButton
+      iconSize={22}
       icon="trash-can-outline"
       label="Delete"
       onPress={() => entry.setOverlay('delete_result')}

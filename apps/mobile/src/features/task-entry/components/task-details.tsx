@@ -64,11 +64,15 @@ export function TaskDetails({
         <Banner icon="pencil-outline" title={`Correcting ${formatResultValue(task, result)}`} />
       )}
       {result && <UploadFailure result={result} />}
-      {pastValues.drift && <DriftWarning task={task} drift={pastValues.drift} />}
+      {pastValues.drift && (
+        <DriftWarning task={task} drift={pastValues.drift} isCompact={isCompact} />
+      )}
       <TaskWorkOrders runId={target.runId} taskId={task.id} />
       <EntryNotes target={target} />
       <NotApplicableValues taskId={task.id} progress={progress} />
-      {mode === 'editing' && result && <PendingResultRow result={result} entry={entry} />}
+      {mode === 'editing' && result && (
+        <PendingResultRow target={target} result={result} entry={entry} />
+      )}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { formatCount, formatResultValue } from '@gaugewalk/domain';
-import { Banner, ConfirmDialog } from '@gaugewalk/ui';
+import { ConfirmDialog } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
-import { useAppDispatch, useAppSelector, useCommand, useLeaveGuard } from '../../../shell';
+import { useAppDispatch, useAppSelector, useLeaveGuard } from '../../../shell';
 import { deleteResult, discardTaskInput, type TaskResult } from '../../../state';
+import { RemovalDialog } from '../../drafts/removal-dialog';
 import { type EntryTarget, selectEntryNotes, selectEntryText } from '../entry-selectors';
 import type { TaskEntry } from '../use-task-entry';
 
@@ -45,28 +46,23 @@ export function DeleteResultDialog({
   result,
   onClose,
 }: DeleteResultDialogProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const { run, error } = useCommand();
   const noteCount = useAppSelector((state) => selectEntryNotes(state, target).length);
   const outcome =
     result.corrected_result_id === null
-      ? 'The task is open again.'
-      : 'The earlier entry counts again.';
+      ? 'The task will be open again.'
+      : 'The earlier entry will count again.';
   const noteWarning =
     noteCount === 0 ? '' : ` This also deletes ${formatCount(noteCount, 'note')}.`;
 
   return (
-    <ConfirmDialog
-      visible
-      destructive
+    <RemovalDialog
       title={result.skipped ? 'Undo the skip?' : 'Delete this result?'}
       message={`${outcome}${noteWarning}`}
       confirmLabel={result.skipped ? 'Undo the skip' : 'Delete result'}
-      onConfirm={() => void run(() => dispatch(deleteResult(result.id)), onClose)}
+      command={deleteResult(result.id)}
+      onRemoved={onClose}
       onCancel={onClose}
-    >
-      {error && <Banner tone="danger" title={error.message} />}
-    </ConfirmDialog>
+    />
   );
 }
 

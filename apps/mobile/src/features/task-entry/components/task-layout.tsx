@@ -1,6 +1,6 @@
 import { cn, Screen } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 interface TaskLayoutProps {
   header: ReactNode;
@@ -38,7 +38,7 @@ export function TaskLayout({
             tabIndex={0}
             persistentScrollbar
             keyboardShouldPersistTaps="always"
-            className="min-h-6 shrink grow-0"
+            style={styles.prompt}
           >
             {prompt}
           </ScrollView>
@@ -61,3 +61,5 @@ export function TaskLayout({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { flexGrow: 0, flexShrink: 1, minHeight: 24 } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { TaskResult } from '../../../state';
 import type { EntryTarget } from '../entry-selectors';
 import type { KeypadKey } from '../keypad-input';
 import type { TaskEntry } from '../use-task-entry';
@@ -12,6 +13,7 @@ import { TextAnswerField } from './text-answer-field';
 
 interface TaskValueProps {
   target: EntryTarget;
+  result: TaskResult | undefined;
   entry: TaskEntry;
   isCompact: boolean;
   scannerProps: TextInputProps;
@@ -21,6 +23,7 @@ interface TaskValueProps {
 /** The value below the prompt. A yes/no or pick-list control shows its own value. */
 export function TaskValue({
   target,
+  result,
   entry,
   isCompact,
   scannerProps,
@@ -48,6 +51,8 @@ export function TaskValue({
   if (task.input_type === 'text') {
     return (
       <TextAnswerField
+        // The field is uncontrolled, so deleting the result must replace it.
+        key={result?.id}
         target={target}
         errorMessage={validationMessage}
         onChangeText={input.changeText}

@@ -67,6 +67,7 @@ export function TaskView({ target, progress, navigation }: TaskViewProps): React
         value={
           hasValue ? (
             <TaskValue
+              result={result}
               target={target}
               entry={entry}
               isCompact={isCompact}

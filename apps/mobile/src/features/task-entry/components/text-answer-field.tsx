@@ -37,6 +37,7 @@ export function TextAnswerField({
       hint={
         remainingLength <= LENGTH_HINT_THRESHOLD ? `Characters left: ${remainingLength}` : undefined
       }
+      inputClassName="min-h-36"
       error={errorMessage}
       onChangeText={onChangeText}
     />
