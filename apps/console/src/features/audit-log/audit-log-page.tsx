@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { Button } from '../../components/button';
+import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
@@ -12,7 +13,6 @@ import type { Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useUrlFilters } from '../../hooks/use-url-filters';
-import { DateRangeFilter } from '../review/date-filter';
 import { UserFilter } from '../users/user-filter';
 import { AuditEntryCell } from './audit-entry-cell';
 import { RECORD_TYPE_NOUNS } from './describe-audit-entry';

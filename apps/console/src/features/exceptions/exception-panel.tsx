@@ -1,5 +1,6 @@
 import { formatLimits, formatTimeOfDay, formatWorkOrderNumber } from '@gaugewalk/domain';
 import { exceptionDetailSchema, type ExceptionDetail } from '@gaugewalk/domain/console/exceptions';
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 
@@ -117,16 +118,26 @@ function TaskHistory({ exception }: { exception: ExceptionDetail }): ReactNode {
   }
 
   return (
-    <ul aria-label="Recent answers" className="grid grid-cols-2 gap-2 sm:grid-cols-3">
-      {points.slice(-RECENT_ANSWER_COUNT).map((point) => (
-        <li
-          key={point.id}
-          className={`rounded-xl px-3 py-2 ${point.out_of_limit ? 'bg-danger-soft' : 'bg-background'}`}
-        >
-          <ResultValue task={task} result={{ ...point, skipped: false }} className="line-clamp-2" />
-          <div className="text-muted-foreground text-sm">{formatTime(point.recorded_at)}</div>
-        </li>
-      ))}
-    </ul>
+    <div>
+      <h3 className="text-muted-foreground mb-1.5 text-sm font-semibold">Recent answers</h3>
+      <ul className="grid grid-cols-2 gap-2 sm:grid-cols-3">
+        {points.slice(-RECENT_ANSWER_COUNT).map((point) => (
+          <li
+            key={point.id}
+            className={clsx(
+              'rounded-xl px-3 py-2',
+              point.out_of_limit ? 'bg-danger-soft' : 'bg-background',
+            )}
+          >
+            <ResultValue
+              task={task}
+              result={{ ...point, skipped: false }}
+              className="line-clamp-2"
+            />
+            <div className="text-muted-foreground text-sm">{formatTime(point.recorded_at)}</div>
+          </li>
+        ))}
+      </ul>
+    </div>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { Card } from '../../components/card';
+import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
 import { PagedList } from '../../components/paged-table';
 import { SegmentedControl } from '../../components/segmented-control';
 import { Toolbar } from '../../components/toolbar';
-import { DateRangeFilter } from '../review/date-filter';
 import { buildFilterOptions } from '../review/filter-options';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';

@@ -26,7 +26,11 @@ export function HandoverSection<Item>({
   children,
 }: HandoverSectionProps<Item>): ReactNode {
   return (
-    <Card title={title} actions={total_count > 0 && <Badge tone={tone}>{total_count}</Badge>}>
+    <Card
+      title={title}
+      className="break-inside-avoid"
+      actions={total_count > 0 && <Badge tone={tone}>{total_count}</Badge>}
+    >
       {items.length === 0 ? (
         <EmptyRow>{emptyText}</EmptyRow>
       ) : (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { Card } from '../../components/card';
+import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
@@ -12,7 +13,6 @@ import { PagedList } from '../../components/paged-table';
 import { SearchField } from '../../components/search-field';
 import { EmptyState } from '../../components/states';
 import { Toolbar } from '../../components/toolbar';
-import { DateRangeFilter } from '../review/date-filter';
 import { buildFilterOptions } from '../review/filter-options';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { Card } from '../../components/card';
+import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
@@ -14,7 +15,6 @@ import { EmptyState } from '../../components/states';
 import { CellText } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { DateRangeFilter } from '../review/date-filter';
 import { buildFilterOptions } from '../review/filter-options';
 import { joinDetails } from '../review/format';
 import { ExportLink } from '../review/page-actions';

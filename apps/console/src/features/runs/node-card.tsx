@@ -25,7 +25,7 @@ export function NodeCard({ run, report }: { run: RunDetail; report: NodeReport }
 
   return (
     <Card
-      className="box-decoration-clone [&>header]:break-after-avoid"
+      className="break-inside-avoid"
       title={
         <>
           {node.title}{' '}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { TextField } from '../../components/fields';
+import { TextField } from './fields';
 
 interface DateFilterProps {
   label: string;
@@ -9,7 +9,7 @@ interface DateFilterProps {
   onChange: (value: string) => void;
 }
 
-export function DateFilter({ label, value, onChange }: DateFilterProps): ReactNode {
+function DateFilter({ label, value, onChange }: DateFilterProps): ReactNode {
   // The input's own value while it has focus, where a half-typed year is not yet a valid filter.
   const [typedValue, setTypedValue] = useState<string | null>(null);
 
