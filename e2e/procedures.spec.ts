@@ -3,6 +3,7 @@ import { publishProcedure } from '@gaugewalk/server/features/procedures/publish'
 
 import { expect, SECOND_OPERATOR, test } from './support';
 import { downloadProcedures, startRun } from './support/rounds';
+import { syncNow } from './support/sync';
 
 test('a search finds a downloaded procedure offline by its asset', async ({ phone }) => {
   await phone.signIn();
@@ -59,9 +60,7 @@ test('a round that one operator has started is shown to another', async ({
   await downloadProcedures(phone);
   await startRun(phone, 'Eyewash station check');
   await phone.tap('Back');
-  await phone.openTab('Sync');
-  await phone.tap('Sync now');
-  await expect(phone.getTab('Sync')).toHaveAccessibleName('Sync');
+  await syncNow(phone);
 
   const secondPhone = await createPhone();
   await secondPhone.signIn(SECOND_OPERATOR);

@@ -1,5 +1,6 @@
 import { expect, OPERATOR, type Phone, test } from './support';
 import { downloadProcedures, startRun, typeReading } from './support/rounds';
+import { syncNow } from './support/sync';
 
 async function recordReading(phone: Phone, prompt: string, reading: string): Promise<void> {
   await expect(phone.getText(prompt)).toBeVisible();
@@ -85,9 +86,8 @@ test('a round recorded offline across a restart reaches PostgreSQL', async ({ ph
   await test.step('reconnect and sync', async () => {
     await phone.tap('Back to Procedures');
     await phone.goOnline();
-    await phone.openTab('Sync');
-    await phone.tap('Sync now');
-    await expect(phone.getTab('Sync')).toHaveAccessibleName('Sync');
+    await syncNow(phone);
+    await expect(phone.getText('Everything is sent')).toBeVisible();
   });
 
   expect(await getStoredRuns()).toMatchObject([

@@ -36,8 +36,9 @@ function describeNode(progress: NodeProgress<TaskResult>): string {
       ? `${formatCount(doneCount, 'task')} done`
       : formatTaskProgress(progress),
     skippedCount > 0 && `${skippedCount} skipped`,
-    outOfLimitCount > 0 && `${outOfLimitCount} out of limit`,
-    missingNoteCount > 0 && formatCount(missingNoteCount, 'needs a note', 'need a note'),
+    missingNoteCount > 0
+      ? formatCount(missingNoteCount, 'needs a note', 'need a note')
+      : outOfLimitCount > 0 && `${outOfLimitCount} out of limit`,
   ]
     .filter(Boolean)
     .join(' · ');

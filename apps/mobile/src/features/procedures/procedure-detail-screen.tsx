@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { RepeatedTapGuard } from '../../components/repeated-tap-guard';
 import { SectionList } from '../../components/section-list';
-import { goBack, useAppDispatch, useCommand } from '../../shell';
-import { startRun } from '../../state';
+import { goBack, useAccount, useCommand } from '../../shell';
+import { selectOpenRun, startRun } from '../../state';
 import { RunMenu } from '../runs/components/run-menu';
 import { useRunNavigation } from '../runs/use-run-navigation';
 import { FinishedRuns } from './components/finished-runs';
@@ -20,7 +20,7 @@ import { useProcedureDetail } from './use-procedure-detail';
 export function ProcedureDetailScreen(): ReactNode {
   const { procedureId } = useLocalSearchParams<{ procedureId: string }>();
   const detail = useProcedureDetail(procedureId);
-  const dispatch = useAppDispatch();
+  const { store } = useAccount();
   const startCommand = useCommand();
   const { openRunTarget } = useRunNavigation();
   const [previewNodeId, setPreviewNodeId] = useState<string | null>(null);
@@ -33,9 +33,16 @@ export function ProcedureDetailScreen(): ReactNode {
   function startRunAt(nodeId?: string): void {
     setPreviewNodeId(null);
     void startCommand.run(
-      () => dispatch(startRun(procedureId)),
+      () => store.dispatch(startRun(procedureId)),
       (runId) => nodeId && openRunTarget({ runId, nodeId }),
     );
+  }
+
+  function openNode(nodeId: string): void {
+    // The list can render its rows a frame later than a run starts.
+    const openRun = selectOpenRun(store.getState(), procedureId);
+    if (openRun) openRunTarget({ runId: openRun.id, nodeId });
+    else setPreviewNodeId(nodeId);
   }
 
   function renderNode({ key: nodeId, isUnlocked, isNext, ...row }: NodeRow): ReactNode {
@@ -45,7 +52,7 @@ export function ProcedureDetailScreen(): ReactNode {
         {...row}
         aria-label={`${row.title}, ${row.subtitle}, ${stateLabel}`}
         trailing={isNext && <Badge label="Next" tone="primary" />}
-        onPress={() => (run ? openRunTarget({ runId: run.id, nodeId }) : setPreviewNodeId(nodeId))}
+        onPress={() => openNode(nodeId)}
       />
     );
   }

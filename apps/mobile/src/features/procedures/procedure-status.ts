@@ -10,7 +10,7 @@ import {
   sortNewestFirst,
 } from '@gaugewalk/domain';
 import type { BadgeProps } from '@gaugewalk/ui';
-import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { isRunOpen, type SiteRunView } from '../../state';
 
@@ -39,8 +39,11 @@ export function getProcedureStatus(
   runs: readonly SiteRunView[],
   { site, userId, now }: StatusContext,
 ): ProcedureStatus {
+  const dayStartMs = startOfDay(now).getTime();
   const [completedRun] = sortNewestFirst(
-    runs.filter(({ completed_at }) => completed_at !== null && isSameDay(completed_at, now)),
+    runs.filter(
+      ({ completed_at }) => completed_at !== null && Date.parse(completed_at) >= dayStartMs,
+    ),
     (run) => run.completed_at ?? '',
   );
   return {

@@ -1,6 +1,6 @@
 import { IconButton, Screen, SearchField, SegmentedControl, TabHeader } from '@gaugewalk/ui';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -22,6 +22,13 @@ export function ProceduresScreen(): ReactNode {
   const { matches, hasProcedures, query, setQuery, filter, setFilter } = useProcedures();
   const download = useDownload();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // The list's spinner is for a pull only: showing it for the button would shift the rows.
+  const [isPulled, setIsPulled] = useState(false);
+
+  function startDownload(isPull: boolean): void {
+    setIsPulled(isPull);
+    download.start();
+  }
 
   function showAll(): void {
     setQuery('');
@@ -34,7 +41,12 @@ export function ProceduresScreen(): ReactNode {
       scroll={false}
       header={<TabHeader title="Procedures" action={<SyncIndicator />} />}
       footer={
-        !isKeyboardVisible && <DownloadFooter download={download} isPrimary={!hasProcedures} />
+        !isKeyboardVisible && (
+          <DownloadFooter
+            download={{ ...download, start: () => startDownload(false) }}
+            isPrimary={!hasProcedures}
+          />
+        )
       }
     >
       {hasProcedures && (
@@ -76,8 +88,8 @@ export function ProceduresScreen(): ReactNode {
           data={matches}
           estimatedItemSize={90}
           keyExtractor={({ item }) => item.procedure.id}
-          refreshing={download.source === 'pull'}
-          onRefresh={() => download.start('pull')}
+          refreshing={isPulled && download.isRunning}
+          onRefresh={() => startDownload(true)}
           renderItem={({ item: { item, matchedAssetName } }) => (
             <ProcedureCard status={item} filter={filter} matchedAssetName={matchedAssetName} />
           )}

@@ -2,32 +2,21 @@ import { useEffect, useState } from 'react';
 
 import { useAccount, useServices } from '../../shell';
 import type { SyncOutcome } from '../../state';
+import { type SyncPass, useSyncPass } from '../sync-status/use-sync-pass';
 
 const OUTCOME_DISPLAY_MS = 8000;
 
-export interface Download {
-  /** What started the running download, or null when none runs. */
-  source: 'button' | 'pull' | null;
-  outcome: SyncOutcome | null;
-  start(source: 'button' | 'pull'): void;
-}
-
-export function useDownload(): Download {
+/** A download whose outcome is cleared after `OUTCOME_DISPLAY_MS`. */
+export function useDownload(): SyncPass {
   const { sync } = useAccount();
   const { clock } = useServices();
-  const [source, setSource] = useState<Download['source']>(null);
-  const [outcome, setOutcome] = useState<SyncOutcome | null>(null);
+  const pass = useSyncPass(sync.downloadLatest);
+  const [expiredOutcome, setExpiredOutcome] = useState<SyncOutcome | null>(null);
+  const { outcome } = pass;
 
   useEffect(() => {
-    if (outcome) return clock.setTimeout(() => setOutcome(null), OUTCOME_DISPLAY_MS);
+    if (outcome) return clock.setTimeout(() => setExpiredOutcome(outcome), OUTCOME_DISPLAY_MS);
   }, [clock, outcome]);
 
-  async function downloadLatest(startSource: Download['source']): Promise<void> {
-    setSource(startSource);
-    setOutcome(null);
-    setOutcome(await sync.downloadLatest());
-    setSource(null);
-  }
-
-  return { source, outcome, start: (startSource) => void downloadLatest(startSource) };
+  return { ...pass, outcome: outcome === expiredOutcome ? null : outcome };
 }

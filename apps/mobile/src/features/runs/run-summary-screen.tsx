@@ -17,7 +17,7 @@ import { RunOverview } from './components/run-overview';
 import { SummaryFooter } from './components/summary-footer';
 import { SummaryListRow } from './components/summary-list-row';
 import { UploadState } from './components/upload-state';
-import { buildSummarySections } from './summary-rows';
+import { buildSummarySections, listBlockingRows } from './summary-rows';
 
 export function RunSummaryScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>();
@@ -27,6 +27,7 @@ export function RunSummaryScreen(): ReactNode {
   const unsavedInputs = useFocusedSelector((state) => selectUnsavedInputs(state, runId));
   if (!run || !procedure || !progress) return <NotFoundScreen subject="run" />;
 
+  const blockingRows = listBlockingRows(run, progress.nodes, unsavedInputs);
   const header = (
     <View className="gap-3">
       {!isRunOpen(run) && <UploadState run={run} />}
@@ -44,18 +45,13 @@ export function RunSummaryScreen(): ReactNode {
     <Screen
       scroll={false}
       header={<StackHeader title="Run summary" onBack={goBack} />}
-      footer={
-        <SummaryFooter
-          run={run}
-          isBlocked={progress.blockingCount > 0 || unsavedInputs.length > 0}
-        />
-      }
+      footer={<SummaryFooter run={run} firstBlockingRow={blockingRows[0]} />}
     >
       <SectionList
         // Completing the run returns to the top, where its upload state is.
         key={isRunOpen(run) ? 'open' : 'finished'}
         header={header}
-        sections={buildSummarySections(run, progress.nodes, unsavedInputs)}
+        sections={buildSummarySections(run, progress.nodes, blockingRows)}
         renderRow={(row) => <SummaryListRow runId={runId} row={row} />}
       />
     </Screen>

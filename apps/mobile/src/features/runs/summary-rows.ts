@@ -42,7 +42,7 @@ function createTaskRow(sectionKey: string, { node }: Node, { task, result }: Tas
 }
 
 /** A locked node is one row, because one scan opens all of its tasks. */
-function listBlockingRows(progress: Node, isUnlocked: boolean): SummaryRow[] {
+function listBlockingTaskRows(progress: Node, isUnlocked: boolean): SummaryRow[] {
   const rows = progress.tasks
     .filter(({ isBlocking }) => isBlocking)
     .map((task): SummaryRow => {
@@ -108,10 +108,31 @@ function listReadingRows(progress: Node): SummaryRow[] {
   return [...visibleRows, ...hiddenRows];
 }
 
-export function buildSummarySections(
+function listOptionalRows(progress: Node): SummaryRow[] {
+  return progress.tasks
+    .filter(({ status, isBlocking }) => status === 'open' && !isBlocking)
+    .map((task) => createTaskRow('optional', progress, task));
+}
+
+/** Lists what prevents an open run from completing: unsaved input first, then the route's order. */
+export function listBlockingRows(
   run: Run,
   nodes: Node[],
   unsavedInputs: readonly UnsavedInput[],
+): SummaryRow[] {
+  if (!isRunOpen(run)) return [];
+  const unlockedNodeIds = new Set(run.node_unlocks.map((unlock) => unlock.node_id));
+  const unsavedTaskIds = new Set(unsavedInputs.map(({ task }) => task.id));
+  const taskRows = nodes
+    .flatMap((progress) => listBlockingTaskRows(progress, unlockedNodeIds.has(progress.node.id)))
+    .filter(({ taskId = '' }) => !unsavedTaskIds.has(taskId));
+  return [...unsavedInputs.map(createUnsavedRow), ...taskRows];
+}
+
+export function buildSummarySections(
+  run: Run,
+  nodes: Node[],
+  blockingRows: SummaryRow[],
 ): Section<SummaryRow>[] {
   const isOpen = isRunOpen(run);
   const attentionSection = {
@@ -125,11 +146,9 @@ export function buildSummarySections(
     ];
   }
 
-  const unlockedNodeIds = new Set(run.node_unlocks.map((unlock) => unlock.node_id));
-  const unsavedTaskIds = new Set(unsavedInputs.map(({ task }) => task.id));
-  const blockingRows = nodes
-    .flatMap((progress) => listBlockingRows(progress, unlockedNodeIds.has(progress.node.id)))
-    .filter(({ taskId = '' }) => !unsavedTaskIds.has(taskId));
-  const rows = [...unsavedInputs.map(createUnsavedRow), ...blockingRows];
-  return [{ title: 'Before you can complete', rows }, attentionSection];
+  return [
+    { title: 'Before you can complete', rows: blockingRows },
+    attentionSection,
+    { title: 'Optional, not recorded', rows: nodes.flatMap(listOptionalRows) },
+  ];
 }

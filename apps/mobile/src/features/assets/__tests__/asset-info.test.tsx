@@ -82,7 +82,7 @@ test('an open request is listed and a finished one is not', async () => {
 test('opening a node with the scanned tag unlocks it without a second scan', async () => {
   const app = await scanAsset('P-12');
 
-  await app.tap(/^Inlet Daily round/);
+  await app.tap('Inlet');
   await app.tap('Start run');
 
   const node_id = findNode(PROCEDURE, 'Inlet').id;

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../../shell';
 import { selectSyncProgress, type SyncOutcome } from '../../../state';
-import type { Download } from '../use-download';
+import type { SyncPass } from '../../sync-status/use-sync-pass';
 
 function DownloadOutcome({ outcome }: { outcome: SyncOutcome }): ReactNode {
   const { status, message, updatedProcedureCount } = outcome;
@@ -53,13 +53,13 @@ function DownloadProgress(): ReactNode {
 }
 
 interface DownloadFooterProps {
-  download: Download;
+  download: SyncPass;
   /** True while downloading is the only thing to do on the screen. */
   isPrimary: boolean;
 }
 
 export function DownloadFooter({ download, isPrimary }: DownloadFooterProps): ReactNode {
-  const isRunning = download.source !== null;
+  const { isRunning } = download;
   return (
     <>
       {download.outcome && <DownloadOutcome outcome={download.outcome} />}
@@ -69,7 +69,7 @@ export function DownloadFooter({ download, isPrimary }: DownloadFooterProps): Re
         icon="tray-arrow-down"
         label={isRunning ? 'Downloading…' : 'Download latest'}
         loading={isRunning}
-        onPress={() => download.start('button')}
+        onPress={download.start}
       />
     </>
   );

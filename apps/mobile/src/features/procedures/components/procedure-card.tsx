@@ -1,7 +1,7 @@
 import { formatCount, getAssetIconName } from '@gaugewalk/domain';
 import { Badge, Button, Icon, type IconName, IconTile, ProgressBar, Text } from '@gaugewalk/ui';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useAppSelector, useFocusedSelector } from '../../../shell';
@@ -87,7 +87,21 @@ function OpenRunProgress({ runId, title, onBeforeResume }: OpenRunProgressProps)
   const { openRunTarget } = useRunNavigation();
   const progress = useFocusedSelector((state) => selectRunProgress(state, runId));
   const nextNodeId = useFocusedSelector((state) => selectNextNodeId(state, runId));
+  // Resume opens two screens, so a repeated tap would stack both again.
+  const hasResumedRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      hasResumedRef.current = false;
+    }, []),
+  );
   if (!progress) return null;
+
+  function resumeRun(): void {
+    if (hasResumedRef.current) return;
+    hasResumedRef.current = true;
+    onBeforeResume();
+    openRunTarget({ runId });
+  }
 
   const nextNode = progress.nodes.find(({ node }) => node.id === nextNodeId)?.node;
   const nextStep = nextNode ? `next: ${nextNode.title}` : 'ready to complete';
@@ -108,10 +122,7 @@ function OpenRunProgress({ runId, title, onBeforeResume }: OpenRunProgressProps)
           size="sm"
           label="Resume"
           aria-label={`Resume ${title}`}
-          onPress={() => {
-            onBeforeResume();
-            openRunTarget({ runId });
-          }}
+          onPress={resumeRun}
         />
       </View>
     </View>

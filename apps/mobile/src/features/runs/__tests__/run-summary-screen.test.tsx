@@ -65,6 +65,18 @@ test('a blocking locked node opens its Scan', async () => {
   expect(screen.getByText('Scan this node’s tag to unlock it')).toBeOnTheScreen();
 });
 
+test('finishing a node opened from the summary returns to that summary', async () => {
+  const app = await renderSummary({}, skipSecondNode);
+  await app.tap('P-12 inlet');
+
+  await app.tap('Can’t reach it');
+  await app.tap('Out of service');
+  await app.tap('Skip node');
+
+  expect(screen.getAllByText('Run summary', { includeHiddenElements: true })).toHaveLength(1);
+  expect(screen.getByLabelText('Skipped: 5')).toBeOnTheScreen();
+});
+
 test('an out-of-limit reading without a note is listed as blocking', async () => {
   await renderSummary({ ...PUMP_ROUND_VALUES, 'Inlet pressure': '62' });
 

@@ -5,14 +5,24 @@ import { type ReactNode, useState } from 'react';
 import { RepeatedTapGuard } from '../../../components/repeated-tap-guard';
 import { useAppDispatch, useCommand, useServices } from '../../../shell';
 import { completeRun, isRunOpen, type Run } from '../../../state';
+import type { SummaryRow } from '../summary-rows';
+import { useRunNavigation } from '../use-run-navigation';
 
-const BLOCKED_REASON = 'Finish what is listed under “Before you can complete”.';
+const BLOCKED_TITLE = 'This run isn’t finished';
 
-export function SummaryFooter({ run, isBlocked }: { run: Run; isBlocked: boolean }): ReactNode {
+interface SummaryFooterProps {
+  run: Run;
+  /** Undefined when the run can be completed. */
+  firstBlockingRow: SummaryRow | undefined;
+}
+
+export function SummaryFooter({ run, firstBlockingRow }: SummaryFooterProps): ReactNode {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const command = useCommand();
   const [hasTappedWhileBlocked, setHasTappedWhileBlocked] = useState(false);
+  const { openRunTarget } = useRunNavigation();
+  const isBlocked = firstBlockingRow !== undefined;
   const showsComplete = isRunOpen(run) || command.isRunning;
 
   function requestCompletion(): void {
@@ -30,7 +40,18 @@ export function SummaryFooter({ run, isBlocked }: { run: Run; isBlocked: boolean
   return (
     <RepeatedTapGuard stateKey={showsComplete ? 'open' : 'finished'}>
       {hasTappedWhileBlocked && isBlocked && (
-        <Banner tone="warning" title="This run isn’t finished" message={BLOCKED_REASON} />
+        <Banner
+          tone="warning"
+          title={BLOCKED_TITLE}
+          message={`Next: ${firstBlockingRow.title}`}
+          onPress={() =>
+            openRunTarget({
+              runId: run.id,
+              nodeId: firstBlockingRow.nodeId,
+              taskId: firstBlockingRow.taskId,
+            })
+          }
+        />
       )}
       {command.error && <Banner tone="danger" title={command.error.message} />}
       {showsComplete ? (
@@ -39,7 +60,7 @@ export function SummaryFooter({ run, isBlocked }: { run: Run; isBlocked: boolean
           label="Complete"
           blocked={isBlocked}
           loading={command.isRunning}
-          accessibilityHint={isBlocked ? BLOCKED_REASON : undefined}
+          accessibilityHint={isBlocked ? BLOCKED_TITLE : undefined}
           onPress={requestCompletion}
         />
       ) : (

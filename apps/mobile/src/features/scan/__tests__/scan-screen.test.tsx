@@ -147,7 +147,9 @@ describe('Unlock node', () => {
     await app.tap('Out of service');
     await app.tap('Skip node');
 
-    const results = Object.values(app.store.getState().results);
+    const results = Object.values(app.store.getState().results).flatMap((runResults) =>
+      Object.values(runResults),
+    );
     expect(results.map(({ skipped }) => skipped)).toEqual([true, true, true]);
     expect(getUnlocks(app)).toEqual([]);
     expect(screen.getByRole('heading', { name: 'P-13 inlet' })).toBeOnTheScreen();
