@@ -6,7 +6,7 @@ export default defineProject({
     name: 'mobile',
     include: [
       'src/{api,storage,state,sync,session}/**/*.test.ts',
-      'test/{contract,simulation}/**/*.test.ts',
+      'test/{contract,faults,simulation}/**/*.test.ts',
     ],
     setupFiles: ['../../dev/server/test-environment.ts'],
     testTimeout: 60_000,

@@ -52,6 +52,17 @@ export function createJpeg(width = 800, height = 600): Promise<Buffer> {
     .toBuffer();
 }
 
+export function buildPhotoForm(
+  parent: { parent_type: string; parent_id: string },
+  content: Buffer,
+): FormData {
+  const form = new FormData();
+  form.append('parent_type', parent.parent_type);
+  form.append('parent_id', parent.parent_id);
+  form.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}
+
 export async function seedUser(
   { server, database, clock }: TestServer,
   siteId: string,
@@ -79,13 +90,7 @@ export async function seedUser(
     get: (url) => server.inject({ url, headers }),
     delete: (url) => server.inject({ method: 'DELETE', url, headers }),
     upload: (collection, record) => put(`/${collection}/${record.id}`, record),
-    uploadPhoto: (photo, content) => {
-      const form = new FormData();
-      form.append('parent_type', photo.parent_type);
-      form.append('parent_id', photo.parent_id);
-      form.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'photo.jpg');
-      return put(`/photos/${photo.id}`, form);
-    },
+    uploadPhoto: (photo, content) => put(`/photos/${photo.id}`, buildPhotoForm(photo, content)),
   };
 }
 

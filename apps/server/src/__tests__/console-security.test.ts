@@ -1,10 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { InjectOptions } from 'fastify';
 import { describe, expect, it } from 'vitest';
 
 import { createConsoleClient } from '../../test/console-client';
 import { CONSOLE_ROUTE_CASES, type RouteCase } from '../../test/console-route-cases';
 import { seedSite, seedUser } from '../../test/seed';
+import { dumpSiteRows } from '../../test/site-rows';
 import { setUpTestServer } from '../../test/test-server';
 import { assets, users } from '../database/schema';
 import { createSite } from '../features/sites/queries';
@@ -45,22 +46,6 @@ async function seedOtherSupervisor() {
   return seedUser(testServer, otherSite.id, 'supervisor');
 }
 
-/** Returns the site's row and every row that has its `site_id`, in any table, as text. */
-async function dumpSiteRows(siteId: string): Promise<string> {
-  const tables = await database.execute<{ table_name: string }>(sql`
-    select table_name from information_schema.columns
-    where table_schema = 'public' and column_name = 'site_id'`);
-  const selections = tables.rows.map(
-    ({ table_name }) =>
-      sql`select record::text from ${sql.identifier(table_name)} record where site_id = ${siteId}`,
-  );
-  selections.push(sql`select record::text from sites record where id = ${siteId}`);
-  const { rows } = await database.execute(
-    sql`${sql.join(selections, sql` union all `)} order by 1`,
-  );
-  return JSON.stringify(rows);
-}
-
 it('has a row for every registered console route', () => {
   const coveredRoutes = [...PUBLIC_ROUTES, ...Object.keys(CONSOLE_ROUTE_CASES)];
 
@@ -97,7 +82,7 @@ describe.each(Object.entries(CONSOLE_ROUTE_CASES))('%s', async (route, routeCase
 
   it('neither reveals nor changes the site’s data for another site’s supervisor', async () => {
     const client = createConsoleClient(testServer, await seedOtherSupervisor());
-    const rowsBefore = await dumpSiteRows(site.site.id);
+    const rowsBefore = await dumpSiteRows(database, site.site.id);
     const privateValues = [
       PRIVATE_NAME,
       site.procedure.code,
@@ -109,7 +94,7 @@ describe.each(Object.entries(CONSOLE_ROUTE_CASES))('%s', async (route, routeCase
 
     expect(String(response.statusCode), response.body).toMatch(new RegExp(`^${expectedStatus}$`));
     expect(privateValues.filter((value) => response.body.includes(value))).toEqual([]);
-    expect(await dumpSiteRows(site.site.id)).toBe(rowsBefore);
+    expect(await dumpSiteRows(database, site.site.id)).toBe(rowsBefore);
   });
 
   it('succeeds for the site’s own supervisor', async () => {
