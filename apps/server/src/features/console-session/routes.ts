@@ -3,8 +3,8 @@ import { consoleSessionSchema } from '@gaugewalk/domain/console/session';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { createApiError } from '../../errors';
-import { verifyCredentials } from '../sessions/credentials';
-import { createSession, revokeSession } from '../sessions/queries';
+import { createVerifiedSession, verifyCredentials } from '../sessions/credentials';
+import { revokeSession } from '../sessions/queries';
 import { getSite } from '../sites/queries';
 import {
   clearSessionCookie,
@@ -28,14 +28,12 @@ export const consoleSessionRoutes: FastifyPluginAsyncZod = async (server) => {
   );
 
   server.post('/session', { schema: { body: credentialsSchema } }, async (request, reply) => {
-    const user = await verifyCredentials(database, request.body, clock.now());
-    if (user.role !== 'supervisor') {
-      throw createApiError(
-        'supervisor_required',
-        `Expected role supervisor, received ${user.role}`,
-      );
+    const account = await verifyCredentials(database, request.body, clock.now());
+    const { role } = account.user;
+    if (role !== 'supervisor') {
+      throw createApiError('supervisor_required', `Expected role supervisor, received ${role}`);
     }
-    setSessionCookie(reply, await createSession(database, user, clock.now()));
+    setSessionCookie(reply, await createVerifiedSession(database, account, clock.now()));
     return reply.status(204).send();
   });
 

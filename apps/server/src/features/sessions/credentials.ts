@@ -1,19 +1,24 @@
-import type { Credentials, User } from '@gaugewalk/domain';
+import type { Credentials, Session, User } from '@gaugewalk/domain';
 import { addMinutes } from 'date-fns';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
-import { type Database, getOnlyRow, type Queryable } from '../../database/database';
+import { type Database, getOnlyRow, type Queryable, runTransaction } from '../../database/database';
 import { loginAttempts, users } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { hashPassword, verifyPassword } from '../users/passwords';
 import { userColumns } from '../users/queries';
-import { computeSha256 } from './queries';
+import { computeSha256, createSession } from './queries';
 
 export const MAX_LOGIN_ATTEMPT_COUNT = 10;
 export const LOGIN_WINDOW_MINUTES = 15;
 
+interface VerifiedAccount {
+  user: User;
+  passwordHash: string;
+}
+
 /**
- * Returns the user whom `credentials` identify, or throws. An unknown email takes the same time,
+ * Returns the account that `credentials` identify, or throws. An unknown email takes the same time,
  * answer and throttling as a wrong password. It takes no transaction, because a rollback would
  * undo the count of attempts.
  */
@@ -21,7 +26,7 @@ export async function verifyCredentials(
   database: Database,
   { email, password }: Credentials,
   now: Date,
-): Promise<User> {
+): Promise<VerifiedAccount> {
   if ((await countLoginAttempt(database, email, now)) > MAX_LOGIN_ATTEMPT_COUNT) {
     throw createApiError(
       'too_many_logins',
@@ -46,7 +51,29 @@ export async function verifyCredentials(
   if (account.deactivatedAt !== null) {
     throw createApiError('account_deactivated', `Account deactivated at ${account.deactivatedAt}`);
   }
-  return account.user;
+  return account;
+}
+
+/**
+ * A password change revokes the sessions that exist. The row lock orders it against this insert,
+ * so a sign-in that verified the old password meanwhile gets no session either.
+ */
+export function createVerifiedSession(
+  database: Database,
+  { user, passwordHash }: VerifiedAccount,
+  now: Date,
+): Promise<Session> {
+  return runTransaction(database, async (transaction) => {
+    const unchangedUsers = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.password_hash, passwordHash)))
+      .for('share');
+    if (unchangedUsers.length === 0) {
+      throw createApiError('invalid_credentials', 'password changed during the request');
+    }
+    return createSession(transaction, user, now);
+  });
 }
 
 export async function clearLoginAttempts(database: Queryable, email: string): Promise<void> {

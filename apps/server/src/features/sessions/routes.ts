@@ -4,8 +4,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ignoreRequestBodies } from '../../http/ignore-bodies';
 import { ERROR_RESPONSES, NO_CONTENT_RESPONSE } from '../../http/schemas';
 import { getBearerToken } from './authentication';
-import { verifyCredentials } from './credentials';
-import { createSession, revokeSession } from './queries';
+import { createVerifiedSession, verifyCredentials } from './credentials';
+import { revokeSession } from './queries';
 
 /** Bounds the hashing work for one IP address, and admits a whole shift signing in at once. */
 const MAX_LOGINS_PER_MINUTE = 600;
@@ -24,8 +24,8 @@ export const loginRoutes: FastifyPluginAsyncZod = async (server) => {
     },
     async (request) => {
       const now = server.clock.now();
-      const user = await verifyCredentials(server.database, request.body, now);
-      return createSession(server.database, user, now);
+      const account = await verifyCredentials(server.database, request.body, now);
+      return createVerifiedSession(server.database, account, now);
     },
   );
 };

@@ -5,7 +5,13 @@ import { beforeEach, expect, test } from 'vitest';
 import { seedSite, seedUser, TEST_PASSWORD, type TestUser } from '../../../../test/seed';
 import { setUpTestServer } from '../../../../test/test-server';
 import { sessions, users } from '../../../database/schema';
-import { LOGIN_WINDOW_MINUTES, MAX_LOGIN_ATTEMPT_COUNT } from '../credentials';
+import { setUserPassword } from '../../console-users/queries';
+import {
+  createVerifiedSession,
+  LOGIN_WINDOW_MINUTES,
+  MAX_LOGIN_ATTEMPT_COUNT,
+  verifyCredentials,
+} from '../credentials';
 
 const testServer = await setUpTestServer({ maxRequestsPerMinute: 5 });
 const { server, database, clock } = testServer;
@@ -102,4 +108,15 @@ test('the rate limit counts per account, not per address', async () => {
   await Promise.all(Array.from({ length: 5 }, () => operator.get('/site')));
   expect((await operator.get('/assets')).json()).toMatchObject({ code: 'rate_limited' });
   expect((await colleague.get('/assets')).statusCode).toBe(200);
+});
+
+test('a sign-in that a password change overtakes gets no session', async () => {
+  const credentials = { email: operator.email, password: TEST_PASSWORD };
+  const account = await verifyCredentials(database, credentials, clock.now());
+
+  await setUserPassword(database, operator, operator.id, 'another-test-passphrase');
+
+  await expect(createVerifiedSession(database, account, clock.now())).rejects.toThrow(
+    'invalid_credentials',
+  );
 });
