@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { notes, photos, tombstones, type UploadedRecordType } from '../../database/schema';
 import { writeAuditEntry } from '../audit/queries';
+import { markOldestHistoryItemChanged } from '../history/refill';
 import { photoMetadataColumns } from '../photos/columns';
 import { refreshDerivedColumns } from '../results/derived-columns';
 import { markParentChanged } from './parents';
@@ -37,7 +38,10 @@ export async function deleteRecord(
       old_content: row,
     });
     if ('parent_id' in row) await markParentChanged(transaction, author, row);
-    if ('run_id' in row) await refreshDerivedColumns(transaction, author, [row]);
+    if ('run_id' in row) {
+      await refreshDerivedColumns(transaction, author, [row]);
+      await markOldestHistoryItemChanged(transaction, row.task_id);
+    }
   }
 
   await transaction

@@ -90,3 +90,15 @@ test.each<[string, (note: { id: string }) => Promise<unknown>]>([
     expect.objectContaining({ id: result.id }),
   );
 });
+
+test('deleting one of a task’s latest 20 results sends the result that moves up', async () => {
+  const oldestResult = buildResult(site.task, { recorded_at: '2026-01-01T00:00:00.000Z' });
+  const otherResults = Array.from({ length: 19 }, () => buildResult(site.task));
+  await operator.put('/results', { items: [oldestResult, result, ...otherResults] });
+  const since = await catchUp(testServer.database, operator);
+
+  await operator.delete(`/results/${result.id}`);
+
+  const items = await downloadItems(operator, 'history', since);
+  expect(items.map(({ id }) => id).sort()).toEqual([oldestResult.id, result.id].sort());
+});
