@@ -1,6 +1,6 @@
 import { exceptionPageSchema } from '@gaugewalk/domain/console/exceptions';
 import type { Overview } from '@gaugewalk/domain/console/rounds';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -9,7 +9,7 @@ import { appendQuery } from '../../api/client';
 import { usePagedList } from '../../api/use-paged-list';
 import { Card } from '../../components/card';
 import { Page } from '../../components/page';
-import { QueryState } from '../../components/states';
+import { ErrorState, QueryState } from '../../components/states';
 import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useUrlFilters } from '../../hooks/use-url-filters';
@@ -34,6 +34,7 @@ import { OverviewStats } from './overview-stats';
 const LISTED_EXCEPTION_COUNT = 4;
 
 export function OverviewPage(): ReactNode {
+  const queryClient = useQueryClient();
   const { toSiteDate } = useSiteTime();
   const [{ period }, setFilters] = useUrlFilters({ period: '12h' });
   const overviewQuery = useOverview(period);
@@ -41,6 +42,16 @@ export function OverviewPage(): ReactNode {
   const openCounts = useOpenCounts().data;
   const exceptions = usePagedList(exceptionPageSchema, '/exceptions', undefined, AUTO_REFRESH);
   const selection = useSelection(exceptions);
+
+  if (overviewQuery.isLoadingError) {
+    return (
+      <Page title="Overview">
+        <Card>
+          <ErrorState error={overviewQuery.error} onRetry={() => queryClient.invalidateQueries()} />
+        </Card>
+      </Page>
+    );
+  }
 
   if (overview?.has_procedures === false) {
     return (
