@@ -19,6 +19,7 @@ module.exports = {
     '<rootDir>/src/{device,features,shell}/**/*.test.{ts,tsx}',
     '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
   ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

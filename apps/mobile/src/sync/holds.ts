@@ -1,8 +1,10 @@
 import type { RecordType } from '../api/sync-api';
 import type { Unsubscribe } from '../device/services';
+import { isUnsynced } from '../state/records';
 import type { RootState } from '../state/reducer';
 import { indexTasksById } from '../state/selectors/indexes';
 import { selectRunProcedure } from '../state/selectors/runs';
+import { findResult } from '../state/tables';
 
 /** How long a log stays editable before an automatic pass uploads it. */
 const LOG_HOLD_MS = 10 * 60 * 1000;
@@ -21,7 +23,8 @@ export function createHolds(): Holds {
   const recordHolds = new Set<{ recordId: string }>();
 
   function isInHeldNode(state: RootState, resultId: string): boolean {
-    const result = state.results[resultId];
+    if (nodeHolds.size === 0) return false;
+    const result = findResult(state, resultId);
     if (!result) return false;
     const procedure = selectRunProcedure(state, result.run_id);
     const node = procedure && indexTasksById(procedure).get(result.task_id)?.node;
@@ -56,10 +59,22 @@ function isRecentLog(state: RootState, id: string, now: Date): boolean {
   return Math.abs(now.getTime() - Date.parse(log.created_at)) < LOG_HOLD_MS;
 }
 
+/** True for an unsynced request, follow-up note or safety log. */
+export function needsImmediateUpload(state: RootState, id: string): boolean {
+  const record = state.workOrders[id] ?? state.notes[id] ?? state.logs[id];
+  if (!record || !isUnsynced(record)) return false;
+  return (
+    id in state.workOrders ||
+    state.notes[id]?.parent_type === 'work_order' ||
+    state.logs[id]?.category === 'safety'
+  );
+}
+
 /** True for a note, or a photo of a note, on a task whose result has not been saved yet. */
 export function belongsToUnsavedResult(state: RootState, type: RecordType, id: string): boolean {
   const noteId = type === 'photo' ? state.photos[id]?.parent_id : id;
   const parentId = noteId === undefined ? undefined : state.notes[noteId]?.parent_id;
-  if (parentId === undefined || parentId in state.results) return false;
-  return Object.values(state.taskInputs).some((input) => input.result_id === parentId);
+  if (parentId === undefined) return false;
+  const hasInput = Object.values(state.taskInputs).some((input) => input.result_id === parentId);
+  return hasInput && !findResult(state, parentId);
 }

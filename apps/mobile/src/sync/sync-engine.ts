@@ -9,7 +9,7 @@ import type { Services, Unsubscribe } from '../device/services';
 import { selectRunProgress } from '../state/selectors/runs';
 import type { SyncOutcome, SyncTrigger } from '../state/sync-status';
 import { createTaskQueue } from '../storage/task-queue';
-import { createHolds } from './holds';
+import { createHolds, needsImmediateUpload } from './holds';
 import { runPass, type PassPlan } from './pass';
 import type { SyncDependencies } from './pass-context';
 import { startScheduler } from './scheduler';
@@ -109,6 +109,15 @@ export function startSyncEngine(
     };
   }
 
+  /** The pass that a save requests can run while the editor still holds the record. */
+  function holdRecord(recordId: string): Unsubscribe {
+    const releaseHold = holds.holdRecord(recordId);
+    return () => {
+      releaseHold();
+      if (needsImmediateUpload(store.getState(), recordId)) startAutomaticPass();
+    };
+  }
+
   async function waitUntilIdle(): Promise<void> {
     while (unfinishedPasses.size > 0) await Promise.all(unfinishedPasses);
   }
@@ -130,7 +139,7 @@ export function startSyncEngine(
           id,
         ),
       holdNode,
-      holdRecord: holds.holdRecord,
+      holdRecord,
       waitUntilIdle,
     },
     getRemotePhotoSource: (id, size) => client.api.getPhotoSource(id, size),

@@ -1,6 +1,7 @@
 import { formatRelativeTime, formatWorkOrderNumber } from '@gaugewalk/domain';
 import type { IconName, Tone } from '@gaugewalk/ui';
 
+import { formatUploadError } from '../sync-status/queue-labels';
 import { REVIEW_BADGES } from './work-order-badges';
 import type { WorkOrderItem } from './work-order-items';
 
@@ -34,14 +35,14 @@ export function getUploadStep({
         detail:
           syncError === null
             ? 'It is safe on this phone and sends by itself.'
-            : `Last try: ${syncError}`,
+            : formatUploadError(syncError),
       };
     case 'failed':
       return {
         icon: 'alert-circle-outline',
         tone: 'danger',
         title: 'Could not be sent',
-        detail: syncError ?? undefined,
+        detail: syncError === null ? undefined : formatUploadError(syncError),
       };
     case 'submitted':
       return {

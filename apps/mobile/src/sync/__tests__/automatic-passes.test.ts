@@ -1,10 +1,16 @@
 import { expect, test } from 'vitest';
 
-import { buildPumpRound } from '../../../test/builders';
+import { buildAsset, buildPumpRound } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fake-services';
 import { addLog, addNote, addWorkOrder, createAppWithReadings } from '../../../test/scenarios';
 import { createSignedInApp, type SignedInApp } from '../../../test/signed-in-app';
-import { selectLatestProcedures, selectQueueItems, selectUnsyncedCount } from '../../state';
+import {
+  openWorkOrderDraft,
+  saveDraft,
+  selectLatestProcedures,
+  selectQueueItems,
+  selectUnsyncedCount,
+} from '../../state';
 import { FIRST_RETRY_DELAY_MS, PASS_INTERVAL_MS } from '../scheduler';
 
 async function advanceTime(app: SignedInApp, durationMs: number): Promise<void> {
@@ -124,6 +130,21 @@ test('a record that is open in an editor is held', async () => {
   app.account.sync.holdRecord(await addLog(app));
   await advanceTime(app, 3 * PASS_INTERVAL_MS);
   expect(selectUnsyncedCount(app.getState())).toBe(1);
+});
+
+test('a request that was held by its editor uploads when the editor closes', async () => {
+  const app = await createSignedInApp();
+  const draftId = await app.execute(
+    openWorkOrderDraft({ asset_id: buildAsset().id, title: 'Leak' }),
+  );
+  const releaseHold = app.account.sync.holdRecord(draftId);
+  await app.execute(saveDraft(draftId));
+  await app.account.sync.waitUntilIdle();
+
+  releaseHold();
+  await app.account.sync.waitUntilIdle();
+
+  expect(selectUnsyncedCount(app.getState())).toBe(0);
 });
 
 test('Sync now holds nothing back', async () => {

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useAppSelector, useNow } from '../../../shell';
 import { type Draft, isUnsynced, type NoteView, selectDrafts } from '../../../state';
 import { PhotoStrip } from '../../photos/components/photo-strip';
+import { formatUploadError } from '../../sync-status/queue-labels';
 import { useOpenNote } from '../use-open-note';
 
 const SYNC_LABELS = { pending: 'on this phone', failed: 'not sent', synced: 'sent' };
@@ -79,7 +80,9 @@ function NoteCard({ note, onEdit }: { note: NoteView; onEdit(): void }): ReactNo
         )}
       </View>
       {note.sync_state === 'failed' && note.sync_error !== null && (
-        <Text variant="secondary" color="danger">{`The server said: ${note.sync_error}`}</Text>
+        <Text variant="secondary" color="danger">
+          {formatUploadError(note.sync_error)}
+        </Text>
       )}
       <PhotoStrip photoIds={note.photo_ids} />
     </Card>

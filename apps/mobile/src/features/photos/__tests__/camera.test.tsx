@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderNoteEditor, takePhotos } from '../../../../test/form-actions';
+
+test('the torch button turns the torch of the viewfinder on', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+
+  await app.tap('Turn torch on');
+
+  expect(screen.getByTestId('photo-viewfinder')).toHaveProp('isTorchOn', true);
+});
+
+test('after the fifth shot the shutter is disabled and says why', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+
+  for (let index = 0; index < 5; index += 1) await app.tap('Shutter');
+
+  expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
+  expect(screen.getByText('That’s all 5 photos')).toBeOnTheScreen();
+});
+
+test('Retake deletes the reviewed file and returns to the viewfinder', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  await app.tap('Shutter');
+
+  await app.tap('Review photos');
+  await app.tap('Retake');
+
+  expect(screen.getByTestId('photo-viewfinder')).toBeOnTheScreen();
+  expect(app.services.photoFiles.listFiles()).toEqual([]);
+});
+
+test('a failed capture is reported, and the next shot is stored', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  app.services.camera.fault = 'capture';
+
+  await app.tap('Shutter');
+  expect(screen.getByText('The photo was not taken. Try again.')).toBeOnTheScreen();
+
+  app.services.camera.fault = 'none';
+  await app.tap('Shutter');
+  expect(screen.getByText('1 of 5 photos')).toBeOnTheScreen();
+});
+
+test('on a full disk a shot is reported as not saved and leaves no file', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  app.services.databaseFiles.isDiskFull = true;
+
+  await app.tap('Shutter');
+
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  expect(app.services.photoFiles.listFiles()).toEqual([]);
+});
+
+test('without permission the viewfinder starts only after it is granted', async () => {
+  const app = await renderNoteEditor();
+  app.services.camera.permission = 'undetermined';
+  await app.tap('Take photo');
+  expect(screen.queryByTestId('photo-viewfinder')).toBeNull();
+
+  await app.tap('Allow camera');
+
+  expect(screen.getByTestId('photo-viewfinder')).toBeOnTheScreen();
+});
+
+test('a blocked permission links to the system settings', async () => {
+  const app = await renderNoteEditor();
+  app.services.camera.permission = 'blocked';
+  await app.tap('Take photo');
+
+  await app.tap('Open system settings');
+
+  expect(app.services.camera.openedSettingsCount).toBe(1);
+});
+
+test('a confirmed removal deletes only that file', async () => {
+  const app = await renderNoteEditor();
+  await takePhotos(app, 2);
+  const [, secondFile] = app.services.photoFiles.listFiles();
+
+  await app.tap('Remove photo 1');
+  await app.tap('Remove photo');
+
+  expect(app.services.photoFiles.listFiles()).toEqual([secondFile]);
+});
