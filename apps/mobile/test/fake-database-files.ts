@@ -1,4 +1,8 @@
-import initSqlJs, { type Database as SqlJsDatabase, type SqlJsStatic } from 'sql.js';
+import initSqlJs, {
+  type Database as SqlJsDatabase,
+  type SqlJsStatic,
+  type Statement,
+} from 'sql.js';
 
 import type { Database, DatabaseFiles, SqlValue } from '../src/device/database';
 
@@ -8,8 +12,8 @@ let sqlJs: Promise<SqlJsStatic> | undefined;
 export class FakeDatabaseFiles implements DatabaseFiles {
   /** While true, every commit fails. */
   isDiskFull = false;
-  /** Every `runAsync` statement, for tests of how much is written. */
-  readonly statements: string[] = [];
+  /** The rows that `runAsync` has inserted, updated or deleted. */
+  writtenRowCount = 0;
 
   private readonly files = new Map<string, SqlJsDatabase>();
   private readonly connections = new Set<Database>();
@@ -20,6 +24,7 @@ export class FakeDatabaseFiles implements DatabaseFiles {
   async open(fileName: string): Promise<Database> {
     sqlJs ??= initSqlJs();
     const file = this.files.get(fileName) ?? new (await sqlJs).Database();
+    const statements = new Map<string, Statement>();
     this.files.set(fileName, file);
 
     const assertOpen = (): void => {
@@ -37,8 +42,10 @@ export class FakeDatabaseFiles implements DatabaseFiles {
       },
       runAsync: async (sql, parameters) => {
         assertOpen();
-        this.statements.push(sql);
-        file.run(sql, parameters);
+        const statement = statements.get(sql) ?? file.prepare(sql);
+        statements.set(sql, statement);
+        statement.run(parameters);
+        this.writtenRowCount += file.getRowsModified();
       },
       getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) => {
         await this.readGate;

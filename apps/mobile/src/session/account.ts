@@ -8,10 +8,12 @@ import { getPhotoFileName } from '../state/records';
 import { userChanged } from '../state/reducer';
 import { selectIsSessionExpired } from '../state/selectors/status';
 import { createAppStore, type AppStore, type StoreContext } from '../state/store';
+import { PARTITION_FIELDS } from '../state/tables';
 import { openConnection } from '../storage/connection';
 import { createHistoryCache, type HistoryCache } from '../storage/history-cache';
 import { ACCOUNT_MIGRATIONS } from '../storage/migrations';
 import { openRecordStorage } from '../storage/record-storage';
+import { restartDownloadsAfterQuarantine } from '../sync/download';
 import { startSyncEngine, type SyncControls, type SyncEngine } from '../sync/sync-engine';
 import type { CoreServices, StoredAccount } from './session-state';
 import type { StoredToken } from './token-storage';
@@ -59,10 +61,12 @@ export async function openAccount(
 ): Promise<OpenAccount> {
   const fileName = getAccountDatabaseFileName(key);
   const connection = await openConnection(services.databaseFiles, fileName, ACCOUNT_MIGRATIONS);
-  const storage = await openRecordStorage(connection).catch(async (error: unknown) => {
-    await connection.close();
-    throw error;
-  });
+  const storage = await openRecordStorage(connection, PARTITION_FIELDS).catch(
+    async (error: unknown) => {
+      await connection.close();
+      throw error;
+    },
+  );
   const photoDirectory = services.photoFiles.openDirectory(key);
   const history = createHistoryCache(connection);
   const { store, context } = await createAppStore({ user, storage, photoDirectory, services });
@@ -107,6 +111,7 @@ export async function openAccount(
 }
 
 async function cleanUpStorage(store: AppStore, context: StoreContext): Promise<void> {
+  await context.transact(restartDownloadsAfterQuarantine);
   await context.transact(pruneRecords);
   // A quarantined row may be the only reference to a photo file.
   if (store.getState().quarantinedCount === 0) {

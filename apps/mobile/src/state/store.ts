@@ -15,7 +15,7 @@ import { toCommandResult, type CommandResult } from './command-result';
 import { createPersistedReducer, startPersistence } from './persistence';
 import { deleteUnreferencedPhotoFiles, getReplacedPhotoIds } from './photo-files';
 import { createRootReducer, rowsChanged, syncStatusChanged, type RootState } from './reducer';
-import type { RowChange } from './tables';
+import { getRow, type RowChange } from './tables';
 import { getRevertingChanges, type Transact, type Transaction } from './transaction';
 
 interface StoreOptions {
@@ -90,7 +90,7 @@ export async function createAppStore({
       now: services.clock.now().toISOString(),
       generateId: () => services.generateId(),
       put: (table, key, row) => changes.push({ table, key, row }),
-      remove: (table, key) => key in state[table] && changes.push({ table, key, row: null }),
+      remove: (table, key) => getRow(state, table, key) && changes.push({ table, key, row: null }),
       requestSync: () => (isSyncRequested = true),
     });
     if (changes.length === 0) return value;

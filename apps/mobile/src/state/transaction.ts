@@ -1,5 +1,5 @@
 import type { RootState } from './reducer';
-import type { RowChange, RowsByTable, TableName } from './tables';
+import { getRow, type RowChange, type RowsByTable, type TableName } from './tables';
 
 /** Collects changes that are applied and written together. */
 export interface Transaction {
@@ -23,6 +23,6 @@ export function getRevertingChanges(
   currentState: RootState,
 ): RowChange[] {
   return changes
-    .filter(({ table, key, row }) => (currentState[table][key] ?? null) === row)
-    .map(({ table, key }) => ({ table, key, row: previousState[table][key] ?? null }));
+    .filter(({ table, key, row }) => getRow(currentState, table, key) === row)
+    .map(({ table, key }) => ({ table, key, row: getRow(previousState, table, key) }));
 }

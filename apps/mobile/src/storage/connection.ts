@@ -29,7 +29,10 @@ export async function openConnection(
   };
 
   try {
-    await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    // Without `fullfsync`, a commit on iOS can still be in the drive's cache when the power fails.
+    await database.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON;',
+    );
     await applyMigrations(connection, migrations);
     return connection;
   } catch (error) {

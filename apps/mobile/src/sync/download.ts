@@ -1,8 +1,10 @@
 import { SyncApiError, type DownloadResource } from '../api/sync-api';
+import { updateSyncMetadata } from '../state/commands/sync-metadata';
 import { syncStatusChanged } from '../state/reducer';
 import { selectSite, selectSyncMetadata } from '../state/selectors/status';
 import type { DownloadError } from '../state/sync-status';
 import type { DownloadCursor } from '../state/tables';
+import type { Transaction } from '../state/transaction';
 import {
   attemptRequest,
   PassInterruption,
@@ -26,6 +28,19 @@ const RESOURCES_ON_REQUEST: readonly DownloadResource[] = ['procedures', 'histor
 const INITIAL_CURSOR: DownloadCursor = { since: null, next_page: null };
 const INVALID_ITEM_MESSAGE =
   'The server sent an item that this app cannot read. The rest is up to date.';
+
+/**
+ * A quarantined row may have been a downloaded one, which a download of changes would not send
+ * again. History has its own table, so its cursor stays.
+ */
+export function restartDownloadsAfterQuarantine(transaction: Transaction): void {
+  const { quarantinedCount } = transaction.state;
+  if (quarantinedCount === selectSyncMetadata(transaction.state).handled_quarantined_count) return;
+  for (const resource of RESOURCES) {
+    if (resource !== 'history') transaction.remove('downloadCursors', resource);
+  }
+  updateSyncMetadata(transaction, { handled_quarantined_count: quarantinedCount });
+}
 
 /** Downloads every resource. One that fails keeps its local copy and does not stop the others. */
 export async function downloadChanges(context: PassContext): Promise<DownloadError[]> {

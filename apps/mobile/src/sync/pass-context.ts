@@ -53,7 +53,12 @@ export function createSessionExpiredInterruption(): PassInterruption {
  * Throws when another server answers, because that one must not receive the token.
  */
 export async function probeServer(context: PassContext): Promise<SyncApiError | null> {
-  const health = await attemptRequest(context, () => context.api.getHealth());
+  const health = await attemptRequest(context, () =>
+    context.api.getHealth().catch((error: SyncApiError) => {
+      // `/health` takes no token, so a 401 comes from a proxy and says nothing about the session.
+      throw error.kind === 'unauthorized' ? new SyncApiError('malformed_response') : error;
+    }),
+  );
   if (health instanceof SyncApiError) return health;
   if (health.server_id !== context.serverId) {
     const message = 'A different server now answers at this address. Check it in Settings.';

@@ -1,6 +1,6 @@
 import type { RecordType } from '../api/sync-api';
 import { reviseRecord, type Photo, type WorkOrder } from '../state/records';
-import { getRecordTable, RECORD_TABLE_NAMES, type LocalRecord } from '../state/tables';
+import { getRecord, RECORD_TABLE_NAMES, type LocalRecord } from '../state/tables';
 import type { Transaction } from '../state/transaction';
 
 const MAX_RETRY_COUNT = 5;
@@ -16,7 +16,7 @@ export function markSynced(
   sentRecord: LocalRecord,
   serverFields: ServerFields = {},
 ): void {
-  const record = getRecordTable(transaction.state, type)[sentRecord.id];
+  const record = getRecord(transaction.state, type, sentRecord.id);
   if (!record) return;
 
   const isCurrent = record.revision === sentRecord.revision;
@@ -36,7 +36,7 @@ export function markFailure(
   id: string,
   message: string,
 ): void {
-  const record = getRecordTable(transaction.state, type)[id];
+  const record = getRecord(transaction.state, type, id);
   if (!record) return;
 
   const retryCount = record.retry_count + 1;
@@ -58,7 +58,7 @@ export function dropMissingPhoto(transaction: Transaction, id: string): void {
   transaction.remove('photos', id);
   transaction.put('missingPhotos', id, { id, parent_type, parent_id });
 
-  const parent = getRecordTable(state, parent_type)[parent_id];
+  const parent = getRecord(state, parent_type, parent_id);
   if (parent) {
     const revisedParent = reviseRecord(parent, { photo_count: parent.photo_count - 1 });
     transaction.put(RECORD_TABLE_NAMES[parent_type], parent_id, revisedParent);

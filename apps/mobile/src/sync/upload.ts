@@ -3,8 +3,8 @@ import { MAX_RESULTS_PER_BATCH } from '@gaugewalk/domain';
 import { SyncApiError, type RecordType } from '../api/sync-api';
 import { isUnsynced, type Deletion } from '../state/records';
 import type { RootState } from '../state/reducer';
-import { getUnsyncedRows } from '../state/selectors/indexes';
-import { getRecordTable, RECORD_TYPES, type LocalRecord } from '../state/tables';
+import { listUnsyncedRecords } from '../state/selectors/indexes';
+import { getRecord, RECORD_TYPES, type LocalRecord } from '../state/tables';
 import { belongsToUnsavedResult } from './holds';
 import {
   attemptRequest,
@@ -75,7 +75,7 @@ export class Upload {
   }
 
   private listIds(state: RootState, type: RecordType): string[] {
-    return getUnsyncedRows(getRecordTable(state, type))
+    return listUnsyncedRecords(state, type)
       .map((record) => record.id)
       .filter((id) => this.isSendable(state, type, id));
   }
@@ -84,7 +84,7 @@ export class Upload {
   private readRecords(type: RecordType, ids: readonly string[]): Promise<LocalRecord[]> {
     return this.context.transact(({ state }) =>
       ids
-        .flatMap((id) => getRecordTable(state, type)[id] ?? [])
+        .flatMap((id) => getRecord(state, type, id) ?? [])
         .filter((record) => isUnsynced(record) && this.isSendable(state, type, record.id)),
     );
   }

@@ -21,7 +21,7 @@ import {
   updateDraft,
   type Command,
 } from '../../src/state';
-import { getRecordTable } from '../../src/state/tables';
+import { listRecords } from '../../src/state/tables';
 import { buildAsset, buildProcedure } from '../builders';
 import type { SignedInApp } from '../signed-in-app';
 import type { Random } from '../random';
@@ -62,7 +62,7 @@ function pickUnsyncedId(
   simulation: Simulation,
   type: keyof typeof DELETE_COMMANDS,
 ): string | undefined {
-  const records = Object.values(getRecordTable(simulation.app.getState(), type));
+  const records = listRecords(simulation.app.getState(), type);
   return simulation.random.pick(records.filter(isUnsynced))?.id;
 }
 
@@ -86,7 +86,7 @@ async function recordReadings(simulation: Simulation): Promise<void> {
 
 async function correctReading(simulation: Simulation): Promise<void> {
   const { app, random, savedTexts } = simulation;
-  const result = random.pick(Object.values(app.getState().results));
+  const result = random.pick(listRecords(app.getState(), 'result'));
   if (!result) return;
   const value = createText(simulation);
   const reference = { runId: result.run_id, taskId: result.task_id };
@@ -109,7 +109,7 @@ async function endRun(simulation: Simulation): Promise<void> {
 
 async function createEntry(simulation: Simulation): Promise<void> {
   const { app, random } = simulation;
-  const resultId = random.pick(Object.keys(app.getState().results));
+  const resultId = random.pick(listRecords(app.getState(), 'result'))?.id;
   const command = random.pick([
     openLogDraft({ category: random.pick(['safety', 'shift'] as const) }),
     openWorkOrderDraft({ asset_id: buildAsset().id }),

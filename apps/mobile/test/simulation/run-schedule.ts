@@ -1,6 +1,6 @@
 import type { RecordType } from '../../src/api/sync-api';
 import { selectUnsyncedCount, type RootState } from '../../src/state';
-import { getRecordTable, RECORD_TYPES } from '../../src/state/tables';
+import { listRecords, RECORD_TYPES } from '../../src/state/tables';
 import { OPERATOR } from '../builders';
 import type { FakeFault } from '../fake-sync-server';
 import { createSignedInApp, killAndRelaunch, signInAs } from '../signed-in-app';
@@ -118,7 +118,7 @@ function flushMicrotasks(): Promise<void> {
 
 function listUploadedFields(state: RootState, type: RecordType): [string, object][] {
   const omittedFields = [...PHONE_ONLY_FIELDS, ...PHONE_ONLY_PHOTO_FIELDS];
-  return Object.values(getRecordTable(state, type)).map((record) => {
+  return listRecords(state, type).map((record) => {
     const fields = Object.entries(record).filter(([name]) => !omittedFields.includes(name));
     return [record.id, { ...Object.fromEntries(fields), user_id: OPERATOR.id }];
   });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { SERVER_URL } from '../../../test/builders';
+import { buildPumpRound, SERVER_URL } from '../../../test/builders';
 import { addLog } from '../../../test/scenarios';
 import {
   createSignedInApp,
@@ -10,7 +10,12 @@ import {
   launchSession,
   type SignedInApp,
 } from '../../../test/signed-in-app';
-import { selectIsSessionExpired, selectLogs, selectQuarantinedCount } from '../../state';
+import {
+  selectIsSessionExpired,
+  selectLatestProcedures,
+  selectLogs,
+  selectQuarantinedCount,
+} from '../../state';
 import { getAccountDatabaseFileName } from '../account';
 import { createSessionController } from '../session-controller';
 
@@ -98,6 +103,29 @@ test('an unreadable photo row is reported, and its file is kept', async () => {
 
   expect(selectQuarantinedCount(relaunched.getState())).toBe(1);
   expect(app.services.photoFiles.listFiles()).toHaveLength(1);
+});
+
+test('a procedure whose row is unreadable is downloaded again', async () => {
+  const procedure = buildPumpRound();
+  const app = await createSignedInApp({ procedures: [procedure] });
+  await killApp(app);
+  await executeAccountSql(app, `UPDATE records SET json = '{' WHERE table_name = 'procedures'`);
+
+  const relaunched = await getSignedInApp(app.services, await launchSession(app.services));
+
+  expect(selectLatestProcedures(relaunched.getState())).toEqual([procedure]);
+});
+
+test('an unreadable row restarts the downloads only at the launch that finds it', async () => {
+  const app = await createSignedInApp({ procedures: [buildPumpRound()] });
+  await killApp(app);
+  await executeAccountSql(app, `UPDATE records SET json = '{' WHERE table_name = 'procedures'`);
+  const relaunched = await getSignedInApp(app.services, await launchSession(app.services));
+  app.services.setOnline(false);
+
+  const state = (await killAndRelaunch(relaunched)).getState();
+
+  expect(state.downloadCursors).toEqual(relaunched.getState().downloadCursors);
 });
 
 test('a token that outlived a reinstall is discarded', async () => {

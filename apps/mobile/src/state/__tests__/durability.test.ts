@@ -1,9 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { addLog, createAppInRun, createAppWithReadings } from '../../../test/scenarios';
+import { buildPumpRound } from '../../../test/builders';
+import {
+  addLog,
+  createAppInRun,
+  createAppWithReadings,
+  startUnlockedRun,
+} from '../../../test/scenarios';
 import { createSignedInApp, killAndRelaunch } from '../../../test/signed-in-app';
 import {
+  abandonRun,
   deleteLog,
+  deleteResult,
   openLogDraft,
   saveDraft,
   saveResult,
@@ -89,12 +97,31 @@ test('a deletion that cannot be written keeps the photo file', async () => {
 
 test('a keypad press writes one row', async () => {
   const app = await createAppWithReadings(20);
-  const { statements } = app.services.databaseFiles;
-  statements.length = 0;
+  const { databaseFiles } = app.services;
+  databaseFiles.writtenRowCount = 0;
 
   await app.execute(setTaskInput({ ...app.getTask(0), text: '4' }));
 
-  expect(statements).toHaveLength(1);
+  expect(databaseFiles.writtenRowCount).toBe(1);
+});
+
+test('saving a reading does not copy the results of another run', async () => {
+  const app = await createAppInRun();
+  await app.execute(saveResult({ ...app.getTask(0), value: '30' }));
+  await app.execute(abandonRun({ runId: app.runId, reason: 'Called away' }));
+  const nextRun = await startUnlockedRun(app, buildPumpRound());
+  await app.account.sync.waitUntilIdle();
+  const results = selectRunResults(app.getState(), app.runId);
+
+  await app.execute(saveResult({ ...nextRun.getTask(0), value: '31' }));
+
+  expect(selectRunResults(app.getState(), app.runId)).toBe(results);
+});
+
+test('deleting the only result of a run deletes it from disk', async () => {
+  const app = await createAppWithReadings(1);
+  await app.execute(deleteResult(app.resultIds[0] ?? ''));
+  expect((await killAndRelaunch(app)).getState().results).toEqual({});
 });
 
 test('saving a reading does not recompute the procedure list', async () => {

@@ -7,7 +7,7 @@ import type { RootState } from '../reducer';
 import { selectDrafts } from '../selectors/entries';
 import { getNotes, getPhotos } from '../selectors/indexes';
 import { createCommand, type Command } from '../store';
-import { getRecordTable, RECORD_TABLE_NAMES } from '../tables';
+import { findResult, getRecord, RECORD_TABLE_NAMES } from '../tables';
 import type { Transaction } from '../transaction';
 import { getTaskContext } from './task-context';
 
@@ -49,7 +49,7 @@ export function deleteRecord(transaction: Transaction, type: RecordType, id: str
 }
 
 function deleteEntry(transaction: Transaction, type: RecordType, id: string): void {
-  const record = getRecordTable(transaction.state, type)[id];
+  const record = getRecord(transaction.state, type, id);
   if (record) {
     assertUnsynced(record);
     deleteRecord(transaction, type, id);
@@ -59,7 +59,7 @@ function deleteEntry(transaction: Transaction, type: RecordType, id: string): vo
 }
 
 function isLastRequiredNote(state: RootState, note: Note): boolean {
-  const result = state.results[note.parent_id];
+  const result = findResult(state, note.parent_id);
   if (!result || getNotes(state.notes, result.id).length > 1) return false;
   const { task } = getTaskContext(state, { runId: result.run_id, taskId: result.task_id });
   return isNoteRequired(task, result);

@@ -3,7 +3,7 @@ import type { Draft, DraftFieldsByType, DraftPhoto, DraftType } from '../records
 import { selectDrafts } from '../selectors/entries';
 import { getPhotos } from '../selectors/indexes';
 import { createCommand, createInputCommand, type Command } from '../store';
-import { getRecordTable } from '../tables';
+import { getRecord } from '../tables';
 import type { Transaction } from '../transaction';
 import { assertUnsynced } from './deletions';
 
@@ -43,9 +43,8 @@ function openDraft<Type extends DraftType>(
   isSameSubject: (draft: Draft<Type>) => boolean,
 ): Command<string> {
   return createCommand((transaction) => {
-    const records = getRecordTable(transaction.state, type);
     const draft = selectDrafts(transaction.state, type).find(
-      (candidate) => !(candidate.id in records) && isSameSubject(candidate),
+      (candidate) => !getRecord(transaction.state, type, candidate.id) && isSameSubject(candidate),
     );
     if (draft?.is_dirty) return draft.id;
 
@@ -90,7 +89,7 @@ export function openEditDraft({ type, id }: { type: DraftType; id: string }): Co
     const { state } = transaction;
     if (state.drafts[id]?.is_dirty) return id;
 
-    const record = getRecordTable(state, type)[id];
+    const record = getRecord(state, type, id);
     if (!record) return requireFound(state.drafts[id], 'entry').id;
 
     assertUnsynced(record);

@@ -11,7 +11,7 @@ import { createFieldError, parseFields, requireFound } from '../command-result';
 import { createSyncFields, reviseRecord, type Draft, type SyncFields } from '../records';
 import { getPhotos } from '../selectors/indexes';
 import { createCommand, type Command } from '../store';
-import { getRecordTable } from '../tables';
+import { getRecord } from '../tables';
 import type { Transaction } from '../transaction';
 import { deleteRecord } from './deletions';
 
@@ -44,7 +44,7 @@ function saveRecord(transaction: Transaction, draft: Draft): void {
   const { id } = draft;
   const input = {
     ...cleanTextFields(draft.fields),
-    created_at: getRecordTable(state, draft.type)[id]?.created_at ?? transaction.now,
+    created_at: getRecord(state, draft.type, id)?.created_at ?? transaction.now,
     photo_count: draft.photos.length,
   };
 

@@ -12,6 +12,7 @@ import { selectDrafts } from '../selectors/entries';
 import { getNotes } from '../selectors/indexes';
 import { selectRunProgress, selectTaskInput } from '../selectors/runs';
 import { createCommand, createInputCommand, type Command } from '../store';
+import { findResult } from '../tables';
 import type { Transaction } from '../transaction';
 import { assertUnsynced, deleteRecord } from './deletions';
 import {
@@ -31,6 +32,7 @@ import {
 import {
   cancelTaskInput,
   changeResultCount,
+  getInputResult,
   hasNotesWithoutResult,
   writeResult,
 } from './write-result';
@@ -51,7 +53,7 @@ export function discardTaskInput({ runId, taskId }: TaskReference): Command {
       (draft) => draft.fields.parent_id === input.result_id,
     );
     const isIdInUse =
-      !(input.result_id in transaction.state.results) &&
+      !getInputResult(transaction, input) &&
       (hasNoteDraft || hasNotesWithoutResult(transaction, input));
     if (input.corrected_result_id === null && isIdInUse) {
       putTaskInput(transaction, { ...input, text: '' });
@@ -150,7 +152,7 @@ export function correctResult({
 
 export function deleteResult(resultId: string): Command {
   return createCommand((transaction) => {
-    const result = transaction.state.results[resultId];
+    const result = findResult(transaction.state, resultId);
     if (!result) return;
     const { run } = requireRun(transaction.state, result.run_id);
     assertUnsynced(result);

@@ -17,6 +17,11 @@ export interface WrittenResult {
   isNew: boolean;
 }
 
+/** The result that `input` changes, or undefined when it will create one. */
+export function getInputResult({ state }: Transaction, input: TaskInput): TaskResult | undefined {
+  return state.results[input.run_id]?.[input.result_id];
+}
+
 /** Turns the task's input into its result. `value` is a valid value, or null to skip the task. */
 export function writeResult(
   transaction: Transaction,
@@ -25,7 +30,7 @@ export function writeResult(
 ): WrittenResult {
   const { run, task } = context;
   const input = getOrCreateTaskInput(transaction, context);
-  const existingResult = transaction.state.results[input.result_id];
+  const existingResult = getInputResult(transaction, input);
   const content = {
     value: value ?? '',
     skipped: value === null,
@@ -61,8 +66,11 @@ export function changeResultCount(transaction: Transaction, run: Run, difference
 }
 
 /** Whether notes refer to the result that `input` has not yet created. */
-export function hasNotesWithoutResult({ state }: Transaction, input: TaskInput): boolean {
-  return !(input.result_id in state.results) && getNotes(state.notes, input.result_id).length > 0;
+export function hasNotesWithoutResult(transaction: Transaction, input: TaskInput): boolean {
+  return (
+    !getInputResult(transaction, input) &&
+    getNotes(transaction.state.notes, input.result_id).length > 0
+  );
 }
 
 /** Removes `input`. Notes written for an unsaved correction move to the original result. */

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { TaskResult } from '../records';
 import type { RootState } from '../reducer';
-import type { Tables } from '../tables';
+import { listRows, type Tables } from '../tables';
 import type { HistoryView } from '../views';
 import { mergeNotes, selectNoteTables, SYNCED, type NoteTables } from './entries';
 import { compareTimestamps, indexTasksById, mergeById } from './indexes';
@@ -43,8 +43,8 @@ export function mergeHistory(
   const cachedNotesById = new Map(cachedItems.map((item) => [item.id, item.notes]));
   return mergeById<Omit<HistoryView, 'notes'>>(
     cachedItems.map((item) => ({ ...item, ...SYNCED })),
-    Object.values(local.results)
-      .filter(isIncluded)
+    listRows(local.results)
+      .flatMap((runResults) => listRows(runResults).filter(isIncluded))
       .map((result) => createLocalItem(local, result)),
     local.deletions,
   )

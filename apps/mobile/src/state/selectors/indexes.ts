@@ -1,8 +1,15 @@
 import { groupByKey, type Procedure, type ProcedureNode, type Task } from '@gaugewalk/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isUnsynced, type Note, type Photo, type SyncFields, type TaskResult } from '../records';
-import type { Table } from '../tables';
+import type { RecordType } from '../../api/sync-api';
+import { isUnsynced, type Note, type Photo, type SyncFields } from '../records';
+import {
+  listPartitions,
+  listRows,
+  type LocalRecord,
+  type RecordTables,
+  type Table,
+} from '../tables';
 
 // Each index is computed once for a given table object, and is collected with it.
 
@@ -23,13 +30,6 @@ export function mergeById<Row extends { id: string }>(
   return [...rowsById.values()].filter((row) => !(row.id in deletions));
 }
 
-/** Enumerating a large object is slow, so the indexes of one table share the list. */
-const listRows = weakMapMemoize(<Row>(table: Table<Row>): readonly Row[] => Object.values(table));
-
-export const indexResultsByRunId = weakMapMemoize((results: Table<TaskResult>) =>
-  groupByKey(listRows(results), (result) => result.run_id),
-);
-
 export const indexNotesByParentId = weakMapMemoize((notes: Table<Note>) =>
   groupByKey(listRows(notes), (note) => note.parent_id),
 );
@@ -49,6 +49,10 @@ export const indexTasksById = weakMapMemoize(
 export const getUnsyncedRows = weakMapMemoize(<Row extends SyncFields>(table: Table<Row>): Row[] =>
   listRows(table).filter(isUnsynced),
 );
+
+export function listUnsyncedRecords(tables: RecordTables, type: RecordType): LocalRecord[] {
+  return listPartitions(tables, type).flatMap((partition) => getUnsyncedRows(partition));
+}
 
 export function getNotes(notes: Table<Note>, parentId: string): Note[] {
   return indexNotesByParentId(notes).get(parentId) ?? NO_ROWS;

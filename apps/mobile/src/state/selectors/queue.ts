@@ -4,9 +4,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RecordType } from '../../api/sync-api';
 import { isRunOpen, type Run, type TaskResult } from '../records';
 import type { RootState } from '../reducer';
-import { getRecordTable, RECORD_TYPES, type Tables } from '../tables';
+import { findResult, RECORD_TYPES, type Tables } from '../tables';
 import type { QueueItem } from '../views';
-import { getUnsyncedRows, indexTasksById } from './indexes';
+import { indexTasksById, listUnsyncedRecords } from './indexes';
 import { selectRunProcedure } from './runs';
 
 type Description = Pick<QueueItem, 'title' | 'subtitle' | 'target'>;
@@ -83,7 +83,7 @@ function describeRecord(tables: DescribedTables, id: string): Description {
   const note = tables.notes[id];
   if (note) return describeChild(tables, note.text || 'Note with photos', note.parent_id);
 
-  const result = tables.results[id];
+  const result = findResult(tables, id);
   if (result) return describeResult(tables, result);
 
   const run = tables.runs[id];
@@ -107,7 +107,7 @@ export const selectQueueByType = createSelector(
   [selectDescribedTables],
   (tables): Record<RecordType, QueueItem[]> => {
     function listItems(type: RecordType): QueueItem[] {
-      return getUnsyncedRows(getRecordTable(tables, type)).map(
+      return listUnsyncedRecords(tables, type).map(
         ({ id, sync_state, sync_error, retry_count }) => ({
           type,
           id,
@@ -139,7 +139,7 @@ export const selectFailedItems = createSelector([selectQueueItems], (items) =>
 );
 
 const selectUnsyncedRecords = createSelector([selectDescribedTables], (tables) =>
-  RECORD_TYPES.flatMap((type) => getUnsyncedRows(getRecordTable(tables, type))),
+  RECORD_TYPES.flatMap((type) => listUnsyncedRecords(tables, type)),
 );
 
 export function selectUnsyncedCount(state: RootState): number {

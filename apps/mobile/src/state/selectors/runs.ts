@@ -1,9 +1,4 @@
-import {
-  getRunProgress,
-  groupByKey,
-  indexEffectiveResults,
-  type Procedure,
-} from '@gaugewalk/domain';
+import { getRunProgress, indexEffectiveResults, type Procedure } from '@gaugewalk/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
@@ -16,38 +11,30 @@ import {
   type TaskResult,
 } from '../records';
 import type { RootState } from '../reducer';
-import type { Tables } from '../tables';
+import { findResult, listRows, type Tables } from '../tables';
 import type { RunStatus, RunView, SiteRunView } from '../views';
-import {
-  compareTimestamps,
-  getNotes,
-  getUnsyncedRows,
-  indexResultsByRunId,
-  mergeById,
-  NO_ROWS,
-} from './indexes';
+import { compareTimestamps, getNotes, getPhotos, mergeById, NO_ROWS } from './indexes';
 import { selectOpenRunsByProcedureId } from './procedures';
 
-/** The ids of the runs of all unsynced results, notes and photos, grouped to count them. */
-const selectUnsyncedRunIds = createSelector(
-  [
-    (state: RootState) => state.results,
-    (state: RootState) => state.notes,
-    (state: RootState) => state.photos,
-  ],
-  (results, notes, photos) => {
-    const photoNotes = getUnsyncedRows(photos).flatMap((photo) => notes[photo.parent_id] ?? []);
-    const noteResults = [...getUnsyncedRows(notes), ...photoNotes].flatMap(
-      (note) => results[note.parent_id] ?? [],
-    );
-    return groupByKey([...getUnsyncedRows(results), ...noteResults], (result) => result.run_id);
+/** Counts the unsynced records among `runResults`, their notes and the photos of those. */
+const countUnsyncedChildren = weakMapMemoize(
+  (runResults: readonly TaskResult[], notes: Tables['notes'], photos: Tables['photos']): number => {
+    const runNotes = runResults.flatMap((result) => getNotes(notes, result.id));
+    const runPhotos = runNotes.flatMap((note) => getPhotos(photos, note.id));
+    return [...runResults, ...runNotes, ...runPhotos].filter(isUnsynced).length;
   },
 );
 
+type RunTables = Pick<Tables, 'runs' | 'results' | 'notes' | 'photos'>;
+
 /** Counts the run itself and its results, notes and photos. */
-export function selectRunUnsyncedCount(state: RootState, runId: string): number {
+export function selectRunUnsyncedCount(state: RunTables, runId: string): number {
   const run = state.runs[runId];
-  const childCount = selectUnsyncedRunIds(state).get(runId)?.length ?? 0;
+  const childCount = countUnsyncedChildren(
+    selectRunResults(state, runId),
+    state.notes,
+    state.photos,
+  );
   return childCount + (run && isUnsynced(run) ? 1 : 0);
 }
 
@@ -56,16 +43,15 @@ const createRunView = weakMapMemoize((run: Run, status: RunStatus): RunView => (
   status,
 }));
 
-function getRunStatus(run: Run, hasUnsyncedChildren: () => boolean): RunStatus {
+function getRunStatus(tables: RunTables, run: Run): RunStatus {
   if (run.abandoned_at !== null) return 'abandoned';
   if (run.completed_at === null) return 'in_progress';
-  return isUnsynced(run) || hasUnsyncedChildren() ? 'completed' : 'uploaded';
+  return selectRunUnsyncedCount(tables, run.id) > 0 ? 'completed' : 'uploaded';
 }
 
 export function selectRun(state: RootState, runId: string): RunView | undefined {
   const run = state.runs[runId];
-  const hasUnsyncedChildren = (): boolean => selectUnsyncedRunIds(state).has(runId);
-  return run && createRunView(run, getRunStatus(run, hasUnsyncedChildren));
+  return run && createRunView(run, getRunStatus(state, run));
 }
 
 function compareNewestFirst(first: { started_at: string }, second: { started_at: string }): number {
@@ -73,15 +59,15 @@ function compareNewestFirst(first: { started_at: string }, second: { started_at:
 }
 
 export const selectRuns = createSelector(
-  [(state: RootState) => state.runs, selectUnsyncedRunIds],
-  (runs, unsyncedRunIds) =>
+  [
+    (state: RootState) => state.runs,
+    (state: RootState) => state.results,
+    (state: RootState) => state.notes,
+    (state: RootState) => state.photos,
+  ],
+  (runs, results, notes, photos) =>
     Object.values(runs)
-      .map((run) =>
-        createRunView(
-          run,
-          getRunStatus(run, () => unsyncedRunIds.has(run.id)),
-        ),
-      )
+      .map((run) => createRunView(run, getRunStatus({ runs, results, notes, photos }, run)))
       .sort(compareNewestFirst),
 );
 
@@ -113,8 +99,12 @@ export function selectRunProcedure(
   return run && state.procedures[getProcedureKey(run.procedure_id, run.procedure_version)];
 }
 
-export function selectRunResults(state: Pick<Tables, 'results'>, runId: string): TaskResult[] {
-  return indexResultsByRunId(state.results).get(runId) ?? NO_ROWS;
+export function selectRunResults(
+  state: Pick<Tables, 'results'>,
+  runId: string,
+): readonly TaskResult[] {
+  const runResults = state.results[runId];
+  return runResults ? listRows(runResults) : NO_ROWS;
 }
 
 export const selectRunProgress = createSelector(
@@ -130,7 +120,7 @@ export const selectRunProgress = createSelector(
   },
 );
 
-export const indexRunResultsByTaskId = weakMapMemoize((runResults: TaskResult[]) =>
+export const indexRunResultsByTaskId = weakMapMemoize((runResults: readonly TaskResult[]) =>
   indexEffectiveResults(runResults),
 );
 
@@ -144,7 +134,7 @@ export function selectTaskResult(
 }
 
 export function selectResult(state: RootState, id: string): TaskResult | undefined {
-  return state.results[id];
+  return findResult(state, id);
 }
 
 export function selectTaskInput(

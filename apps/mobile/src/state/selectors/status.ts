@@ -10,6 +10,7 @@ const INITIAL_SYNC_METADATA: SyncMetadata = {
   last_download_at: null,
   has_requested_download: false,
   is_session_expired: false,
+  handled_quarantined_count: 0,
 };
 
 export function selectUser(state: RootState): User {

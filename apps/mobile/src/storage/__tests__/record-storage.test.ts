@@ -20,11 +20,27 @@ test('a commit writes only the records whose reference changed', async () => {
   const storage = await openStorage(files);
   const unchanged = { text: 'A' };
   await storage.save({ a: unchanged, b: { text: 'B' } });
-  files.statements.length = 0;
+  files.writtenRowCount = 0;
 
   await storage.save({ a: unchanged, b: { text: 'Edited' } });
 
-  expect(files.statements).toHaveLength(1);
+  expect(files.writtenRowCount).toBe(1);
+});
+
+test('text and numbers load exactly as they were saved', async () => {
+  const files = new FakeDatabaseFiles();
+  const logs = { a: { text: '"\\ \n \0 \ud83d 😀 °', numbers: [-0.1, 1e21, 2 ** 53] } };
+  await (await openStorage(files)).save(logs);
+  expect((await openStorage(files)).loadedTables).toEqual({ logs });
+});
+
+test('records load in the order of their creation, also after an edit', async () => {
+  const files = new FakeDatabaseFiles();
+  const storage = await openStorage(files);
+  const unchanged = { text: 'A' };
+  await storage.save({ b: { text: 'B' }, a: unchanged });
+  await storage.save({ b: { text: 'Edited' }, a: unchanged });
+  expect(Object.keys((await openStorage(files)).loadedTables.logs ?? {})).toEqual(['b', 'a']);
 });
 
 test('a record that leaves the state is deleted from disk', async () => {

@@ -136,3 +136,12 @@ test('a request submitted during the history download uploads before its next pa
   );
   expect(requests.map(({ method }) => method)).toEqual(['getPage', 'putWorkOrder', 'getPage']);
 });
+
+test("a proxy's 401 for /health counts as no connection, not as an expired session", async () => {
+  const app = await createSignedInApp();
+  app.services.server.failNextRequest('unauthorized', 'getHealth');
+
+  const outcome = await app.account.sync.downloadLatest();
+
+  expect(outcome.status).toBe('no_connection');
+});
