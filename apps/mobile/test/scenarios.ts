@@ -16,6 +16,7 @@ import {
   type TaskReference,
 } from '../src/state';
 import { buildAsset, buildProcedure, buildPumpRound } from './builders';
+import type { FakeServices } from './fake-services';
 import { createSignedInApp, type SignedInApp } from './signed-in-app';
 
 export interface StartedRun {
@@ -34,7 +35,7 @@ function getElement<Element>(elements: readonly Element[], index: number): Eleme
 
 /** Starts a run of `procedure` and unlocks its first `unlockedCount` nodes. */
 export async function startUnlockedRun(
-  app: SignedInApp,
+  app: Pick<SignedInApp, 'execute'>,
   procedure: Procedure,
   unlockedCount = procedure.nodes.length,
 ): Promise<StartedRun> {
@@ -74,18 +75,20 @@ export async function createAppWithReadings(
   return { ...app, resultIds };
 }
 
-export function addPhoto(app: SignedInApp, draftId: string): Promise<string> {
+type AppWithPhotos = Pick<SignedInApp, 'execute'> & { services: Pick<FakeServices, 'photoFiles'> };
+
+export function addPhoto(app: AppWithPhotos, draftId: string): Promise<string> {
   return app.execute(addDraftPhoto(draftId, app.services.photoFiles.createTemporaryImage()));
 }
 
-async function finishDraft(app: SignedInApp, id: string, photoCount: number): Promise<string> {
+async function finishDraft(app: AppWithPhotos, id: string, photoCount: number): Promise<string> {
   for (let index = 0; index < photoCount; index += 1) await addPhoto(app, id);
   await app.execute(saveDraft(id));
   return id;
 }
 
 export async function addLog(
-  app: SignedInApp,
+  app: AppWithPhotos,
   fields: Partial<DraftFieldsByType['log']> = {},
   photoCount = 0,
 ): Promise<string> {
