@@ -17,7 +17,8 @@ export function HandoverScreen(): ReactNode {
   const { sync } = useAccount();
   const now = useNow();
   const update = useSyncPass(sync.downloadLatest);
-  const { status, handover, retryRead } = useHandover();
+  const { status, handover, downloadedAt, retryRead } = useHandover();
+  const updateError = update.outcome?.message;
 
   return (
     <Screen
@@ -29,16 +30,19 @@ export function HandoverScreen(): ReactNode {
         />
       }
       footer={
-        <Button
-          variant={handover ? 'soft' : 'primary'}
-          icon="tray-arrow-down"
-          label="Update"
-          loading={update.isRunning}
-          onPress={update.start}
-        />
+        <>
+          {updateError ? <Banner tone="warning" title="Not updated" message={updateError} /> : null}
+          <Button
+            variant={handover ? 'soft' : 'primary'}
+            icon="tray-arrow-down"
+            label="Update"
+            loading={update.isRunning}
+            onPress={update.start}
+          />
+        </>
       }
     >
-      <FreshnessNotice outcome={update.outcome} />
+      {handover && <FreshnessNotice downloadedAt={downloadedAt} />}
       {status === 'failed' && (
         <Banner
           tone="danger"
@@ -50,7 +54,10 @@ export function HandoverScreen(): ReactNode {
       {status === 'loading' ? (
         <LoadingState label="Loading the handover" />
       ) : (
-        <HandoverContent handover={handover} isComplete={status === 'loaded'} />
+        <HandoverContent
+          handover={handover}
+          isComplete={status === 'loaded' && downloadedAt !== null}
+        />
       )}
     </Screen>
   );
@@ -58,7 +65,7 @@ export function HandoverScreen(): ReactNode {
 
 interface HandoverContentProps {
   handover: SiteHandover | null;
-  /** False when the history cache could not be read. */
+  /** False when history has not been downloaded or could not be read. */
   isComplete: boolean;
 }
 
@@ -78,7 +85,7 @@ function HandoverContent({ handover, isComplete }: HandoverContentProps): ReactN
         icon="check-circle-outline"
         tone="success"
         title="Nothing to hand over"
-        message={`This phone knows of no problems and no shift or safety logs in the last ${HANDOVER_HOURS} hours.`}
+        message={`No problems and no shift or safety logs were reported in the last ${HANDOVER_HOURS} hours.`}
       />
     );
   }

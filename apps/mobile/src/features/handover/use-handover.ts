@@ -19,6 +19,7 @@ import {
   selectLogs,
   selectSite,
   selectSiteRuns,
+  selectSyncMetadata,
   selectWorkOrders,
   type SiteRunView,
   type WorkOrderView,
@@ -39,6 +40,8 @@ interface HandoverState {
   status: CacheRead['status'];
   /** Null until the site has been downloaded. */
   handover: SiteHandover | null;
+  /** Null until a download has included procedures and history, which need a first request. */
+  downloadedAt: string | null;
   retryRead(): void;
 }
 
@@ -53,6 +56,7 @@ export function useHandover(): HandoverState {
   const logs = useFocusedSelector(selectLogs);
   const localHistory = useFocusedSelector(selectLocalHistory);
   const historyRevision = useFocusedSelector(selectHistoryRevision);
+  const { has_requested_download, last_download_at } = useFocusedSelector(selectSyncMetadata);
   const [read, setRead] = useState<CacheRead>({ status: 'loading', items: [] });
   const [retryCount, setRetryCount] = useState(0);
 
@@ -90,5 +94,10 @@ export function useHandover(): HandoverState {
     [site, now, procedures, read.items, localHistory, from, runs, workOrders, logs],
   );
 
-  return { status: read.status, handover, retryRead: () => setRetryCount(retryCount + 1) };
+  return {
+    status: read.status,
+    handover,
+    downloadedAt: has_requested_download ? last_download_at : null,
+    retryRead: () => setRetryCount(retryCount + 1),
+  };
 }

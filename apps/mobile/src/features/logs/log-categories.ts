@@ -6,7 +6,7 @@ export const LOG_CATEGORY_STYLES: Record<
   { icon: IconName; tone: Tone; description: string }
 > = {
   shift: {
-    icon: 'account-switch-outline',
+    icon: 'swap-horizontal',
     tone: 'primary',
     description: 'For the next shift. It appears in Shift handover.',
   },

@@ -18,7 +18,7 @@ const SECTIONS: { title: string; topics: Topic[] }[] = [
       {
         icon: 'account-outline',
         title: 'Your account',
-        text: 'Your name, email, role and site, and when you last synced. The server keeps only a hash of your password.',
+        text: 'Your name, email, role and site, and when you last synced. Your password is never stored in readable form.',
       },
       {
         icon: 'clipboard-text-outline',
@@ -72,6 +72,8 @@ export function PersonalInformationScreen(): ReactNode {
           {section.topics.map(({ icon, title, text }) => (
             <ListRow
               key={title}
+              accessible
+              tabIndex={0}
               title={title}
               subtitle={text}
               leading={

@@ -8,6 +8,7 @@ import {
   selectFailedCount,
   selectIsConnected,
   selectIsSessionExpired,
+  selectQuarantinedCount,
   selectSyncProgress,
   selectSyncTimes,
   selectUnsyncedCount,
@@ -25,9 +26,12 @@ export function selectDeletionCount(state: RootState): number {
 
 /** The heading of the Sync screen. */
 export const selectQueueSummary = createSelector(
-  [selectUnsyncedCount, selectDeletionCount],
-  (unsyncedCount, deletionCount): SyncSummary => {
+  [selectUnsyncedCount, selectDeletionCount, selectQuarantinedCount],
+  (unsyncedCount, deletionCount, quarantinedCount): SyncSummary => {
     if (unsyncedCount === 0 && deletionCount === 0) {
+      // A quarantined row may be a record that was never sent.
+      if (quarantinedCount > 0)
+        return { label: 'Nothing waiting', icon: 'cloud-outline', tone: 'neutral' };
       return { label: 'Everything is sent', icon: 'cloud-check-outline', tone: 'success' };
     }
     const count =

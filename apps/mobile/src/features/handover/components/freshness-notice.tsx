@@ -4,27 +4,25 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAppSelector, useNow } from '../../../shell';
-import { selectSyncTimes, type SyncOutcome } from '../../../state';
+import { useNow } from '../../../shell';
 
 const STALE_AGE_MS = millisecondsInHour;
 
-/** Says how old the downloaded data is, and why the last update failed. */
-export function FreshnessNotice({ outcome }: { outcome: SyncOutcome | null }): ReactNode {
+/** Says how old the downloaded data is. */
+export function FreshnessNotice({ downloadedAt }: { downloadedAt: string | null }): ReactNode {
   const now = useNow();
-  const { last_download_at: lastDownloadAt } = useAppSelector(selectSyncTimes);
-  const failureMessage = outcome?.message;
 
-  if (lastDownloadAt === null) {
-    const message = failureMessage ?? 'Other people’s work may be missing. Update to get it.';
+  if (downloadedAt === null) {
+    const message = 'Other people’s readings and rounds are missing. Tap Update to get them.';
     return <Banner tone="warning" title="Not fully downloaded yet" message={message} />;
   }
 
-  const ageMs = now.getTime() - Date.parse(lastDownloadAt);
-  const title = `Updated ${formatRelativeTime(new Date(lastDownloadAt), now)}`;
-  if (failureMessage || ageMs >= STALE_AGE_MS) {
-    const message =
-      failureMessage ?? `Other people’s work of the last ${formatDuration(ageMs)} is missing.`;
+  const ageMs = now.getTime() - Date.parse(downloadedAt);
+  const title = `Updated ${formatRelativeTime(new Date(downloadedAt), now)}`;
+  if (ageMs >= STALE_AGE_MS) {
+    // Whole hours, because a banner is announced again whenever its text changes.
+    const age = formatDuration(ageMs - (ageMs % millisecondsInHour));
+    const message = `That is over ${age} ago. Other people’s work since then is missing.`;
     return <Banner tone="warning" icon="clock-alert-outline" title={title} message={message} />;
   }
   return (

@@ -9,7 +9,7 @@ interface HandoverRowProps {
   title: string;
   /** A reading, shown in red beside the title. */
   value?: string;
-  details: string[];
+  details: (string | undefined)[];
   /** What the operator wrote about it. */
   comment?: string | null;
   href: Href;
@@ -35,7 +35,7 @@ export function HandoverRow(props: HandoverRowProps): ReactNode {
             </Text>
           )}
         </View>
-        {details.map((detail) => (
+        {details.filter(Boolean).map((detail) => (
           <Text key={detail} variant="secondary">
             {detail}
           </Text>

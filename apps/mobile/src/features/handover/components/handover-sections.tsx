@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ExpandableGroup } from '../../../components/expandable-group';
 import { useNow } from '../../../shell';
+import { formatAssetName } from '../../assets/asset-labels';
 import { formatHistoryValue } from '../../history/format-history-value';
 import { LogRow } from '../../logs/components/log-row';
 import { WorkOrderCard } from '../../work-orders/components/work-order-card';
@@ -21,7 +22,7 @@ export function HandoverSections({ handover }: { handover: SiteHandover }): Reac
       <ExpandableGroup
         title="Out-of-limit readings"
         items={handover.outOfLimitReadings}
-        renderRow={({ node, task, result }) => (
+        renderRow={({ node, asset, task, result }) => (
           <HandoverRow
             key={result.id}
             icon="alert-outline"
@@ -29,6 +30,7 @@ export function HandoverSections({ handover }: { handover: SiteHandover }): Reac
             title={node.title}
             value={formatHistoryValue(task, result)}
             details={[
+              asset && formatAssetName(asset),
               [task.prompt, formatLimits(task)].filter(Boolean).join(' · '),
               formatByline(result, result.recorded_at),
             ]}
@@ -40,13 +42,14 @@ export function HandoverSections({ handover }: { handover: SiteHandover }): Reac
       <ExpandableGroup
         title="Skipped nodes"
         items={handover.skippedNodes}
-        renderRow={({ procedure, node, result, skippedCount, taskCount, reason }) => (
+        renderRow={({ procedure, node, asset, result, skippedCount, taskCount, reason }) => (
           <HandoverRow
             key={result.id}
             icon="skip-next-outline"
             tone="warning"
             title={node.title}
             details={[
+              asset && formatAssetName(asset),
               `${procedure.title} · ${skippedCount} of ${formatCount(taskCount, 'task')} skipped`,
               formatByline(result, result.recorded_at),
             ]}

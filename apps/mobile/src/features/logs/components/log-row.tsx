@@ -35,16 +35,20 @@ export function LogRow({ log, byline, isCorrected, hidesSentBadge }: LogRowProps
     >
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
-        <Text
-          variant="strong"
-          color={isCorrected ? 'muted-foreground' : 'foreground'}
-          numberOfLines={3}
-        >
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="strong">{LOG_CATEGORY_LABELS[category]}</Text>
+          <Text variant="secondary" className="shrink">
+            {byline}
+          </Text>
+        </View>
+        <Text color={isCorrected ? 'muted-foreground' : 'foreground'} numberOfLines={3}>
           {log.text}
         </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {[LOG_CATEGORY_LABELS[category], asset?.name, byline].filter(Boolean).join(' · ')}
-        </Text>
+        {asset && (
+          <Text variant="secondary" numberOfLines={2}>
+            {asset.name}
+          </Text>
+        )}
         {(showsSyncState || isCorrection) && (
           <View className="flex-row flex-wrap gap-1.5 pt-1.5">
             {showsSyncState && <SyncStateBadge syncState={syncState} />}

@@ -22,7 +22,7 @@ export function LogsListHeader({ logs, onResumeDraft }: LogsListHeaderProps): Re
       {hasUnsentSafetyLog && <ControlRoomNotice subject="Your safety log" />}
       <ListGroup>
         <ListRow
-          icon="account-switch-outline"
+          icon="swap-horizontal"
           tone="primary"
           title="Shift handover"
           subtitle={`The site’s last ${HANDOVER_HOURS} hours`}

@@ -1,8 +1,8 @@
-import { formatRelativeTime } from '@gaugewalk/domain';
 import { Banner, Button, type IconName, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { useNow } from '../../../shell';
+import { formatLastSync } from '../../sync-status/queue-labels';
 import type { SignInForm } from '../use-sign-in';
 
 /** The failures that pass with time, which are warnings and not mistakes. */
@@ -32,9 +32,7 @@ export function SignInFooter({ form, lastSyncAt }: SignInFooterProps): ReactNode
       )}
       <Button label="Sign in" loading={isSubmitting} onPress={submit} />
       <Text variant="secondary" className="text-center">
-        {lastSyncAt
-          ? `Last synced ${formatRelativeTime(new Date(lastSyncAt), now)}`
-          : 'Not synced on this phone yet'}
+        {formatLastSync(lastSyncAt, now)}
       </Text>
     </>
   );

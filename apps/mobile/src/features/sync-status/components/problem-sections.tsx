@@ -1,5 +1,5 @@
 import { formatCount } from '@gaugewalk/domain';
-import { Banner, Button, ListGroup, ListRow } from '@gaugewalk/ui';
+import { Banner, Button, ListGroup, ListRow, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -48,9 +48,10 @@ export function MissingPhotosSection(): ReactNode {
             key={id}
             icon="image-off-outline"
             tone="warning"
-            title="A photo was gone before it was sent"
-            subtitle={`“${subtitle}” syncs without it.`}
+            title="A photo was lost before it was sent"
+            subtitle="Its entry syncs without it."
           >
+            <Text numberOfLines={2}>{`“${subtitle}”`}</Text>
             <View className="flex-row gap-2">
               {target && (
                 <Button
