@@ -51,7 +51,7 @@ export function RunSummaryScreen(): ReactNode {
         // Completing the run returns to the top, where its upload state is.
         key={isRunOpen(run) ? 'open' : 'finished'}
         header={header}
-        sections={buildSummarySections(run, progress.nodes, blockingRows)}
+        sections={buildSummarySections(progress.nodes, blockingRows)}
         renderRow={(row) => <SummaryListRow runId={runId} row={row} />}
       />
     </Screen>

@@ -108,12 +108,6 @@ function listReadingRows(progress: Node): SummaryRow[] {
   return [...visibleRows, ...hiddenRows];
 }
 
-function listOptionalRows(progress: Node): SummaryRow[] {
-  return progress.tasks
-    .filter(({ status, isBlocking }) => status === 'open' && !isBlocking)
-    .map((task) => createTaskRow('optional', progress, task));
-}
-
 /** Lists what prevents an open run from completing: unsaved input first, then the route's order. */
 export function listBlockingRows(
   run: Run,
@@ -129,26 +123,20 @@ export function listBlockingRows(
   return [...unsavedInputs.map(createUnsavedRow), ...taskRows];
 }
 
+/** Every reading is listed once nothing blocks the run, to check before and after completing it. */
 export function buildSummarySections(
-  run: Run,
   nodes: Node[],
   blockingRows: SummaryRow[],
 ): Section<SummaryRow>[] {
-  const isOpen = isRunOpen(run);
+  const isBlocked = blockingRows.length > 0;
   const attentionSection = {
     title: 'Worth a second look',
-    rows: nodes.flatMap((progress) => listAttentionRows(progress, !isOpen)),
+    rows: nodes.flatMap((progress) => listAttentionRows(progress, !isBlocked)),
   };
-  if (!isOpen) {
-    return [
-      attentionSection,
-      ...nodes.map((progress) => ({ title: progress.node.title, rows: listReadingRows(progress) })),
-    ];
-  }
-
+  if (isBlocked)
+    return [{ title: 'Before you can complete', rows: blockingRows }, attentionSection];
   return [
-    { title: 'Before you can complete', rows: blockingRows },
     attentionSection,
-    { title: 'Optional, not recorded', rows: nodes.flatMap(listOptionalRows) },
+    ...nodes.map((progress) => ({ title: progress.node.title, rows: listReadingRows(progress) })),
   ];
 }
