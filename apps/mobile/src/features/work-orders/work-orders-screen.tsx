@@ -53,7 +53,9 @@ export function WorkOrdersScreen(): ReactNode {
           <ControlRoomNotice subject="Your urgent request" />
         )}
         {error && <Banner tone="danger" title={error.message} />}
-        {failureMessage !== null && <Banner icon="sync-alert" title={failureMessage} />}
+        {failureMessage !== null && (
+          <Banner tone="warning" icon="sync-alert" title={failureMessage} />
+        )}
       </View>
       {items.length === 0 ? (
         <EmptyState
@@ -66,7 +68,7 @@ export function WorkOrdersScreen(): ReactNode {
         <VirtualList
           key={scope}
           data={buildWorkOrderRows(items)}
-          estimatedItemSize={120}
+          estimatedItemSize={80}
           getItemType={(row) => row.type}
           keyExtractor={(row) => row.key}
           refreshing={isSyncing}

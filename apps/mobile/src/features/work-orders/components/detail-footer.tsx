@@ -74,7 +74,9 @@ function UploadActions({ item, onEdit }: { item: WorkOrderItem; onEdit(): void }
 
   return (
     <>
-      {failureMessage !== null && <Banner icon="sync-alert" title={failureMessage} />}
+      {failureMessage !== null && (
+        <Banner tone="warning" icon="sync-alert" title={failureMessage} />
+      )}
       <View className="flex-row gap-3">
         <Button variant="secondary" icon="pencil-outline" label="Edit" onPress={onEdit} />
         <Button

@@ -24,12 +24,9 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
   const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
   const [firstPhotoId] = workOrder.photo_ids;
   const photoProgress = formatPhotoProgress(workOrder);
-  const details = [
-    number !== null && formatWorkOrderNumber(number),
-    asset?.name,
-    workOrder.user_id !== user.id && workOrder.display_name,
-    formatRelativeTime(new Date(workOrder.created_at), now),
-  ];
+  const isOwn = workOrder.user_id === user.id;
+  const time = formatRelativeTime(new Date(workOrder.created_at), now);
+  const details = [number !== null && formatWorkOrderNumber(number), asset?.name, isOwn && time];
 
   function openDetail(): void {
     onOpen?.();
@@ -44,6 +41,7 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
             {workOrder.title}
           </Text>
           <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+          {!isOwn && <Text variant="secondary">{`${workOrder.display_name} · ${time}`}</Text>}
           <View className="flex-row flex-wrap gap-1.5 pt-2">
             <Badge {...getStatusBadge(workOrder)} />
             <Badge {...PRIORITY_BADGES[workOrder.priority]} />

@@ -1,0 +1,111 @@
+import { expect, OTHER_SITE_OPERATOR, type Phone, test } from '../support';
+import { downloadProcedures, openNode, typeReading } from '../support/rounds';
+import { PUMP_INLET_NODE } from '../support/task-entry';
+import { fillRequest, selectPriority, takePhotos } from '../support/work-orders';
+import { captureScreen } from './capture';
+
+const LONG_TITLE =
+  'Steam is escaping from the gland of the isolation valve above the walkway and the lagging around it is soaked through';
+
+function captureRequest(phone: Phone, state: string): Promise<void> {
+  return captureScreen(phone.page, `request-${state}`);
+}
+
+async function signInAndDownload(phone: Phone): Promise<void> {
+  await phone.signIn();
+  await downloadProcedures(phone);
+}
+
+test('no requests', async ({ phone }) => {
+  await phone.signIn(OTHER_SITE_OPERATOR);
+  await phone.openTab('Requests');
+  await captureRequest(phone, 'list-empty');
+  await phone.tap('Report a problem');
+  await phone.getField('Title').waitFor();
+  await captureRequest(phone, 'form-blank');
+  await phone.tap('Submit request');
+  await captureRequest(phone, 'form-errors');
+});
+
+test('a request from a task', async ({ phone }) => {
+  await signInAndDownload(phone);
+  await phone.goOffline();
+  await openNode(phone, PUMP_INLET_NODE);
+  await typeReading(phone, '62');
+  await phone.tap('Add note');
+  await phone.getField('What did you find?').fill('Bypass is closed. One drip every 5 seconds.');
+  await takePhotos(phone, 2);
+  await phone.tap('Save note');
+  await phone.tap('Request');
+  await phone.getField('Title').waitFor();
+  await captureRequest(phone, 'form-from-task');
+  await phone.tap('Use your note and 2 photos');
+  await selectPriority(phone, 'Urgent');
+  await phone.getButton('Take photo').scrollIntoViewIfNeeded();
+  await captureRequest(phone, 'form-urgent-offline');
+  await phone.tap('Submit request');
+  await phone.getText('Queued').first().waitFor();
+  await captureRequest(phone, 'on-task');
+  await phone.tap(/^Suction pressure too high/);
+  await captureRequest(phone, 'detail-queued-urgent');
+  await phone.tap('Delete request');
+  await captureRequest(phone, 'detail-delete');
+});
+
+test('requests on this phone', async ({ phone, browserMonitor }) => {
+  await signInAndDownload(phone);
+  await phone.goOffline();
+  await fillRequest(phone, 'Ladder rung loose', 'Medium');
+  await phone.tap('Close');
+  await phone.tap(/^Ladder rung loose/);
+  await captureRequest(phone, 'detail-draft');
+  await phone.tap('Back');
+  await fillRequest(phone, LONG_TITLE, 'Urgent');
+  await takePhotos(phone, 1);
+  await phone.tap('Submit request');
+  await phone.getText('On this phone').waitFor();
+  await captureRequest(phone, 'list-unsent');
+
+  browserMonitor.allowMessage(/status of 507/);
+  await phone.page.route('**/work-orders/*', (route) =>
+    route.fulfill({ status: 507, json: { code: 'storage_full', message: 'Storage is full.' } }),
+  );
+  await phone.goOnline();
+  await phone.tap(/^Steam is escaping/);
+  await expect(async () => {
+    await phone.tap(/^(Send now|Retry)$/);
+    await expect(phone.getText('Could not be sent')).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await captureRequest(phone, 'detail-failed');
+});
+
+test('sent requests', async ({ phone, runSql }) => {
+  const [accepted] = await runSql<{ title: string }>(
+    `select title from work_orders where review_status = 'accepted'
+     order by photo_count desc, created_at desc limit 1`,
+  );
+  await signInAndDownload(phone);
+  await phone.openTab('Requests');
+  await captureRequest(phone, 'list');
+  await phone.page.getByRole('radio', { name: 'Whole site' }).click();
+  await captureRequest(phone, 'list-site');
+  await phone.getText(accepted?.title ?? '').click();
+  await captureRequest(phone, 'detail-accepted');
+  await phone.tap('Back');
+
+  await fillRequest(phone, 'Flange is dripping');
+  await phone.tap('Submit request');
+  await phone.tap(/^Flange is dripping/);
+  await phone.tap('Add follow-up note');
+  await phone.tap('Getting worse');
+  await captureRequest(phone, 'follow-up');
+  await phone.tap('Save note');
+  await phone.getText('Follow-up notes').waitFor();
+  await captureRequest(phone, 'detail-submitted');
+  await phone.tap('Back');
+
+  await fillRequest(phone, 'Water on the floor');
+  await captureRequest(phone, 'form-already-open');
+  await phone.tap(/already open for this asset/);
+  await captureRequest(phone, 'form-already-open-list');
+});
