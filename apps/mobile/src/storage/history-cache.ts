@@ -11,12 +11,21 @@ export interface HistoryCache {
   update(items: readonly HistoryItem[], deletedIds: readonly string[]): Promise<void>;
 }
 
-// A list is bound as one JSON parameter, so a page costs three statements whatever its size.
+// A list is bound as one JSON parameter, so a page costs at most three statements whatever its size.
 const INSERT_ITEMS = `
   INSERT OR REPLACE INTO history
   SELECT value ->> 'id', value ->> 'task_id', value ->> 'recorded_at', value FROM json_each(?)`;
 
-const DELETE_ITEMS = 'DELETE FROM history WHERE id IN (SELECT value FROM json_each(?))';
+// Deletions are rare, so they scan the primary key rather than have an index of their own.
+const DELETE_ITEMS = `
+  DELETE FROM history WHERE rowid IN (
+    SELECT rowid FROM history WHERE id IN (SELECT value FROM json_each(?))
+  )`;
+
+// The first term lets the query use `history_date`.
+const IS_IN_TIME_RANGE = `
+  substr(recorded_at, 1, 10) BETWEEN substr(?, 1, 10) AND substr(?, 1, 10)
+  AND recorded_at BETWEEN ? AND ?`;
 
 const DELETE_OLDEST_ITEMS = `
   DELETE FROM history WHERE rowid IN (
@@ -40,12 +49,13 @@ export function createHistoryCache(connection: Connection): HistoryCache {
   return {
     getByTaskIds: (taskIds) =>
       getItems('task_id IN (SELECT value FROM json_each(?))', [JSON.stringify(taskIds)]),
-    getByTimeRange: (from, to) => getItems('recorded_at BETWEEN ? AND ?', [from, to]),
+    getByTimeRange: (from, to) => getItems(IS_IN_TIME_RANGE, [from, to, from, to]),
     update: (items, deletedIds) =>
       connection.runTransaction(async (database) => {
         const taskIds = [...new Set(items.map((item) => item.task_id))];
         await database.runAsync(INSERT_ITEMS, [JSON.stringify(items)]);
-        await database.runAsync(DELETE_ITEMS, [JSON.stringify(deletedIds)]);
+        if (deletedIds.length > 0)
+          await database.runAsync(DELETE_ITEMS, [JSON.stringify(deletedIds)]);
         await database.runAsync(DELETE_OLDEST_ITEMS, [JSON.stringify(taskIds)]);
       }),
   };

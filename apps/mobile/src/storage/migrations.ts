@@ -11,14 +11,16 @@ const CREATE_RECORD_TABLES = `
 
 export const DEVICE_MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES];
 
-export const ACCOUNT_MIGRATIONS: readonly string[] = [
-  CREATE_RECORD_TABLES,
-  `CREATE TABLE history (
-     id TEXT PRIMARY KEY,
-     task_id TEXT NOT NULL,
-     recorded_at TEXT NOT NULL,
-     json TEXT NOT NULL
-   );
-   CREATE INDEX history_task_id ON history (task_id, recorded_at);
-   CREATE INDEX history_recorded_at ON history (recorded_at);`,
-];
+// A first download arrives in task order, so each page appends to both indexes. An index on the
+// random id, or on the exact time, would have most of its pages rewritten by every download page.
+const CREATE_HISTORY_TABLE = `
+  CREATE TABLE history (
+    id TEXT NOT NULL,
+    task_id TEXT NOT NULL,
+    recorded_at TEXT NOT NULL,
+    json TEXT NOT NULL,
+    PRIMARY KEY (task_id, id)
+  );
+  CREATE INDEX history_date ON history (substr(recorded_at, 1, 10));`;
+
+export const ACCOUNT_MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES, CREATE_HISTORY_TABLE];

@@ -18,8 +18,9 @@ import type { ServerFields } from './upload-outcomes';
 
 /** Picks the fields of `schema` without validating them: that is for the server to answer. */
 function pickFields<Schema extends z.ZodObject>(schema: Schema, record: object): z.infer<Schema> {
-  const entries = Object.entries(record).filter(([name]) => name in schema.shape);
-  return Object.fromEntries(entries) as z.infer<Schema>;
+  const fields: Record<string, unknown> = {};
+  for (const name in schema.shape) fields[name] = (record as Record<string, unknown>)[name];
+  return fields as z.infer<Schema>;
 }
 
 export function toBatchItem(result: LocalRecord): ResultBatchItem {

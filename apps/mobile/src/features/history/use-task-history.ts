@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useAccount, useAppSelector } from '../../shell';
 import {
-  mergeHistory,
+  mergeTaskHistory,
   selectHistoryRevision,
   selectLocalHistory,
   type HistoryView,
@@ -47,10 +47,7 @@ export function useTaskHistory(taskIds: readonly string[]): TaskHistory {
   }, [history, queryKey, historyRevision, retryCount]);
 
   const itemsByTaskId = useMemo(() => {
-    const taskIdSet = new Set(queryKey.split(','));
-    const items = mergeHistory(read?.items ?? [], localHistory, (result) =>
-      taskIdSet.has(result.task_id),
-    );
+    const items = mergeTaskHistory(read?.items ?? [], localHistory, queryKey.split(','));
     return groupByKey(items, (item) => item.task_id);
   }, [read, localHistory, queryKey]);
 

@@ -1,11 +1,19 @@
 import { expect, test } from 'vitest';
 
 import { buildAsset, buildHistoryItem, buildRemoteWorkOrder } from '../../../test/builders';
-import { addLog, addNote, addWorkOrder, createAppInRun, editRecord } from '../../../test/scenarios';
+import {
+  addLog,
+  addNote,
+  addWorkOrder,
+  createAppInRun,
+  createAppWithReadings,
+  editRecord,
+} from '../../../test/scenarios';
 import { createSignedInApp } from '../../../test/signed-in-app';
 import {
   deleteLog,
   mergeHistory,
+  mergeTaskHistory,
   saveResult,
   selectLocalHistory,
   selectLogs,
@@ -93,4 +101,12 @@ test("a queued result is described in the operator's words and leads to its task
       target: { screen: 'task', ...app.getTask(0) },
     },
   ]);
+});
+
+test("a task's history has this phone's results for that task only", async () => {
+  const app = await createAppWithReadings(2);
+
+  const history = mergeTaskHistory([], selectLocalHistory(app.getState()), [app.getTask(1).taskId]);
+
+  expect(history.map(({ id }) => id)).toEqual([app.resultIds[1]]);
 });

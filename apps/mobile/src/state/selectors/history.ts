@@ -6,7 +6,7 @@ import type { RootState } from '../reducer';
 import { listRows, type Tables } from '../tables';
 import type { HistoryView } from '../views';
 import { mergeNotes, selectNoteTables, SYNCED, type NoteTables } from './entries';
-import { compareTimestamps, indexTasksById, mergeById } from './indexes';
+import { compareTimestamps, indexTasksById, mergeById, NO_ROWS } from './indexes';
 import { indexRunResultsByTaskId, selectRunProcedure, selectRunResults } from './runs';
 
 /** The state that `mergeHistory` reads. */
@@ -40,12 +40,37 @@ export function mergeHistory(
   local: LocalHistory,
   isIncluded: (result: TaskResult) => boolean,
 ): HistoryView[] {
+  const results = listRows(local.results).flatMap((runResults) =>
+    listRows(runResults).filter(isIncluded),
+  );
+  return mergeResults(cachedItems, local, results);
+}
+
+/** `mergeHistory` for `taskIds`. It reads only the runs whose procedure has one of the tasks. */
+export function mergeTaskHistory(
+  cachedItems: readonly HistoryItem[],
+  local: LocalHistory,
+  taskIds: readonly string[],
+): HistoryView[] {
+  const taskIdSet = new Set(taskIds);
+  const results = listRows(local.runs).flatMap(({ id: runId }) => {
+    const procedure = selectRunProcedure(local, runId);
+    const tasksById = procedure && indexTasksById(procedure);
+    if (tasksById && !taskIds.some((taskId) => tasksById.has(taskId))) return NO_ROWS;
+    return selectRunResults(local, runId).filter((result) => taskIdSet.has(result.task_id));
+  });
+  return mergeResults(cachedItems, local, results);
+}
+
+function mergeResults(
+  cachedItems: readonly HistoryItem[],
+  local: LocalHistory,
+  localResults: readonly TaskResult[],
+): HistoryView[] {
   const cachedNotesById = new Map(cachedItems.map((item) => [item.id, item.notes]));
   return mergeById<Omit<HistoryView, 'notes'>>(
     cachedItems.map((item) => ({ ...item, ...SYNCED })),
-    listRows(local.results)
-      .flatMap((runResults) => listRows(runResults).filter(isIncluded))
-      .map((result) => createLocalItem(local, result)),
+    localResults.map((result) => createLocalItem(local, result)),
     local.deletions,
   )
     .map((item) => ({ ...item, notes: mergeNotes(local, item.id, cachedNotesById.get(item.id)) }))

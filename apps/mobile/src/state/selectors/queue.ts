@@ -1,12 +1,12 @@
 import { formatResultValue, LOG_CATEGORY_LABELS, PRIORITY_LABELS } from '@gaugewalk/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RecordType } from '../../api/sync-api';
-import { isRunOpen, type Run, type TaskResult } from '../records';
+import { isRunOpen, type Run, type SyncFields, type TaskResult } from '../records';
 import type { RootState } from '../reducer';
-import { findResult, RECORD_TYPES, type Tables } from '../tables';
+import { findResult, listPartitions, RECORD_TYPES, type Table, type Tables } from '../tables';
 import type { QueueItem } from '../views';
-import { indexTasksById, listUnsyncedRecords } from './indexes';
+import { getUnsyncedRows, indexTasksById, listUnsyncedRecords } from './indexes';
 import { selectRunProcedure } from './runs';
 
 type Description = Pick<QueueItem, 'title' | 'subtitle' | 'target'>;
@@ -138,18 +138,31 @@ export const selectFailedItems = createSelector([selectQueueItems], (items) =>
   items.filter((item) => item.sync_state === 'failed'),
 );
 
-const selectUnsyncedRecords = createSelector([selectDescribedTables], (tables) =>
-  RECORD_TYPES.flatMap((type) => listUnsyncedRecords(tables, type)),
-);
+const countPartition = weakMapMemoize((partition: Table<SyncFields>) => {
+  const records = getUnsyncedRows(partition);
+  const failedCount = records.filter((record) => record.sync_state === 'failed').length;
+  return { unsyncedCount: records.length, failedCount };
+});
+
+const selectQueueCounts = createSelector([selectDescribedTables], (tables) => {
+  const totals = { unsyncedCount: 0, failedCount: 0 };
+  for (const type of RECORD_TYPES) {
+    for (const partition of listPartitions(tables, type)) {
+      const { unsyncedCount, failedCount } = countPartition(partition);
+      totals.unsyncedCount += unsyncedCount;
+      totals.failedCount += failedCount;
+    }
+  }
+  return totals;
+});
 
 export function selectUnsyncedCount(state: RootState): number {
-  return selectUnsyncedRecords(state).length;
+  return selectQueueCounts(state).unsyncedCount;
 }
 
-export const selectFailedCount = createSelector(
-  [selectUnsyncedRecords],
-  (records) => records.filter((record) => record.sync_state === 'failed').length,
-);
+export function selectFailedCount(state: RootState): number {
+  return selectQueueCounts(state).failedCount;
+}
 
 export const selectMissingPhotos = createSelector(
   [selectDescribedTables, (state: RootState) => state.missingPhotos],
