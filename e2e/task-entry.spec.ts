@@ -67,6 +67,7 @@ test('the correction of a synced reading reaches the server with its reason', as
   await openNode(phone, EYEWASH_NODE);
   await typeReading(phone, '21.75');
   await phone.tap('Next');
+  await expect(phone.getText('Task 2 of 2')).toBeVisible();
   await syncAndResume(phone, EYEWASH_NODE);
   await phone.tap('Previous');
 

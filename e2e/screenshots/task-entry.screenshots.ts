@@ -17,6 +17,11 @@ function captureTask(phone: Phone, state: string): Promise<void> {
   return captureScreen(phone.page, `task-entry-${state}`);
 }
 
+async function captureInstructions(phone: Phone, state: string): Promise<void> {
+  await expect(phone.getText('What to do')).toBeVisible();
+  await captureTask(phone, state);
+}
+
 async function openDemoNode(phone: Phone, node: typeof PUMP_INLET_NODE): Promise<void> {
   await phone.signIn();
   await downloadProcedures(phone);
@@ -44,7 +49,7 @@ test('a reading', async ({ phone }) => {
   await typeReading(phone, '62');
   await captureTask(phone, 'number-out-of-limit');
   await phone.tap('Next');
-  await captureTask(phone, 'number-needs-note');
+  await captureInstructions(phone, 'number-needs-note');
   await addRequiredNote(phone, 'Bypass is closed. Gauge steady at 62. Control room informed.');
   await captureTask(phone, 'number-with-note');
   await phone.tap('Delete');
@@ -66,7 +71,7 @@ test('the other input types', async ({ phone }) => {
   await selectAnswer(phone, 'No');
   await captureTask(phone, 'boolean-out-of-limit');
   await phone.tap('Next');
-  await captureTask(phone, 'boolean-needs-note');
+  await captureInstructions(phone, 'boolean-needs-note');
   await phone.tap('Change the answer');
   await selectAnswer(phone, 'Yes');
   await captureTask(phone, 'boolean-saved');
@@ -138,7 +143,7 @@ test('long prompts and values', async ({ phone, server }) => {
   await typeReading(phone, '123456789012.345');
   await captureTask(phone, 'long-number');
   await phone.tap('Next');
-  await captureTask(phone, 'long-number-needs-note');
+  await captureInstructions(phone, 'long-number-needs-note');
   await addRequiredNote(phone, 'The totalizer has rolled over. '.repeat(6));
   await phone.tap('Next');
   await selectAnswer(phone, 'No');
@@ -149,7 +154,7 @@ test('long prompts and values', async ({ phone, server }) => {
   await selectAnswer(phone, LONG_CHOICE);
   await captureTask(phone, 'long-choice');
   await phone.tap('Next');
-  await captureTask(phone, 'long-choice-needs-note');
+  await captureInstructions(phone, 'long-choice-needs-note');
   await addRequiredNote(phone, 'Pump isolated.');
   await phone.tap('Next');
   await phone.getField('Code').waitFor();

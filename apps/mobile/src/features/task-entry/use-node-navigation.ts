@@ -50,7 +50,11 @@ export function useNodeNavigation(
   const current = tasks[currentIndex];
   const taskId = current?.task.id;
 
-  useEffect(() => sync.holdNode(runId, node.id), [sync, runId, node.id]);
+  // The results of an ended run are not changed in place, so their upload need not wait.
+  useEffect(
+    () => (isRunOpen ? sync.holdNode(runId, node.id) : undefined),
+    [sync, isRunOpen, runId, node.id],
+  );
 
   useEffect(() => {
     if (!isRunOpen || taskId === undefined) return;

@@ -132,6 +132,13 @@ describe('a finished run', () => {
     expect(app.getResult()?.value).toBe('35');
   });
 
+  it('uploads on reconnection while its node is open', async () => {
+    const app = await renderSavedResult({ isRunCompleted: true, isSynced: false });
+    await runAndSettle(() => app.services.setOnline(true));
+    await runAndSettle(() => app.session.getSnapshot().account?.sync.waitUntilIdle());
+    expect(app.getResult()?.sync_state).toBe('synced');
+  });
+
   it('takes a note', async () => {
     const app = await renderSavedResult({ isRunCompleted: true });
     await app.tap('Add note');
