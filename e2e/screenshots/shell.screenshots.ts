@@ -41,6 +41,7 @@ test('a crash', async ({ phone, browserMonitor }) => {
   await phone.openTab('Logs');
 
   await phone.page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The app has no way to crash on request.
     Date.prototype.getHours = () => {
       throw new Error('Simulated crash while a time is formatted');
     };

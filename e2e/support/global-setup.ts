@@ -42,6 +42,8 @@ export default async function setUpTestRun(): Promise<() => Promise<void>> {
   try {
     await waitForSuccess(spawnConsoleBuild(['--outDir', consoleDirectory]));
     const demoServer = await startDevServer({ databaseUrl: templateDatabase.url, port: 0 });
+    // A download repeats recently changed rows, so the first tests would fetch all history each pass.
+    await demoServer.database.execute(`update results set updated_at = now() - interval '1 hour'`);
     await demoServer.close();
     if (!process.env.PREVIEW_URL) {
       previewServer = await servePreviewExport(path.join(buildDirectory, 'preview'));

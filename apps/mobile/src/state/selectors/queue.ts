@@ -53,8 +53,9 @@ function describeResult(tables: DescribedTables, result: TaskResult): Descriptio
   if (!location) return { title: result.value, subtitle: 'Reading', target: null };
 
   const { node, task } = location;
+  const separator = /[?:]$/.test(task.prompt) ? '' : ':';
   return {
-    title: `${task.prompt}: ${formatResultValue(task, result)}`,
+    title: `${task.prompt}${separator} ${formatResultValue(task, result)}`,
     subtitle: `${procedure.code} · ${node.title}`,
     target: { screen: 'task', runId, nodeId: node.id, taskId: task.id },
   };

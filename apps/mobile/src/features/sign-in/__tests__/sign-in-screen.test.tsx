@@ -24,7 +24,7 @@ async function fillSignIn(
 async function renderAfterSwitchingUser(seed?: typeof queueLog): Promise<RenderedApp> {
   const services = createTestServices();
   const app = await renderSignedInApp({ services, seed });
-  services.setOnline(false);
+  await runAndSettle(() => services.setOnline(false));
   await runAndSettle(() => app.session.switchUser());
   return app;
 }
