@@ -1,3 +1,5 @@
+-- drizzle-kit generates neither this extension nor the triggers at the end.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "login_attempts" (
 	"email_hash" text PRIMARY KEY NOT NULL,
 	"attempt_count" integer NOT NULL,
@@ -45,6 +47,7 @@ CREATE TABLE "assets" (
 	"location" text NOT NULL,
 	"attributes" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"retired" boolean DEFAULT false NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(tag_code || ' ' || name || ' ' || type || ' ' || location)) STORED,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -98,6 +101,15 @@ CREATE TABLE "tombstones" (
 	CONSTRAINT "tombstones_id_record_type_user_id_pk" PRIMARY KEY("id","record_type","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "awaited_runs" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"procedure_id" uuid NOT NULL,
+	"started_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "awaited_runs_id_user_id_pk" PRIMARY KEY("id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "logs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -112,6 +124,19 @@ CREATE TABLE "logs" (
 	"corrected_log_id" uuid,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"photo_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "procedure_drafts" (
+	"procedure_id" uuid PRIMARY KEY NOT NULL,
+	"site_id" uuid NOT NULL,
+	"revision" uuid NOT NULL,
+	"content" jsonb NOT NULL,
+	"code" text NOT NULL,
+	"title" text NOT NULL,
+	"node_count" integer NOT NULL,
+	"task_count" integer NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "procedure_versions" (
@@ -232,6 +257,8 @@ ALTER TABLE "users" ADD CONSTRAINT "users_site_id_sites_id_fk" FOREIGN KEY ("sit
 ALTER TABLE "assets" ADD CONSTRAINT "assets_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_versions" ADD CONSTRAINT "procedure_versions_procedure_id_procedures_id_fk" FOREIGN KEY ("procedure_id") REFERENCES "public"."procedures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_versions" ADD CONSTRAINT "procedure_versions_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedures" ADD CONSTRAINT "procedures_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -240,18 +267,26 @@ CREATE INDEX "login_attempts_expiry" ON "login_attempts" USING btree ("expires_a
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_site" ON "users" USING btree ("site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "assets_tag_code" ON "assets" USING btree ("site_id","normalized_tag_code");--> statement-breakpoint
+CREATE INDEX "assets_list" ON "assets" USING btree ("site_id","retired","normalized_tag_code");--> statement-breakpoint
+CREATE INDEX "assets_search" ON "assets" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "assets_changes" ON "assets" USING btree ("site_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "notes_parent" ON "notes" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "photos_parent" ON "photos" USING btree ("parent_id");--> statement-breakpoint
-CREATE INDEX "audit_log_site" ON "audit_log" USING btree ("site_id","id");--> statement-breakpoint
-CREATE INDEX "audit_log_record_type" ON "audit_log" USING btree ("site_id","record_type","id");--> statement-breakpoint
+CREATE INDEX "audit_log_site" ON "audit_log" USING btree ("site_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_log_record_type" ON "audit_log" USING btree ("site_id","record_type","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_log_user" ON "audit_log" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "audit_log_parent" ON "audit_log" USING btree (coalesce(old_content ->> 'run_id', old_content ->> 'parent_id'));--> statement-breakpoint
 CREATE INDEX "tombstones_changes" ON "tombstones" USING btree ("site_id","record_type","deleted_at","id");--> statement-breakpoint
+CREATE INDEX "awaited_runs_started" ON "awaited_runs" USING btree ("site_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "logs_changes" ON "logs" USING btree ("site_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "logs_created" ON "logs" USING btree ("site_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "logs_category" ON "logs" USING btree ("site_id","category","created_at","id");--> statement-breakpoint
+CREATE INDEX "logs_user" ON "logs" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "logs_search" ON "logs" USING gin ("text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "logs_asset" ON "logs" USING btree ("asset_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "logs_corrections" ON "logs" USING btree ("corrected_log_id") WHERE corrected_log_id is not null;--> statement-breakpoint
+CREATE INDEX "procedure_drafts_site" ON "procedure_drafts" USING btree ("site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "procedures_code" ON "procedures" USING btree ("site_id",lower("code"));--> statement-breakpoint
 CREATE INDEX "procedures_changes" ON "procedures" USING btree ("site_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "task_versions_site" ON "task_versions" USING btree ("site_id","task_id");--> statement-breakpoint
@@ -274,5 +309,44 @@ CREATE UNIQUE INDEX "work_orders_number" ON "work_orders" USING btree ("site_id"
 CREATE INDEX "work_orders_changes" ON "work_orders" USING btree ("site_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "work_orders_created" ON "work_orders" USING btree ("site_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_orders_status" ON "work_orders" USING btree ("site_id","review_status","priority","created_at","id");--> statement-breakpoint
+CREATE INDEX "work_orders_open" ON "work_orders" USING btree ("site_id",array_position(array['low', 'medium', 'high', 'urgent'], priority),"created_at","id") WHERE review_status in ('new', 'accepted');--> statement-breakpoint
+CREATE INDEX "work_orders_search" ON "work_orders" USING gin ("title" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "work_orders_asset" ON "work_orders" USING btree ("asset_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "work_orders_result" ON "work_orders" USING btree ("result_id");
+CREATE INDEX "work_orders_result" ON "work_orders" USING btree ("result_id");--> statement-breakpoint
+-- One statement per upload, however many results it holds. The author's advisory lock orders it
+-- against the upload of the run. Sorting keeps concurrent batches from deadlocking.
+CREATE FUNCTION add_awaited_runs() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	INSERT INTO awaited_runs (id, user_id, site_id, procedure_id, started_at)
+	SELECT run_id, user_id, site_id, task.procedure_id, recorded_at
+	FROM (
+		SELECT DISTINCT ON (run_id, user_id) run_id, user_id, site_id, task_id, recorded_at
+		FROM inserted_results
+		ORDER BY run_id, user_id, recorded_at
+	) first_result,
+	LATERAL (SELECT procedure_id FROM task_versions WHERE task_id = first_result.task_id LIMIT 1) task
+	WHERE first_result.user_id IS DISTINCT FROM (SELECT user_id FROM runs WHERE id = first_result.run_id)
+	ON CONFLICT DO NOTHING;
+	RETURN NULL;
+END $$;--> statement-breakpoint
+CREATE TRIGGER results_add_awaited_runs AFTER INSERT ON results
+REFERENCING NEW TABLE AS inserted_results
+FOR EACH STATEMENT EXECUTE FUNCTION add_awaited_runs();--> statement-breakpoint
+CREATE FUNCTION remove_awaited_run() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	DELETE FROM awaited_runs WHERE id = NEW.id AND user_id = NEW.user_id;
+	RETURN NULL;
+END $$;--> statement-breakpoint
+CREATE TRIGGER runs_remove_awaited_run AFTER INSERT ON runs
+FOR EACH ROW EXECUTE FUNCTION remove_awaited_run();--> statement-breakpoint
+-- Deleting a run keeps its results, which the console lists only under a run.
+CREATE FUNCTION restore_awaited_run() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	INSERT INTO awaited_runs (id, user_id, site_id, procedure_id, started_at)
+	SELECT OLD.id, OLD.user_id, OLD.site_id, OLD.procedure_id, OLD.started_at
+	WHERE EXISTS (SELECT FROM results WHERE run_id = OLD.id AND user_id = OLD.user_id)
+	ON CONFLICT DO NOTHING;
+	RETURN NULL;
+END $$;--> statement-breakpoint
+CREATE TRIGGER runs_restore_awaited_run AFTER DELETE ON runs
+FOR EACH ROW EXECUTE FUNCTION restore_awaited_run();

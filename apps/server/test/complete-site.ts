@@ -1,14 +1,18 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 
 import { convertToDraft } from '@gaugewalk/domain/console/procedure-draft';
 import type { LightMyRequestResponse } from 'fastify';
 
-import { buildLog, buildNote, buildResult, buildRun, buildWorkOrder } from './builders';
 import { SESSION_COOKIE_NAME } from '../src/features/console-session/authentication';
+import { buildLog, buildNote, buildResult, buildRun, buildWorkOrder } from './builders';
 import { createConsoleClient } from './console-client';
 import { TEST_TIME } from './fake-clock';
 import { createJpeg, seedSite, TEST_PASSWORD } from './seed';
 import type { TestServer } from './start-server';
+
+/** Each fixture is a dump of the complete site under an earlier schema, with its responses. */
+export const FIXTURES_DIRECTORY = fileURLToPath(new URL('fixtures', import.meta.url));
 
 export interface CompleteSite {
   supervisorEmail: string;

@@ -4,8 +4,8 @@ import { isoTimestamp } from './columns';
 
 /**
  * The runs of which results have arrived but the run itself has not. Finding them in `results`
- * would read the whole table, so triggers maintain this one: an insert into `results` adds a row
- * and an insert into `runs` removes it (see the `awaited_run_triggers` migration).
+ * would read the whole table, so triggers maintain this one: an insert into `results` adds a row,
+ * an insert into `runs` removes it, and a delete restores it (see the end of the first migration).
  */
 export const awaitedRuns = pgTable(
   'awaited_runs',

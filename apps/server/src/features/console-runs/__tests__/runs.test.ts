@@ -97,6 +97,14 @@ describe('a run of which only results have arrived', () => {
     expect(await listRuns('status=awaited')).toEqual([]);
   });
 
+  it('is awaited again once the run is deleted, so that its results stay visible', async () => {
+    const { run } = await uploadRunWithResult();
+
+    await site.operator.delete(`/runs/${run.id}`);
+
+    expect(await listRuns('status=awaited')).toMatchObject([{ id: run.id }]);
+  });
+
   it('is no longer listed once its results are deleted', async () => {
     const result = buildResult(site.task);
     await site.upload('results', result);
