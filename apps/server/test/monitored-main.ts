@@ -1,6 +1,6 @@
 import '../src/main';
 
-const SAMPLE_INTERVAL_MS = 5;
+const SAMPLE_INTERVAL_MS = 20;
 
 // `resourceUsage().maxRSS` would be exact, but on Linux it starts at the parent's size.
 let peakMemoryBytes = 0;

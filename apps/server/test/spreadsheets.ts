@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import writeExcelFile, { type SheetData } from 'write-excel-file/node';
 
 /** A multipart body with `content` as its only file. */
 export function buildFileForm(content: string | Uint8Array): FormData {
@@ -6,6 +7,10 @@ export function buildFileForm(content: string | Uint8Array): FormData {
   const bytes = new Uint8Array(Buffer.from(content));
   form.append('file', new Blob([bytes]), 'spreadsheet');
   return form;
+}
+
+export function writeWorkbook(rows: SheetData): Promise<Buffer> {
+  return writeExcelFile(rows).toBuffer();
 }
 
 /** A workbook whose only sheet has `sheetData` as its XML content. */

@@ -2,6 +2,7 @@ import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
 import { SESSION_COOKIE_NAME } from '../../src/features/console-session/authentication';
 import type { RouteCase } from '../console-route-cases';
+import { encodePayload } from '../encode-payload';
 import { seedSite } from '../seed';
 import { dumpSiteRows } from '../site-rows';
 import type { TestServer } from '../test-server';
@@ -23,15 +24,15 @@ export async function createRouteClient(
   const { params = {}, query = {}, payload } = (await routeCase.prepare?.(site, testServer)) ?? {};
   const [method, path] = route.split(' ') as [InjectOptions['method'], string];
   const { token } = site.supervisor;
-  const content = await encodePayload(payload);
+  const content = payload && (await encodePayload(payload));
 
   return {
     validRequest: {
       params: Object.fromEntries(Object.entries(params).map(([name, value]) => [name, `${value}`])),
       query,
-      body: content.body,
+      body: content?.body,
       headers: {
-        ...content.headers,
+        ...content?.headers,
         authorization: `Bearer ${token}`,
         cookie: `${SESSION_COOKIE_NAME}=${token}`,
       },
@@ -44,17 +45,6 @@ export async function createRouteClient(
         payload: request.body,
       }),
     dumpRows: () => dumpSiteRows(testServer.database, site.site.id),
-  };
-}
-
-export async function encodePayload(
-  payload?: object,
-): Promise<Pick<RawRequest, 'headers' | 'body'>> {
-  if (payload === undefined) return { headers: {} };
-  const encoded = payload instanceof FormData ? new Response(payload) : Response.json(payload);
-  return {
-    headers: Object.fromEntries(encoded.headers),
-    body: Buffer.from(await encoded.arrayBuffer()),
   };
 }
 

@@ -8,9 +8,10 @@ import type { LightMyRequestResponse } from 'fastify';
 import { afterAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
+import { encodePayload } from '../../../test/encode-payload';
 import { applyMutation, createMutationArbitrary } from '../../../test/fuzzing/mutations';
 import { ROUTE_CASES } from '../../../test/fuzzing/route-cases';
-import { createRouteClient, encodePayload } from '../../../test/fuzzing/route-client';
+import { createRouteClient } from '../../../test/fuzzing/route-client';
 import { NESTED_ARRAY_JSON, NESTED_OBJECT_JSON } from '../../../test/fuzzing/values';
 import { buildFileForm, buildXlsx } from '../../../test/spreadsheets';
 import { setUpTestServer } from '../../../test/test-server';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import writeExcelFile, { type SheetData } from 'write-excel-file/node';
+import type { SheetData } from 'write-excel-file/node';
 
-import { buildXlsx } from '../../../../test/spreadsheets';
+import { buildXlsx, writeWorkbook } from '../../../../test/spreadsheets';
 import { ASSET_COLUMNS } from '../plan-asset-import';
 import { readTable } from '../spreadsheet/read-table';
 
@@ -17,7 +17,7 @@ async function readCells(content: string | Buffer) {
 }
 
 function writeXlsx(...rows: SheetData): Promise<Buffer> {
-  return writeExcelFile([['Tag', 'Name'], ...rows]).toBuffer();
+  return writeWorkbook([['Tag', 'Name'], ...rows]);
 }
 
 describe('a CSV file', () => {

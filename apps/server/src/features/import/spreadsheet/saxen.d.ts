@@ -8,6 +8,7 @@ declare module 'saxen' {
 
   export class Parser {
     on(event: 'openTag', listener: OpenTagListener): this;
+    on(event: 'closeTag', listener: () => void): this;
     parse(xml: string): void;
   }
 }

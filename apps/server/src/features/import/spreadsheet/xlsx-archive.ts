@@ -15,6 +15,7 @@ import {
 const MAX_INFLATED_BYTES = 24 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 1000;
 const MAX_ELEMENT_COUNT = 1_200_000;
+const MAX_ELEMENT_DEPTH = 100;
 /** Deflate expands at most about 1,000 times, so one chunk inflates to at most 4 MB. */
 const CHUNK_BYTES = 4096;
 
@@ -87,8 +88,12 @@ export function visitElements(
   visit: (name: string, getAttributes: () => Attributes, isSelfClosing: boolean) => void,
 ): void {
   if (part === undefined) return;
+  let depth = 0;
   new Parser()
+    .on('closeTag', () => (depth -= 1))
     .on('openTag', (name, getRawAttributes, decodeEntities, isSelfClosing) => {
+      depth += 1;
+      if (depth > MAX_ELEMENT_DEPTH) throw new Error(`XML depth exceeds ${MAX_ELEMENT_DEPTH}`);
       const getAttributes = (): Attributes => {
         const attributes: Attributes = {};
         for (const [key, value] of Object.entries(getRawAttributes())) {
