@@ -12,6 +12,7 @@ import type { Clock } from './clock';
 import { consoleApi } from './console-api';
 import { createDatabase, type Database } from './database/database';
 import { consolePages } from './features/console-base/pages';
+import { type FindSessionUser, prepareSessionLookup } from './features/sessions/queries';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { CONSOLE_DIRECTORY } from './paths';
 import { syncApi } from './sync-api';
@@ -40,6 +41,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     database: Database;
     clock: Clock;
+    findSessionUser: FindSessionUser;
   }
 }
 
@@ -59,6 +61,7 @@ export async function buildServer({
   });
   server.decorate('database', createDatabase(pool));
   server.decorate('clock', clock);
+  server.decorate('findSessionUser', prepareSessionLookup(server.database));
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

@@ -4,7 +4,6 @@ import { differenceInSeconds } from 'date-fns';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { createApiError } from '../../errors';
-import { findSessionUser } from '../sessions/queries';
 
 /** Browsers accept the `__Host-` prefix only from this exact host, never from a subdomain. */
 export const SESSION_COOKIE_NAME = '__Host-gaugewalk_session';
@@ -34,8 +33,8 @@ export function clearSessionCookie(reply: FastifyReply): void {
 
 export async function findCookieUser(request: FastifyRequest): Promise<User | undefined> {
   const token = request.cookies[SESSION_COOKIE_NAME];
-  const { database, clock } = request.server;
-  return token === undefined ? undefined : findSessionUser(database, token, clock.now());
+  const { findSessionUser, clock } = request.server;
+  return token === undefined ? undefined : findSessionUser(token, clock.now());
 }
 
 export async function requireSupervisor(request: FastifyRequest): Promise<void> {

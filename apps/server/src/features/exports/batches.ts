@@ -18,7 +18,8 @@ import type { SiteSettings } from '../sites/queries';
 import type { ExportedResult, ExportedWorkOrder } from './columns';
 import { iteratePages } from './csv';
 
-const ROWS_PER_BATCH = 500;
+/** Small enough for a batch to be collected from the young generation, which keeps memory flat. */
+const ROWS_PER_BATCH = 200;
 const RUNS_PER_BATCH = 20;
 
 /** Yields the results of the matching runs, newest run first, then those of awaited runs. */

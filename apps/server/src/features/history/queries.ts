@@ -7,7 +7,7 @@ import { results, taskVersions, users } from '../../database/schema';
 import type { PageContent, PageRequest } from '../downloads/download-route';
 import { attachNotes } from '../notes/queries';
 
-export const TASKS_PER_PAGE = 100;
+export const TASKS_PER_PAGE = 50;
 
 export async function getHistoryItems(database: Queryable, ids: string[]): Promise<HistoryItem[]> {
   const rows = await database

@@ -67,6 +67,8 @@ export const resultRoutes: FastifyPluginAsyncZod = async (server) => {
     {
       // The answer repeats ids that were just validated, so parsing it again would only cost time.
       serializerCompiler: () => JSON.stringify,
+      // It is at most 11 KB of random ids, of which compression would save little.
+      compress: false,
       schema: {
         summary: 'Upload a batch of results',
         body: batchSchema,

@@ -2,7 +2,6 @@ import type { User } from '@gaugewalk/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { createApiError } from '../../errors';
-import { findSessionUser } from './queries';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -23,11 +22,7 @@ export function getBearerToken(request: FastifyRequest): string {
 export function requireBearerToken(server: FastifyInstance): void {
   server.decorateRequest('author');
   server.addHook('onRequest', async (request) => {
-    const user = await findSessionUser(
-      server.database,
-      getBearerToken(request),
-      server.clock.now(),
-    );
+    const user = await server.findSessionUser(getBearerToken(request), server.clock.now());
     if (user === undefined) {
       throw createApiError('unauthenticated', 'The token is unknown, expired or revoked');
     }

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import type { Session, User } from '@gaugewalk/domain';
 import { addHours } from 'date-fns';
-import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/database';
 import { sessions, users } from '../../database/schema';
@@ -28,23 +28,26 @@ export async function createSession(database: Queryable, user: User, now: Date):
 }
 
 /** Returns undefined for an unknown or expired token, and for a deactivated user. */
-export async function findSessionUser(
-  database: Queryable,
-  token: string,
-  now: Date,
-): Promise<User | undefined> {
-  const [user] = await database
+export type FindSessionUser = (token: string, now: Date) => Promise<User | undefined>;
+
+/** Every request runs this query, so it is built once and planned once per connection. */
+export function prepareSessionLookup(database: Queryable): FindSessionUser {
+  const query = database
     .select(userColumns)
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
     .where(
       and(
-        eq(sessions.token_hash, computeSha256(token)),
-        gt(sessions.expires_at, now.toISOString()),
+        eq(sessions.token_hash, sql.placeholder('tokenHash')),
+        gt(sessions.expires_at, sql.placeholder('now')),
         isNull(users.deactivated_at),
       ),
-    );
-  return user;
+    )
+    .prepare('find_session_user');
+  return async (token, now) => {
+    const [user] = await query.execute({ tokenHash: computeSha256(token), now: now.toISOString() });
+    return user;
+  };
 }
 
 export async function revokeSession(database: Queryable, token: string): Promise<void> {
