@@ -3,7 +3,11 @@ import { consoleSessionSchema } from '@gaugewalk/domain/console/session';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { createApiError } from '../../errors';
-import { createVerifiedSession, verifyCredentials } from '../sessions/credentials';
+import {
+  createVerifiedSession,
+  MAX_LOGINS_PER_MINUTE,
+  verifyCredentials,
+} from '../sessions/credentials';
 import { revokeSession } from '../sessions/queries';
 import { getSite } from '../sites/queries';
 import {
@@ -27,15 +31,19 @@ export const consoleSessionRoutes: FastifyPluginAsyncZod = async (server) => {
     },
   );
 
-  server.post('/session', { schema: { body: credentialsSchema } }, async (request, reply) => {
-    const account = await verifyCredentials(database, request.body, clock.now());
-    const { role } = account.user;
-    if (role !== 'supervisor') {
-      throw createApiError('supervisor_required', `Expected role supervisor, received ${role}`);
-    }
-    setSessionCookie(reply, await createVerifiedSession(database, account, clock.now()));
-    return reply.status(204).send();
-  });
+  server.post(
+    '/session',
+    { config: { rateLimit: { max: MAX_LOGINS_PER_MINUTE } }, schema: { body: credentialsSchema } },
+    async (request, reply) => {
+      const account = await verifyCredentials(database, request.body, clock.now());
+      const { role } = account.user;
+      if (role !== 'supervisor') {
+        throw createApiError('supervisor_required', `Expected role supervisor, received ${role}`);
+      }
+      setSessionCookie(reply, await createVerifiedSession(database, account, clock.now()));
+      return reply.status(204).send();
+    },
+  );
 
   server.delete('/session', async (request, reply) => {
     const token = request.cookies[SESSION_COOKIE_NAME];

@@ -11,6 +11,8 @@ import { computeSha256, createSession } from './queries';
 
 export const MAX_LOGIN_ATTEMPT_COUNT = 10;
 export const LOGIN_WINDOW_MINUTES = 15;
+/** Bounds the hashing work for one IP address, and admits a whole shift signing in at once. */
+export const MAX_LOGINS_PER_MINUTE = 600;
 
 interface VerifiedAccount {
   user: User;

@@ -4,11 +4,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ignoreRequestBodies } from '../../http/ignore-bodies';
 import { ERROR_RESPONSES, NO_CONTENT_RESPONSE } from '../../http/schemas';
 import { getBearerToken } from './authentication';
-import { createVerifiedSession, verifyCredentials } from './credentials';
+import { createVerifiedSession, MAX_LOGINS_PER_MINUTE, verifyCredentials } from './credentials';
 import { revokeSession } from './queries';
-
-/** Bounds the hashing work for one IP address, and admits a whole shift signing in at once. */
-const MAX_LOGINS_PER_MINUTE = 600;
 
 export const loginRoutes: FastifyPluginAsyncZod = async (server) => {
   server.post(

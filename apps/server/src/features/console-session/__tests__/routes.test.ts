@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createConsoleClient } from '../../../../test/console-client';
 import { seedSite, TEST_PASSWORD } from '../../../../test/seed';
 import { setUpTestServer } from '../../../../test/test-server';
+import { MAX_LOGINS_PER_MINUTE } from '../../sessions/credentials';
 
 const testServer = await setUpTestServer();
 const anonymousClient = createConsoleClient(testServer);
@@ -30,6 +31,17 @@ describe('POST /session', () => {
 
     expect(response.json().code).toBe('supervisor_required');
     expect(response.cookies).toEqual([]);
+  });
+
+  it('answers 429 to an address that exceeds the sign-in rate', async () => {
+    const request = { method: 'POST', url: '/session', remoteAddress: '192.0.2.1' } as const;
+    await Promise.all(
+      Array.from({ length: MAX_LOGINS_PER_MINUTE }, () => anonymousClient.send(request)),
+    );
+
+    const response = await anonymousClient.send(request);
+
+    expect(response.json().code).toBe('rate_limited');
   });
 
   it('refuses a wrong password', async () => {
