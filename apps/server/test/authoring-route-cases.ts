@@ -1,4 +1,4 @@
-import { convertToDraft } from '@gaugewalk/domain/console/procedure-draft';
+import { convertToDraft } from '@gaugewalk/domain/console/procedure-conversion';
 
 import type { RouteCase } from './console-route-cases';
 import type { TestSite } from './seed';

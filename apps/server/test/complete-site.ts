@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
-import { convertToDraft } from '@gaugewalk/domain/console/procedure-draft';
+import { convertToDraft } from '@gaugewalk/domain/console/procedure-conversion';
 import type { LightMyRequestResponse } from 'fastify';
 
 import { SESSION_COOKIE_NAME } from '../src/features/console-session/authentication';

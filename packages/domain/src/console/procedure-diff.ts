@@ -3,20 +3,15 @@ import { z } from 'zod';
 import { INPUT_TYPE_LABELS } from '../display/labels';
 import { formatCount } from '../display/values';
 import type { Asset, Procedure } from '../schemas/procedure';
+import { convertToDraft } from './procedure-conversion';
 import {
   describeAnswers,
   describeCondition,
   describeSchedule,
   describeScheduleWindow,
 } from './procedure-descriptions';
-import {
-  convertToDraft,
-  indexById,
-  normalizeDraft,
-  type DraftNode,
-  type DraftTask,
-  type ProcedureDraft,
-} from './procedure-draft';
+import { indexById, type DraftNode, type DraftTask, type ProcedureDraft } from './procedure-draft';
+import { normalizeDraft } from './procedure-normalization';
 
 const fieldChangeSchema = z.object({
   label: z.string(),

@@ -1,18 +1,16 @@
 import { MAX_NAME_LENGTH } from '../constants';
 import { parseReading } from '../rules/reading';
 import { scheduleSchema, type Asset } from '../schemas/procedure';
+import { convertToPublishedSchedule } from './procedure-conversion';
 import {
-  canBeOutOfLimit,
-  convertToPublishedSchedule,
   countTasks,
-  getAnswerValues,
   MAX_TASKS_PER_PROCEDURE,
-  normalizeDraft,
   type DraftNode,
   type DraftSchedule,
   type DraftTask,
   type ProcedureDraft,
 } from './procedure-draft';
+import { canBeOutOfLimit, getAnswerValues, normalizeDraft } from './procedure-normalization';
 
 export const MAX_CODE_LENGTH = 40;
 const MAX_PROMPT_LENGTH = 300;

@@ -1,10 +1,8 @@
 import { formatLimits, type InputType } from '@gaugewalk/domain';
+import { convertToPublishedTask } from '@gaugewalk/domain/console/procedure-conversion';
 import { describeAnswers } from '@gaugewalk/domain/console/procedure-descriptions';
-import {
-  convertToPublishedTask,
-  normalizeTask,
-  type DraftTask,
-} from '@gaugewalk/domain/console/procedure-draft';
+import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
+import { normalizeTask } from '@gaugewalk/domain/console/procedure-normalization';
 import {
   mdiBarcodeScan,
   mdiFormatListBulleted,

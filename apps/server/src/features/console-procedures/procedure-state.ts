@@ -1,5 +1,6 @@
 import type { Asset } from '@gaugewalk/domain';
-import { convertToDraft, getAssetIds } from '@gaugewalk/domain/console/procedure-draft';
+import { convertToDraft } from '@gaugewalk/domain/console/procedure-conversion';
+import { getAssetIds } from '@gaugewalk/domain/console/procedure-draft';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 

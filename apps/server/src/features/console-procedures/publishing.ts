@@ -3,10 +3,9 @@ import {
   convertToDraft,
   convertToPublishedSchedule,
   convertToPublishedTask,
-  getAssetIds,
-  indexById,
-  normalizeDraft,
-} from '@gaugewalk/domain/console/procedure-draft';
+} from '@gaugewalk/domain/console/procedure-conversion';
+import { getAssetIds, indexById } from '@gaugewalk/domain/console/procedure-draft';
+import { normalizeDraft } from '@gaugewalk/domain/console/procedure-normalization';
 import { validateDraft } from '@gaugewalk/domain/console/procedure-validation';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
 import { and, ne } from 'drizzle-orm';

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ProcedureImport } from '@gaugewalk/domain/console/import';
+import { convertToDraft } from '@gaugewalk/domain/console/procedure-conversion';
 import { diffDrafts } from '@gaugewalk/domain/console/procedure-diff';
-import {
-  convertToDraft,
-  normalizeDraft,
-  type ProcedureDraft,
-} from '@gaugewalk/domain/console/procedure-draft';
+import type { ProcedureDraft } from '@gaugewalk/domain/console/procedure-draft';
+import { normalizeDraft } from '@gaugewalk/domain/console/procedure-normalization';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
 
 import type { Queryable } from '../../database/database';

@@ -1,4 +1,4 @@
-import { formatPlainDecimal } from '@gaugewalk/domain/console/procedure-draft';
+import { formatRoundedDecimal } from '@gaugewalk/domain/console/procedure-normalization';
 
 import type { ProcedureCells, ProcedureColumnKey, ReportError } from './procedure-columns';
 import type { Table } from './spreadsheet/read-table';
@@ -16,7 +16,7 @@ const LIMIT_KEYS = ['min', 'max'] as const;
 /** Rewrites a spreadsheet's notations as a reading. `validateDraft` judges the result. */
 export function parseLimit(cell = '', unit = ''): string {
   const text = unit.startsWith('%') ? cell.replace(/\s*%$/, '') : cell;
-  if (EXPONENT_PATTERN.test(text)) return formatPlainDecimal(Number(text.replace(',', '.')));
+  if (EXPONENT_PATTERN.test(text)) return formatRoundedDecimal(Number(text.replace(',', '.')));
   const grouping = GROUPED_PATTERNS.find(({ pattern }) => pattern.test(text));
   if (grouping === undefined) return text;
   return text.replace(grouping.separator, '').replace(',', '.');

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { INPUT_TYPE_LABELS, type InputType, type VisibilityCondition } from '@gaugewalk/domain';
-import {
-  getAnswerValues,
-  MAX_LIST_LENGTH,
-  type DraftTask,
-} from '@gaugewalk/domain/console/procedure-draft';
+import { MAX_LIST_LENGTH, type DraftTask } from '@gaugewalk/domain/console/procedure-draft';
+import { getAnswerValues } from '@gaugewalk/domain/console/procedure-normalization';
 
 import { parseLimit } from './parse-limit';
 import {

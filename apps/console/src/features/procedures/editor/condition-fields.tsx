@@ -1,10 +1,10 @@
 import type { VisibilityCondition } from '@gaugewalk/domain';
 import { describeAnswer } from '@gaugewalk/domain/console/procedure-descriptions';
+import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
 import {
   canBeOutOfLimit,
   getAnswerValues,
-  type DraftTask,
-} from '@gaugewalk/domain/console/procedure-draft';
+} from '@gaugewalk/domain/console/procedure-normalization';
 import type { ReactNode } from 'react';
 
 import { SelectField, type SelectOption } from '../../../components/fields';

@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 
-import { formatPlainDecimal } from '@gaugewalk/domain/console/procedure-draft';
+import { formatRoundedDecimal } from '@gaugewalk/domain/console/procedure-normalization';
 import { zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/universal';
 
@@ -64,7 +64,7 @@ async function readFirstSheet(file: Uint8Array): Promise<string[][]> {
 }
 
 function formatCell(value: unknown): string {
-  if (typeof value === 'number') return formatPlainDecimal(value);
+  if (typeof value === 'number') return formatRoundedDecimal(value);
   if (!(value instanceof Date)) return String(value ?? '');
 
   // A time of day is stored as a date before 1905, and may be a millisecond short.
@@ -76,7 +76,7 @@ function formatCell(value: unknown): string {
 
 /** Applies the two formats that change what a number means: `0012` for 12 and `85%` for 0.85. */
 function applyNumberFormat(text: string, format: string): string {
-  if (format.endsWith('%')) return `${formatPlainDecimal(Number(text) * 100)}%`;
+  if (format.endsWith('%')) return `${formatRoundedDecimal(Number(text) * 100)}%`;
   const isPadded = ZERO_PADDED_FORMAT.test(format) && /^\d+$/.test(text);
   return isPadded ? text.padStart(format.length, '0') : text;
 }
