@@ -2,8 +2,8 @@ import {
   buildHandover,
   detectDrift,
   getActiveRuns,
+  getComparableResults,
   getDueStatus,
-  getRecentReadings,
   getRunProgress,
   isValidResultValue,
   logCategorySchema,
@@ -139,7 +139,10 @@ describe.each(['2027-03-29T02:00:30', '2027-07-10T15:20:00'])('loadDemoSite at %
       getProcedure('PR-101', 3).nodes.filter(({ title }) => title === 'P-12 motor'),
     );
     const task = getOnlyRow(node.tasks.filter(({ unit }) => unit === '°C'));
-    const readings = getRecentReadings(demo.results.filter(({ task_id }) => task_id === task.id));
+    const items = demo.results
+      .filter(({ task_id }) => task_id === task.id)
+      .map((result) => ({ ...result, unit: task.unit }));
+    const readings = getComparableResults(task, items).map(({ value }) => value);
     expect(detectDrift(task, readings)?.limit).toBe('max');
   });
 

@@ -29,27 +29,13 @@ export function getCountedResults<Result extends PastResult>(results: readonly R
   return sortNewestFirst(countedResults, (result) => result.recorded_at);
 }
 
-/**
- * Returns the latest numeric values that count among the results of one task, oldest first.
- * Values from a version in which the task was not a number are left out.
- */
-export function getRecentReadings(results: readonly PastResult[]): string[] {
-  return getLatestNumericResults(getCountedResults(results)).map((result) => result.value);
-}
-
-/** The results behind `getRecentReadings`, without those in a unit other than `task.unit`. */
+/** Returns the latest counted results that are numeric and in `task.unit`, oldest first. */
 export function getComparableResults<Result extends PastResult & Pick<HistoryItem, 'unit'>>(
   task: Pick<Task, 'unit'>,
   results: readonly Result[],
 ): Result[] {
-  return getLatestNumericResults(
-    getCountedResults(results).filter((result) => result.unit === task.unit),
-  );
-}
-
-function getLatestNumericResults<Result extends PastResult>(newestFirst: Result[]): Result[] {
-  return newestFirst
-    .filter((result) => isPlainDecimal(result.value))
+  return getCountedResults(results)
+    .filter((result) => result.unit === task.unit && isPlainDecimal(result.value))
     .slice(0, HISTORY_RESULTS_PER_TASK)
     .reverse();
 }

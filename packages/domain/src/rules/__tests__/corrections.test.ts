@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { excludeCorrectedResults, indexEffectiveResults } from '../corrections';
-import { getRecentReadings } from '../recent-readings';
 import { buildResult } from './builders';
 
 const original = buildResult({ id: 'original', value: '465' });
@@ -21,30 +20,5 @@ describe('excludeCorrectedResults', () => {
 describe('indexEffectiveResults', () => {
   it('maps a task to its correction when the original comes last', () => {
     expect(indexEffectiveResults([correction, original]).get('task')).toBe(correction);
-  });
-});
-
-describe('getRecentReadings', () => {
-  it('uses a correction instead of its original', () => {
-    expect(getRecentReadings([original, correction])).toEqual(['46.5']);
-  });
-
-  it.each([{ skipped: true, value: '' }, { not_applicable: true }, { value: 'Dry' }])(
-    'leaves out a result with %j',
-    (overrides) => {
-      expect(getRecentReadings([buildResult(overrides)])).toEqual([]);
-    },
-  );
-
-  it('returns the latest 20 values, oldest first', () => {
-    const days = Array.from({ length: 25 }, (_, index) => index + 1);
-    const results = days.map((day) =>
-      buildResult({
-        id: `${day}`,
-        value: `${day}`,
-        recorded_at: new Date(Date.UTC(2027, 0, day)).toISOString(),
-      }),
-    );
-    expect(getRecentReadings(results)).toEqual(days.slice(5).map(String));
   });
 });

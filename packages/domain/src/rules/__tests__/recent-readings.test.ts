@@ -19,11 +19,41 @@ describe('getCountedResults', () => {
 });
 
 describe('getComparableResults', () => {
+  function getComparableValues(results: ReturnType<typeof buildResult>[]): string[] {
+    const items = results.map((result) => ({ ...result, unit: 'psi' }));
+    return getComparableResults({ unit: 'psi' }, items).map(({ value }) => value);
+  }
+
   it("leaves out a reading in a unit other than the task's", () => {
     const results = [
       { ...buildResult({ id: 'bar' }), unit: 'bar' },
       { ...buildResult({ id: 'psi' }), unit: 'psi' },
     ];
     expect(getComparableResults({ unit: 'psi' }, results).map(({ id }) => id)).toEqual(['psi']);
+  });
+
+  it('uses a correction instead of its original', () => {
+    const original = buildResult({ id: 'original', value: '465' });
+    const correction = buildResult({ id: 'correction', corrected_result_id: 'original' });
+    expect(getComparableValues([original, correction])).toEqual(['46.5']);
+  });
+
+  it.each([{ skipped: true, value: '' }, { not_applicable: true }, { value: 'Dry' }])(
+    'leaves out a result with %j',
+    (overrides) => {
+      expect(getComparableValues([buildResult(overrides)])).toEqual([]);
+    },
+  );
+
+  it('returns the latest 20 values, oldest first', () => {
+    const days = Array.from({ length: 25 }, (_, index) => index + 1);
+    const results = days.map((day) =>
+      buildResult({
+        id: `${day}`,
+        value: `${day}`,
+        recorded_at: new Date(Date.UTC(2027, 0, day)).toISOString(),
+      }),
+    );
+    expect(getComparableValues(results)).toEqual(days.slice(5).map(String));
   });
 });
