@@ -8,8 +8,9 @@ import { CellText } from '../../components/table';
 import { useToast } from '../../components/toast';
 import { CommentDialog } from '../review/comment-dialog';
 import { joinDetails } from '../review/format';
+import { isOpenException } from '../review/open-exception';
 import { ResultValue } from '../review/result-value';
-import { ExceptionStatus, isOpenException } from './exception-status';
+import { ExceptionStatus } from './exception-status';
 
 interface AcknowledgeDialogProps {
   exception: ExceptionDetail;

@@ -10,6 +10,7 @@ import { QueryState } from '../../components/states';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { NoteList } from '../review/annotation';
 import { joinDetails } from '../review/format';
+import { isOpenException } from '../review/open-exception';
 import { AUTO_REFRESH } from '../review/refresh';
 import { ResultValue } from '../review/result-value';
 import { DetailPanel } from '../review/split-view';
@@ -18,7 +19,7 @@ import { WrongClockBanner } from '../review/wrong-clock';
 import { UNLOCK_PHRASES } from '../runs/run-labels';
 import { TrendChart } from '../trends/trend-chart';
 import { AcknowledgeDialog } from './acknowledge-dialog';
-import { ExceptionStatus, isOpenException } from './exception-status';
+import { ExceptionStatus } from './exception-status';
 
 const RECENT_ANSWER_COUNT = 6;
 

@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/banner';
 import { useSiteTime } from '../../hooks/use-site-time';
-
-export function isOpenException(result: ExceptionDetail): boolean {
-  const isException = result.out_of_limit || result.skipped;
-  return isException && !result.corrected && !result.not_applicable && !result.acknowledged_at;
-}
+import { isOpenException } from '../review/open-exception';
 
 /** Says why a result needs no review, and nothing if it does. */
 export function ExceptionStatus({ exception }: { exception: ExceptionDetail }): ReactNode {

@@ -12,6 +12,7 @@ import { Link } from 'react-router';
 import { Badge } from '../../components/badge';
 import { Annotation } from '../review/annotation';
 import { joinDetails } from '../review/format';
+import { isOpenException } from '../review/open-exception';
 import { ResultValue } from '../review/result-value';
 import { WrongClockBadge } from '../review/wrong-clock';
 import type { TaskReport } from './run-report';
@@ -58,20 +59,15 @@ export function TaskRow({ run, report }: TaskRowProps): ReactNode {
           {result && formatRunTime(result.recorded_at)}
         </div>
       </div>
-      <TaskTrail run={run} report={report} />
+      <TaskAnnotations run={run} report={report} />
     </li>
   );
 }
 
-/** Everything else that happened to the task: notes, earlier values, edits and its review. */
-function TaskTrail({ run, report }: TaskRowProps): ReactNode {
+/** The task’s notes, earlier values, edits and review. */
+function TaskAnnotations({ run, report }: TaskRowProps): ReactNode {
   const formatRunTime = useRunTime(run);
   const { task, status, result, earlierResults, changes } = report;
-  const isOpenException =
-    result &&
-    (result.out_of_limit || result.skipped) &&
-    !result.acknowledged_at &&
-    status !== 'not_applicable';
 
   return (
     <div className="mt-2 flex flex-col gap-2 border-l-2 pl-3 empty:hidden">
@@ -96,7 +92,7 @@ function TaskTrail({ run, report }: TaskRowProps): ReactNode {
           text={`Was: ${formatOldContent(task, change)}`}
         />
       ))}
-      {isOpenException && (
+      {result && isOpenException(result) && (
         <p className="text-muted-foreground text-sm font-semibold">
           Not yet acknowledged
           <Link to={`/exceptions?id=${result.id}`} className="link ml-2 underline print:hidden">

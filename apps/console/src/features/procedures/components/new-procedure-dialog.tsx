@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
-import { hasErrorCode, requestJson } from '../../../api/client';
+import { requestJson } from '../../../api/client';
+import { omitFieldError, setFieldError } from '../../../api/field-errors';
 import { TextField } from '../../../components/fields';
 import { FormDialog } from '../../../components/form-dialog';
 
@@ -19,9 +20,7 @@ export function NewProcedureDialog({ onClose }: { onClose: () => void }): ReactN
   const creation = useMutation({
     mutationFn: (input: NewProcedure) => requestJson(idParamsSchema, 'POST', '/procedures', input),
     onSuccess: ({ id }) => navigate(`/procedures/${id}/edit`),
-    onError: (error) => {
-      if (hasErrorCode(error, 'procedure_code_taken')) setError('code', { message: error.message });
-    },
+    onError: (error) => setFieldError(setError, error, 'procedure_code_taken', 'code'),
   });
 
   return (
@@ -32,7 +31,7 @@ export function NewProcedureDialog({ onClose }: { onClose: () => void }): ReactN
       onSubmit={handleSubmit((input) => creation.mutate(input))}
       isDirty={formState.isDirty}
       isPending={creation.isPending}
-      error={hasErrorCode(creation.error, 'procedure_code_taken') ? null : creation.error}
+      error={omitFieldError(creation.error, 'procedure_code_taken')}
       onClose={onClose}
     >
       <TextField

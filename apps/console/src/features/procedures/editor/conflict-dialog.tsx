@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/button';
 import { Dialog } from '../../../components/dialog';
 import { ChangeList } from '../components/change-list';
-import { StickyBanner } from './save-status';
+import { StickyBanner } from './sticky-banner';
 import type { DraftConflict } from './use-draft';
 
 /** Closing it decides nothing: saving stays paused and a banner leads back to it. */

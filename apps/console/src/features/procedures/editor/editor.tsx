@@ -15,9 +15,11 @@ import { createId } from './list-edits';
 import { NodeForm } from './node-form';
 import { Outline } from './outline';
 import { PublishDialog } from './publish-dialog';
-import { SaveErrorBanner, SaveStatus, UnsavedChangesGuard } from './save-status';
+import { SaveErrorBanner } from './save-error-banner';
+import { SaveStatus } from './save-status';
 import { getFieldErrors, isIssueVisible, type Selection } from './selection';
 import { TaskList } from './task-list';
+import { UnsavedChangesGuard } from './unsaved-changes-guard';
 import { useDraft } from './use-draft';
 
 export function Editor({ initialState }: { initialState: ProcedureState }): ReactNode {
