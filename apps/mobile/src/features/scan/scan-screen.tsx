@@ -91,9 +91,8 @@ function NodeScanner({ procedure, nodes, target }: NodeScannerProps): ReactNode 
           onClose={closeChoice}
         />
       )}
-      {nodeId && (
+      {nodeId && isSkipping && (
         <SkipNodeSheet
-          visible={isSkipping}
           runId={runId}
           nodeId={nodeId}
           onClose={() => setIsSkipping(false)}

@@ -3,29 +3,39 @@ import { ReasonSheet } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, useCommand } from '../../../shell';
-import { selectRunProgress, skipNode } from '../../../state';
+import {
+  selectRunProgress,
+  selectUnsavedInputs,
+  skipNode,
+  type UnsavedInput,
+} from '../../../state';
 
 const SKIP_REASONS = ['Out of service', 'Can’t reach it', 'Not safe to enter', 'Locked out'];
 
+function formatDiscardWarning({ task }: UnsavedInput): string {
+  return `What you typed for “${task.prompt}” will be lost. To keep it, tap Next on that task first.`;
+}
+
 interface SkipNodeSheetProps {
-  visible: boolean;
   runId: string;
   nodeId: string;
   onClose(): void;
   /** Called after `onClose`, once the skipped results are saved. */
-  onSkipped?(): void;
+  onSkipped(): void;
 }
 
-export function SkipNodeSheet(props: SkipNodeSheetProps): ReactNode {
-  return props.visible ? <OpenSkipNodeSheet {...props} /> : null;
-}
-
-function OpenSkipNodeSheet({ runId, nodeId, onClose, onSkipped }: SkipNodeSheetProps): ReactNode {
+export function SkipNodeSheet({
+  runId,
+  nodeId,
+  onClose,
+  onSkipped,
+}: SkipNodeSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const command = useCommand();
   const progress = useAppSelector((state) =>
     selectRunProgress(state, runId)?.nodes.find(({ node }) => node.id === nodeId),
   );
+  const unsavedInputs = useAppSelector((state) => selectUnsavedInputs(state, runId));
   if (!progress) return null;
 
   function submitReason(reason: string): void {
@@ -33,17 +43,23 @@ function OpenSkipNodeSheet({ runId, nodeId, onClose, onSkipped }: SkipNodeSheetP
       () => dispatch(skipNode({ runId, nodeId, reason })),
       () => {
         onClose();
-        onSkipped?.();
+        onSkipped();
       },
     );
   }
 
-  const openCount = progress.tasks.filter(({ status }) => status === 'open').length;
+  const openTaskIds = progress.tasks
+    .filter(({ status }) => status === 'open')
+    .map(({ task }) => task.id);
+  const messageLines = [
+    `${formatCount(openTaskIds.length, 'open task')} will be marked as skipped, with your reason as the note.`,
+    ...unsavedInputs.filter(({ task }) => openTaskIds.includes(task.id)).map(formatDiscardWarning),
+  ];
   return (
     <ReasonSheet
       visible
       title={`Skip ${progress.node.title}`}
-      message={`${formatCount(openCount, 'open task')} will be marked as skipped, with your reason as the note.`}
+      message={messageLines.join('\n\n')}
       reasons={SKIP_REASONS}
       submitLabel="Skip node"
       loading={command.isRunning}

@@ -102,6 +102,14 @@ describe('Skip', () => {
     expect([app.getStatus(0), app.getStatus(1)]).toEqual(['skipped', 'skipped']);
   });
 
+  it('warns before it skips a node that has a typed reading', async () => {
+    const app = await renderTaskEntry();
+    await typeReading('45');
+    await app.tap('Skip');
+    await app.tap(/The rest of P-12 inlet/);
+    expect(screen.getByText(/What you typed for “.+” will be lost/)).toBeOnTheScreen();
+  });
+
   it('does not let its reason stand as the note of a later out-of-limit reading', async () => {
     const app = await renderTaskEntry();
     await skipRequiredTask(app);

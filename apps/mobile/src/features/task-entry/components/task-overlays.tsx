@@ -75,7 +75,6 @@ export function TaskOverlays({
     case 'skip_node':
       return (
         <SkipNodeSheet
-          visible
           runId={runId}
           nodeId={progress.node.id}
           onClose={closeOverlay}
