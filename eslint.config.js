@@ -32,11 +32,19 @@ function restrictImports(files, ...patterns) {
   };
 }
 
+/** The directories of apps/mobile/src, from the highest layer to the lowest. */
+const PHONE_LAYERS = ['features', 'components', 'shell', 'session', 'sync', 'state'];
+
 function forbidLayers(...layers) {
   return {
-    group: layers.map((layer) => `**/${layer}/**`),
-    message: 'Imports point one way: routes, features, state and sync, api, storage and device.',
+    // The first pattern matches an import of the layer's index file.
+    group: layers.flatMap((layer) => [`../**/${layer}`, `../**/${layer}/**`]),
+    message: `Imports point one way: routes, ${PHONE_LAYERS.join(', ')}, then api, storage and device.`,
   };
+}
+
+function forbidLayersAbove(layer) {
+  return forbidLayers(...PHONE_LAYERS.slice(0, PHONE_LAYERS.indexOf(layer)));
 }
 
 module.exports = defineConfig([
@@ -71,13 +79,22 @@ module.exports = defineConfig([
   },
   restrictImports(['apps/**', 'packages/**']),
   restrictImports(['packages/domain/**'], REACT_IMPORTS),
-  restrictImports(['apps/mobile/app/**'], forbidLayers('state', 'sync', 'api', 'storage')),
-  restrictImports(['apps/mobile/src/{state,sync}/**'], REACT_IMPORTS, forbidLayers('features')),
+  restrictImports(
+    ['apps/mobile/app/**'],
+    forbidLayers('session', 'sync', 'state', 'api', 'storage'),
+  ),
+  restrictImports(['apps/mobile/src/features/**'], forbidLayers('storage')),
+  ...['components', 'shell'].map((layer) =>
+    restrictImports([`apps/mobile/src/${layer}/**`], forbidLayersAbove(layer)),
+  ),
+  ...['session', 'sync', 'state'].map((layer) =>
+    restrictImports([`apps/mobile/src/${layer}/**`], REACT_IMPORTS, forbidLayersAbove(layer)),
+  ),
   restrictImports(
     ['apps/mobile/src/{api,storage}/**'],
     REACT_IMPORTS,
-    forbidLayers('features', 'state', 'sync'),
+    forbidLayers(...PHONE_LAYERS),
   ),
-  restrictImports(['apps/mobile/src/device/**'], forbidLayers('features', 'state', 'sync')),
+  restrictImports(['apps/mobile/src/device/**'], forbidLayers(...PHONE_LAYERS)),
   prettierConfig,
 ]);
