@@ -1,13 +1,5 @@
-import { router } from 'expo-router';
-
-import { useAppDispatch, useCommand } from '../../shell';
-import {
-  type Command,
-  type CommandError,
-  type LogView,
-  openEditDraft,
-  openLogDraft,
-} from '../../state';
+import { type CommandError, type LogView, openEditDraft, openLogDraft } from '../../state';
+import { useOpenEditor } from '../drafts/use-open-editor';
 
 interface LogEditorOpener {
   error: CommandError | null;
@@ -20,15 +12,7 @@ interface LogEditorOpener {
 }
 
 export function useOpenLogEditor(): LogEditorOpener {
-  const dispatch = useAppDispatch();
-  const { run, error } = useCommand();
-
-  function openEditor(command: Command<string>): void {
-    void run(
-      () => dispatch(command),
-      (draftId) => router.navigate({ pathname: '/logs/edit', params: { draftId } }),
-    );
-  }
+  const { openEditor, error } = useOpenEditor('/logs/edit');
 
   return {
     error,

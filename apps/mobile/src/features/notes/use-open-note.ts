@@ -1,8 +1,7 @@
 import type { NoteParentType } from '@gaugewalk/domain';
-import { router } from 'expo-router';
 
-import { useAppDispatch, useCommand } from '../../shell';
-import { type Command, type CommandError, openEditDraft, openNoteDraft } from '../../state';
+import { type CommandError, openEditDraft, openNoteDraft } from '../../state';
+import { useOpenEditor } from '../drafts/use-open-editor';
 
 interface NoteOpener {
   error: CommandError | null;
@@ -13,15 +12,7 @@ interface NoteOpener {
 }
 
 export function useOpenNote(): NoteOpener {
-  const dispatch = useAppDispatch();
-  const { run, error } = useCommand();
-
-  function openEditor(command: Command<string>): void {
-    void run(
-      () => dispatch(command),
-      (draftId) => router.navigate({ pathname: '/notes/edit', params: { draftId } }),
-    );
-  }
+  const { openEditor, error } = useOpenEditor('/notes/edit');
 
   return {
     error,

@@ -1,8 +1,5 @@
-import { router } from 'expo-router';
-
-import { useAccount, useCommand } from '../../shell';
+import { useAccount } from '../../shell';
 import {
-  type Command,
   type CommandError,
   openEditDraft,
   openWorkOrderDraft,
@@ -11,6 +8,7 @@ import {
   type TaskReference,
 } from '../../state';
 import { selectTaskLocation } from '../drafts/task-subject';
+import { useOpenEditor } from '../drafts/use-open-editor';
 import { buildTaskPrefill } from './task-prefill';
 
 interface WorkOrderFormOpener {
@@ -24,23 +22,12 @@ interface WorkOrderFormOpener {
 
 export function useOpenWorkOrderForm(): WorkOrderFormOpener {
   const { store } = useAccount();
-  const { run, error } = useCommand();
-
-  function openForm(command: Command<string>, noteParentId?: string): void {
-    void run(
-      () => store.dispatch(command),
-      (draftId) =>
-        router.navigate({
-          pathname: '/requests/edit',
-          params: noteParentId === undefined ? { draftId } : { draftId, noteParentId },
-        }),
-    );
-  }
+  const { openEditor, error } = useOpenEditor('/requests/edit');
 
   return {
     error,
-    openNewRequest: (assetId) => openForm(openWorkOrderDraft({ asset_id: assetId })),
-    openExistingRequest: (id) => openForm(openEditDraft({ type: 'work_order', id })),
+    openNewRequest: (assetId) => openEditor(openWorkOrderDraft({ asset_id: assetId })),
+    openExistingRequest: (id) => openEditor(openEditDraft({ type: 'work_order', id })),
     openTaskRequest(reference) {
       const state = store.getState();
       const location = selectTaskLocation(state, reference);
@@ -48,7 +35,8 @@ export function useOpenWorkOrderForm(): WorkOrderFormOpener {
       // A task without a value can have notes, which belong to the result id it has reserved.
       const reservedResultId = selectTaskInput(state, reference.runId, reference.taskId)?.result_id;
       const fields = location && buildTaskPrefill({ ...location, result });
-      openForm(openWorkOrderDraft(fields), result ? undefined : reservedResultId);
+      const params = !result && reservedResultId ? { noteParentId: reservedResultId } : undefined;
+      openEditor(openWorkOrderDraft(fields), params);
     },
   };
 }
