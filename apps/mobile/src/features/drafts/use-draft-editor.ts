@@ -19,29 +19,25 @@ import {
   selectDraft,
   updateDraft,
 } from '../../state';
-
-/**
- * Saving or deleting removes a value from the state before the write is durable, and a failed write
- * restores it. Returns the last defined `value`, so that the screen stays mounted in between.
- */
-export function useLastDefined<Value>(value: Value | undefined): Value | undefined {
-  const [lastValue, setLastValue] = useState(value);
-  if (value !== undefined && value !== lastValue) setLastValue(value);
-  return value ?? lastValue;
-}
+import { getRecord } from '../../state/tables';
+import { useLastDefined } from './use-last-defined';
 
 export function useDraft<Type extends DraftType>(type: Type, id: string): Draft<Type> | undefined {
   return useLastDefined(useAppSelector((state) => selectDraft(state, type, id)));
 }
 
 interface DraftEditorOptions {
-  /** False discards the draft on leaving, without a question. */
-  hasChanges: boolean;
-  /** True keeps the changes as a draft on leaving, instead of asking. */
-  keepsDraft?: boolean;
+  /** The draft's free text. A new draft without text or photos is discarded on leaving. */
+  text: string;
+  /** True keeps a new draft on leaving, instead of asking. */
+  keepsNewDraft?: boolean;
 }
 
 export interface DraftEditor<Type extends DraftType> {
+  /** True when the draft changes a saved record. */
+  isEdit: boolean;
+  /** False discards the draft on leaving, without a question. */
+  hasChanges: boolean;
   fieldErrors: CommandError['fieldErrors'];
   /** A failure that belongs to no field, such as a full disk. */
   errorMessage: string | null;
@@ -54,17 +50,21 @@ export interface DraftEditor<Type extends DraftType> {
   leaveEditor(): void;
 }
 
-/** The life cycle of an editor screen. While it is open, automatic sync holds back its record. */
+/** Updates, saves and discards a draft. Automatic sync skips its record while this is mounted. */
 export function useDraftEditor<Type extends DraftType>(
-  { id }: Draft<Type>,
-  { hasChanges, keepsDraft = false }: DraftEditorOptions,
+  { id, type, photos, is_dirty }: Draft<Type>,
+  { text, keepsNewDraft = false }: DraftEditorOptions,
 ): DraftEditor<Type> {
   const { store, sync } = useAccount();
   const navigation = useNavigation();
   const save = useCommand();
   const [writeError, setWriteError] = useState<CommandError | null>(null);
   const [editedFieldNames, setEditedFieldNames] = useState<string[]>([]);
-  const guard = useLeaveGuard(hasChanges && (!keepsDraft || writeError !== null));
+  // Read once, because saving a new draft creates the record while the editor is still mounted.
+  const [isEdit] = useState(() => getRecord(store.getState(), type, id) !== undefined);
+  const hasChanges = is_dirty && (isEdit || text.trim() !== '' || photos.length > 0);
+  const isDraftKept = keepsNewDraft && !isEdit && writeError === null;
+  const guard = useLeaveGuard(hasChanges && !isDraftKept);
 
   useEffect(() => sync.holdRecord(id), [sync, id]);
 
@@ -89,6 +89,8 @@ export function useDraftEditor<Type extends DraftType>(
 
   const saveFailure = save.error?.code === 'invalid' ? null : save.error;
   return {
+    isEdit,
+    hasChanges,
     fieldErrors: Object.fromEntries(
       Object.entries(save.error?.fieldErrors ?? {}).filter(
         ([name]) => !editedFieldNames.includes(name),

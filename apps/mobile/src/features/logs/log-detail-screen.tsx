@@ -6,7 +6,7 @@ import { goBack, useAccount, useAppSelector } from '../../shell';
 import { deleteLog, isUnsynced, type LogView, selectLog, selectLogs } from '../../state';
 import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { RemovalDialog } from '../drafts/removal-dialog';
-import { useLastDefined } from '../drafts/use-draft-editor';
+import { useLastDefined } from '../drafts/use-last-defined';
 import { LogContent } from './components/log-content';
 import { LogUploadState } from './components/log-upload-state';
 import { useOpenLogEditor } from './use-open-log-editor';

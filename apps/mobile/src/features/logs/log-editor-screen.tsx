@@ -1,9 +1,9 @@
 import { MAX_TEXT_LENGTH } from '@gaugewalk/domain';
 import { Banner, Button, Screen, StackHeader, TextField } from '@gaugewalk/ui';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { goBack, useAccount, useIsConnected } from '../../shell';
+import { goBack, useIsConnected } from '../../shell';
 import type { Draft } from '../../state';
 import { AssetField } from '../assets/components/asset-field';
 import { DiscardDialog } from '../drafts/discard-dialog';
@@ -22,13 +22,11 @@ export function LogEditorScreen(): ReactNode {
 }
 
 function LogEditor({ draft }: { draft: Draft<'log'> }): ReactNode {
-  const { store } = useAccount();
   const isConnected = useIsConnected();
-  const [isEdit] = useState(() => draft.id in store.getState().logs);
   const { category, text, asset_id: assetId } = draft.fields;
   const isCorrection = draft.fields.corrected_log_id !== null;
-  const hasContent = text.trim() !== '' || draft.photos.length > 0;
-  const editor = useDraftEditor(draft, { hasChanges: draft.is_dirty && (isEdit || hasContent) });
+  const editor = useDraftEditor(draft, { text });
+  const { isEdit } = editor;
   const newLogTitle = isCorrection ? 'Correct log' : 'New log';
 
   return (

@@ -3,7 +3,7 @@ import { Banner, Button, IconButton, Screen, StackHeader, TextField } from '@gau
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { goBack, useAccount } from '../../shell';
+import { goBack } from '../../shell';
 import { deleteNote, type Draft } from '../../state';
 import { DiscardDialog } from '../drafts/discard-dialog';
 import { MissingEntryScreen } from '../drafts/missing-entry-screen';
@@ -23,13 +23,11 @@ export function NoteEditorScreen(): ReactNode {
 }
 
 function NoteEditor({ draft }: { draft: Draft<'note'> }): ReactNode {
-  const { store } = useAccount();
-  const [isEdit] = useState(() => draft.id in store.getState().notes);
   const [isDeleting, setIsDeleting] = useState(false);
   const { text, parent_type: parentType } = draft.fields;
   const hasPhotos = draft.photos.length > 0;
-  const hasContent = text.trim() !== '' || hasPhotos;
-  const editor = useDraftEditor(draft, { hasChanges: draft.is_dirty && (isEdit || hasContent) });
+  const editor = useDraftEditor(draft, { text });
+  const { isEdit } = editor;
   const isFollowUp = parentType === 'work_order';
 
   const deleteButton = (

@@ -19,7 +19,7 @@ import { deleteWorkOrder, selectAsset } from '../../state';
 import { formatAssetTag } from '../assets/asset-labels';
 import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { RemovalDialog } from '../drafts/removal-dialog';
-import { useLastDefined } from '../drafts/use-draft-editor';
+import { useLastDefined } from '../drafts/use-last-defined';
 import { NoteList } from '../notes/components/note-list';
 import { PhotoStrip } from '../photos/components/photo-strip';
 import { ControlRoomNotice } from './components/control-room-notice';

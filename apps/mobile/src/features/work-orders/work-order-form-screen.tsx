@@ -6,9 +6,9 @@ import {
 } from '@gaugewalk/domain';
 import { Screen, Select, StackHeader, TextField, TONE_STYLES } from '@gaugewalk/ui';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { goBack, useAccount } from '../../shell';
+import { goBack } from '../../shell';
 import type { Draft } from '../../state';
 import { AssetField } from '../assets/components/asset-field';
 import { DiscardDialog } from '../drafts/discard-dialog';
@@ -48,13 +48,9 @@ interface WorkOrderFormProps {
 }
 
 function WorkOrderForm({ draft, noteParentId }: WorkOrderFormProps): ReactNode {
-  const { store } = useAccount();
-  const [isEdit] = useState(() => draft.id in store.getState().workOrders);
   const { asset_id: assetId, title, description, priority } = draft.fields;
-  const hasContent = `${title}${description}`.trim() !== '' || draft.photos.length > 0;
-  const hasChanges = draft.is_dirty && (isEdit || hasContent);
-  const editor = useDraftEditor(draft, { hasChanges, keepsDraft: !isEdit });
-  const { fieldErrors, updateFields } = editor;
+  const editor = useDraftEditor(draft, { text: `${title}${description}`, keepsNewDraft: true });
+  const { isEdit, hasChanges, fieldErrors, updateFields } = editor;
   const linkedTask = useLinkedTask(draft.fields);
   const resultId = draft.fields.result_id ?? noteParentId;
   const isDraftSaved = hasChanges && !isEdit && editor.errorMessage === null;
