@@ -1,22 +1,22 @@
-import { formatWorkOrderNumber, getAssetIconName } from '@gaugewalk/domain';
+import { formatWorkOrderNumber } from '@gaugewalk/domain';
 import {
   Badge,
   Card,
   IconButton,
   ListGroup,
-  ListRow,
   Screen,
   SectionTitle,
   StackHeader,
   Text,
 } from '@gaugewalk/ui';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { goBack, useAccount, useAppSelector, useFocusedSelector } from '../../shell';
-import { deleteWorkOrder, selectAsset } from '../../state';
-import { formatAssetTag } from '../assets/asset-labels';
+import { goBack, useAccount, useFocusedSelector } from '../../shell';
+import { deleteWorkOrder } from '../../state';
+import { AssetLinkRow } from '../assets/components/asset-link-row';
+import { useAsset } from '../assets/use-asset';
 import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { RemovalDialog } from '../drafts/removal-dialog';
 import { useLastDefined } from '../drafts/use-last-defined';
@@ -105,21 +105,13 @@ export function WorkOrderDetailScreen(): ReactNode {
 
 function AssetSummary({ item }: { item: WorkOrderItem }): ReactNode {
   const { asset_id: assetId } = item;
-  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const asset = useAsset(assetId);
   const linkedTask = useLinkedTask(item);
   if (!asset) return null;
 
   return (
     <ListGroup>
-      <ListRow
-        icon={getAssetIconName(asset.type)}
-        tone="primary"
-        title={asset.name}
-        subtitle={formatAssetTag(asset)}
-        onPress={() =>
-          router.navigate({ pathname: '/assets/[assetId]', params: { assetId: asset.id } })
-        }
-      />
+      <AssetLinkRow asset={asset} />
       {linkedTask && <TaskLinkRow subject={linkedTask} />}
     </ListGroup>
   );

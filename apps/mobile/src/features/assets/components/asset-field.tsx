@@ -3,9 +3,8 @@ import { cn, Field, IconButton, ListRow } from '@gaugewalk/ui';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAppSelector } from '../../../shell';
-import { selectAsset } from '../../../state';
 import { formatAssetTag } from '../asset-labels';
+import { useAsset } from '../use-asset';
 import { AssetPickerSheet } from './asset-picker-sheet';
 import { AssetScanModal } from './asset-scan-modal';
 
@@ -26,7 +25,7 @@ export function AssetField({
   error,
   children,
 }: AssetFieldProps): ReactNode {
-  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const asset = useAsset(assetId);
   const [openOverlay, setOpenOverlay] = useState<'picker' | 'scanner' | null>(null);
 
   function pickAsset(pickedAssetId: string | null): void {

@@ -1,12 +1,12 @@
-import { formatRelativeTime, getAssetIconName, LOG_CATEGORY_LABELS } from '@gaugewalk/domain';
-import { Card, IconTile, ListGroup, ListRow, Text } from '@gaugewalk/ui';
-import { router } from 'expo-router';
+import { formatRelativeTime, LOG_CATEGORY_LABELS } from '@gaugewalk/domain';
+import { Card, IconTile, ListGroup, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAppSelector, useNow } from '../../../shell';
-import { type LogView, selectAsset } from '../../../state';
-import { formatAssetTag } from '../../assets/asset-labels';
+import { useNow } from '../../../shell';
+import type { LogView } from '../../../state';
+import { AssetLinkRow } from '../../assets/components/asset-link-row';
+import { useAsset } from '../../assets/use-asset';
 import { PhotoStrip } from '../../photos/components/photo-strip';
 import { SyncStateBadge } from '../../sync-status/components/sync-state-badge';
 import { LOG_CATEGORY_STYLES } from '../log-categories';
@@ -14,7 +14,7 @@ import { LOG_CATEGORY_STYLES } from '../log-categories';
 export function LogContent({ log }: { log: LogView }): ReactNode {
   const { category, asset_id: assetId } = log;
   const now = useNow();
-  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const asset = useAsset(assetId);
   const { icon, tone } = LOG_CATEGORY_STYLES[category];
 
   return (
@@ -37,13 +37,7 @@ export function LogContent({ log }: { log: LogView }): ReactNode {
       </Card>
       {asset && (
         <ListGroup>
-          <ListRow
-            icon={getAssetIconName(asset.type)}
-            tone="primary"
-            title={asset.name}
-            subtitle={formatAssetTag(asset)}
-            onPress={() => router.navigate(`/assets/${asset.id}`)}
-          />
+          <AssetLinkRow asset={asset} />
         </ListGroup>
       )}
     </>

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useAppSelector } from '../../../shell';
-import { type LogView, selectAsset } from '../../../state';
+import type { LogView } from '../../../state';
+import { useAsset } from '../../assets/use-asset';
 import { PhotoThumbnail } from '../../photos/components/photo-thumbnail';
 import { SyncStateBadge } from '../../sync-status/components/sync-state-badge';
 import { LOG_CATEGORY_STYLES } from '../log-categories';
@@ -21,7 +21,7 @@ interface LogRowProps {
 
 export function LogRow({ log, byline, isCorrected, hidesSentBadge }: LogRowProps): ReactNode {
   const { id, category, asset_id: assetId, sync_state: syncState } = log;
-  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const asset = useAsset(assetId);
   const { icon, tone } = LOG_CATEGORY_STYLES[category];
   const [firstPhotoId] = log.photo_ids;
   const showsSyncState = !hidesSentBadge || syncState !== 'synced';

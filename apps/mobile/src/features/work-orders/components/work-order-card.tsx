@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAccount, useAppSelector, useNow } from '../../../shell';
-import { selectAsset } from '../../../state';
+import { useAccount, useNow } from '../../../shell';
+import { useAsset } from '../../assets/use-asset';
 import { PhotoThumbnail } from '../../photos/components/photo-thumbnail';
 import { getStatusBadge, PRIORITY_BADGES } from '../work-order-badges';
 import { formatPhotoProgress, type WorkOrderItem } from '../work-order-items';
@@ -21,7 +21,7 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
   const { id, asset_id: assetId, work_order_number: number, review_comment: comment } = workOrder;
   const { user } = useAccount();
   const now = useNow();
-  const asset = useAppSelector((state) => (assetId ? selectAsset(state, assetId) : undefined));
+  const asset = useAsset(assetId);
   const [firstPhotoId] = workOrder.photo_ids;
   const photoProgress = formatPhotoProgress(workOrder);
   const isOwn = workOrder.user_id === user.id;
