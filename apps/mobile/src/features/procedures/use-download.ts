@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useAccount, useServices } from '../../shell';
-import type { SyncOutcome } from '../../state';
 import { type SyncPass, useSyncPass } from '../sync-status/use-sync-pass';
 
 const OUTCOME_DISPLAY_MS = 8000;
@@ -11,12 +10,11 @@ export function useDownload(): SyncPass {
   const { sync } = useAccount();
   const { clock } = useServices();
   const pass = useSyncPass(sync.downloadLatest);
-  const [expiredOutcome, setExpiredOutcome] = useState<SyncOutcome | null>(null);
-  const { outcome } = pass;
+  const { outcome, clearOutcome } = pass;
 
   useEffect(() => {
-    if (outcome) return clock.setTimeout(() => setExpiredOutcome(outcome), OUTCOME_DISPLAY_MS);
-  }, [clock, outcome]);
+    if (outcome) return clock.setTimeout(clearOutcome, OUTCOME_DISPLAY_MS);
+  }, [clock, outcome, clearOutcome]);
 
-  return { ...pass, outcome: outcome === expiredOutcome ? null : outcome };
+  return pass;
 }

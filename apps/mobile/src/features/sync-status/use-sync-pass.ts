@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { SyncOutcome } from '../../state';
 
@@ -7,6 +7,7 @@ export interface SyncPass {
   /** The outcome of the last pass that `start` began. Automatic passes do not change it. */
   outcome: SyncOutcome | null;
   start(): void;
+  clearOutcome(): void;
 }
 
 export function useSyncPass(runPass: () => Promise<SyncOutcome>): SyncPass {
@@ -20,5 +21,7 @@ export function useSyncPass(runPass: () => Promise<SyncOutcome>): SyncPass {
     setIsRunning(false);
   }
 
-  return { isRunning, outcome, start: () => void trackPass() };
+  const clearOutcome = useCallback(() => setOutcome(null), []);
+
+  return { isRunning, outcome, start: () => void trackPass(), clearOutcome };
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
 
 import type { SyncOutcome } from '../../state';
+import { useSyncPass } from '../sync-status/use-sync-pass';
 
 interface ManualSync {
   isSyncing: boolean;
@@ -12,17 +12,8 @@ interface ManualSync {
 
 export function useManualSync(runPass: () => Promise<SyncOutcome>): ManualSync {
   const isFocused = useIsFocused();
-  const [isSyncing, setIsSyncing] = useState(false);
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  if (!isFocused && failureMessage !== null) setFailureMessage(null);
+  const { isRunning, outcome, start, clearOutcome } = useSyncPass(runPass);
+  if (!isFocused && outcome) clearOutcome();
 
-  async function startSync(): Promise<void> {
-    setIsSyncing(true);
-    setFailureMessage(null);
-    const outcome = await runPass();
-    setFailureMessage(outcome.message);
-    setIsSyncing(false);
-  }
-
-  return { isSyncing, failureMessage, startSync: () => void startSync() };
+  return { isSyncing: isRunning, failureMessage: outcome?.message ?? null, startSync: start };
 }
