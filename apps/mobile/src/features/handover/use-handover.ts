@@ -1,13 +1,7 @@
-import {
-  buildHandover,
-  type Handover,
-  HANDOVER_HOURS,
-  type HistoryItem,
-  type ReviewStatus,
-} from '@gaugewalk/domain';
+import { buildHandover, type Handover, HANDOVER_HOURS, type ReviewStatus } from '@gaugewalk/domain';
 import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useAccount, useFocusedSelector, useNow } from '../../shell';
 import {
@@ -24,6 +18,7 @@ import {
   type SiteRunView,
   type WorkOrderView,
 } from '../../state';
+import { type CacheReadStatus, useCacheRead } from '../history/use-cache-read';
 
 /** A request that has not been submitted has no review status, and counts as new. */
 type HandoverWorkOrder = Pick<WorkOrderView, 'priority' | 'created_at'> & {
@@ -33,11 +28,9 @@ type HandoverWorkOrder = Pick<WorkOrderView, 'priority' | 'created_at'> & {
 
 export type SiteHandover = Handover<HistoryView, SiteRunView, HandoverWorkOrder, LogView>;
 
-type CacheRead = { status: 'loading' | 'loaded' | 'failed'; items: HistoryItem[] };
-
 interface HandoverState {
   /** The state of the read from the history cache. */
-  status: CacheRead['status'];
+  status: CacheReadStatus;
   /** Null until the site has been downloaded. */
   handover: SiteHandover | null;
   /** Null until a download has included procedures and history, which need a first request. */
@@ -57,23 +50,13 @@ export function useHandover(): HandoverState {
   const localHistory = useFocusedSelector(selectLocalHistory);
   const historyRevision = useFocusedSelector(selectHistoryRevision);
   const { has_requested_download, last_download_at } = useFocusedSelector(selectSyncMetadata);
-  const [read, setRead] = useState<CacheRead>({ status: 'loading', items: [] });
-  const [retryCount, setRetryCount] = useState(0);
 
   const from = subHours(now, HANDOVER_HOURS).toISOString();
   // The range ends in the future, because another phone's clock can be ahead of this one's.
   const to = addDays(now, 1).toISOString();
 
-  useEffect(() => {
-    let isCurrent = true;
-    history.getByTimeRange(from, to).then(
-      (items) => isCurrent && setRead({ status: 'loaded', items }),
-      () => isCurrent && setRead({ status: 'failed', items: [] }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [history, from, to, historyRevision, retryCount]);
+  const readItems = useCallback(() => history.getByTimeRange(from, to), [history, from, to]);
+  const read = useCacheRead(readItems, historyRevision);
 
   const handover = useMemo(
     () =>
@@ -98,6 +81,6 @@ export function useHandover(): HandoverState {
     status: read.status,
     handover,
     downloadedAt: has_requested_download ? last_download_at : null,
-    retryRead: () => setRetryCount(retryCount + 1),
+    retryRead: read.retry,
   };
 }
