@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { goBack } from '../shell';
-import { ProblemScreen } from '../shell/screens/problem-screen';
+import { MissingEntryScreen } from './missing-entry-screen';
 
 const MESSAGES = {
   procedure: 'Download the latest procedures, then look for it again.',
@@ -12,13 +11,6 @@ const MESSAGES = {
 
 export function NotFoundScreen({ subject }: { subject: keyof typeof MESSAGES }): ReactNode {
   return (
-    <ProblemScreen
-      icon="file-question-outline"
-      tone="neutral"
-      title={`This ${subject} isn’t on this phone`}
-      message={MESSAGES[subject]}
-      actionLabel="Go back"
-      onAction={goBack}
-    />
+    <MissingEntryScreen title={`This ${subject} isn’t on this phone`} message={MESSAGES[subject]} />
   );
 }

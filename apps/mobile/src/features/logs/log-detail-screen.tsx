@@ -2,9 +2,9 @@ import { Banner, Button, IconButton, Screen, StackHeader, Text } from '@gaugewal
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { MissingEntryScreen } from '../../components/missing-entry-screen';
 import { goBack, useAccount, useAppSelector } from '../../shell';
 import { deleteLog, isUnsynced, type LogView, selectLog, selectLogs } from '../../state';
-import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { RemovalDialog } from '../drafts/removal-dialog';
 import { useLastDefined } from '../drafts/use-last-defined';
 import { LogContent } from './components/log-content';

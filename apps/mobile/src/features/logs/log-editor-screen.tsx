@@ -3,11 +3,11 @@ import { Banner, Button, Screen, StackHeader, TextField } from '@gaugewalk/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MissingEntryScreen } from '../../components/missing-entry-screen';
 import { goBack, useIsConnected } from '../../shell';
 import type { Draft } from '../../state';
 import { AssetField } from '../assets/components/asset-field';
 import { DiscardDialog } from '../drafts/discard-dialog';
-import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { useDraft, useDraftEditor } from '../drafts/use-draft-editor';
 import { PhotoField } from '../photos/components/photo-field';
 import { CategoryField } from './components/category-field';

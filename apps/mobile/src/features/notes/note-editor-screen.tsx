@@ -3,10 +3,10 @@ import { Banner, Button, IconButton, Screen, StackHeader, TextField } from '@gau
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { MissingEntryScreen } from '../../components/missing-entry-screen';
 import { goBack } from '../../shell';
 import { deleteNote, type Draft } from '../../state';
 import { DiscardDialog } from '../drafts/discard-dialog';
-import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { RemovalDialog } from '../drafts/removal-dialog';
 import { useDraft, useDraftEditor } from '../drafts/use-draft-editor';
 import { PhotoField } from '../photos/components/photo-field';

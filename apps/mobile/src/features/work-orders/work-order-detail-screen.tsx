@@ -13,11 +13,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { MissingEntryScreen } from '../../components/missing-entry-screen';
 import { goBack, useAccount, useFocusedSelector } from '../../shell';
 import { deleteWorkOrder } from '../../state';
 import { AssetLinkRow } from '../assets/components/asset-link-row';
 import { useAsset } from '../assets/use-asset';
-import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { RemovalDialog } from '../drafts/removal-dialog';
 import { useLastDefined } from '../drafts/use-last-defined';
 import { NoteList } from '../notes/components/note-list';

@@ -8,11 +8,11 @@ import { Screen, Select, StackHeader, TextField, TONE_STYLES } from '@gaugewalk/
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MissingEntryScreen } from '../../components/missing-entry-screen';
 import { goBack } from '../../shell';
 import type { Draft } from '../../state';
 import { AssetField } from '../assets/components/asset-field';
 import { DiscardDialog } from '../drafts/discard-dialog';
-import { MissingEntryScreen } from '../drafts/missing-entry-screen';
 import { useDraft, useDraftEditor } from '../drafts/use-draft-editor';
 import { PhotoField } from '../photos/components/photo-field';
 import { NoteReuseOffer } from './components/note-reuse-offer';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { goBack } from '../../shell';
-import { ProblemScreen } from '../../shell/screens/problem-screen';
+import { goBack } from '../shell';
+import { ProblemScreen } from '../shell/screens/problem-screen';
 
 interface MissingEntryScreenProps {
   title: string;
