@@ -1,11 +1,12 @@
 import { MAX_PHOTOS_PER_PARENT } from '@gaugewalk/domain';
-import { Banner, Button, cn, IconButton, Screen, Spinner, StackHeader } from '@gaugewalk/ui';
+import { Banner, Button, cn, Screen, Spinner, StackHeader } from '@gaugewalk/ui';
 import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { PhotoViewfinderHandle } from '../../../device/camera';
 import { useServices } from '../../../shell';
 import { CameraPermissionGate } from '../../scan/components/camera-permission-gate';
+import { TorchButton } from '../../scan/components/torch-button';
 import { useCameraAccess } from '../../scan/use-camera-access';
 import { usePhotoCapture } from '../use-photo-capture';
 import { PhotoThumbnail } from './photo-thumbnail';
@@ -36,15 +37,7 @@ export function CaptureView({
   const hasCamera = access.status === 'granted';
   const isFull = photoIds.length >= MAX_PHOTOS_PER_PARENT;
   const lastPhotoId = photoIds.at(-1);
-  const torchButton = (
-    <IconButton
-      icon="flashlight"
-      color="foreground"
-      label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-      selected={isTorchOn}
-      onPress={onToggleTorch}
-    />
-  );
+  const torchButton = <TorchButton isOn={isTorchOn} onToggle={onToggleTorch} />;
   const controls = (
     <View className="flex-row items-center py-1">
       <View className="flex-1 items-start">

@@ -6,7 +6,6 @@ import { FullScreenModal } from './full-screen-modal';
 import { ScanView } from './scan-view';
 
 interface CodeScannerProps {
-  visible: boolean;
   title: string;
   subtitle?: string;
   onScan(scan: Scan): void;
@@ -14,15 +13,8 @@ interface CodeScannerProps {
 }
 
 /** Reads any one code over the current screen. It calls `onClose` and then `onScan`. */
-export function CodeScanner({
-  visible,
-  title,
-  subtitle,
-  onScan,
-  onClose,
-}: CodeScannerProps): ReactNode {
+export function CodeScanner({ title, subtitle, onScan, onClose }: CodeScannerProps): ReactNode {
   const { haptics } = useServices();
-  if (!visible) return null;
 
   function acceptScan(scan: Scan): void {
     haptics.play('success');

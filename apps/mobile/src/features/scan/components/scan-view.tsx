@@ -1,13 +1,4 @@
-import {
-  Banner,
-  Button,
-  cn,
-  DarkTheme,
-  IconButton,
-  Screen,
-  StackHeader,
-  Text,
-} from '@gaugewalk/ui';
+import { Banner, Button, cn, DarkTheme, Screen, StackHeader, Text } from '@gaugewalk/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -22,6 +13,7 @@ import { CameraPermissionGate } from './camera-permission-gate';
 import { ManualCodeForm } from './manual-code-form';
 import { ScanFrame } from './scan-frame';
 import { ScannerField } from './scanner-field';
+import { TorchButton } from './torch-button';
 
 export type ScanProblem = Pick<ComponentProps<typeof Banner>, 'title' | 'message' | 'action'>;
 
@@ -73,15 +65,7 @@ function FocusedScanView({
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const hasCamera = cameraAccess.status === 'granted';
-  const torchButton = (
-    <IconButton
-      icon="flashlight"
-      color="foreground"
-      label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-      selected={isTorchOn}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
+  const torchButton = <TorchButton isOn={isTorchOn} onToggle={() => setIsTorchOn(!isTorchOn)} />;
 
   return (
     <Screen

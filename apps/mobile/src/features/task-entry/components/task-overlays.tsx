@@ -92,7 +92,6 @@ export function TaskOverlays({
     case 'code_scanner':
       return (
         <CodeScanner
-          visible
           title={task.prompt}
           subtitle={progress.node.title}
           onScan={({ code }) => entry.input.receiveScan(code)}
