@@ -3,7 +3,7 @@ import { Banner, Button, Screen, StackHeader } from '@gaugewalk/ui';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { FullScreenModal } from '../../scan/components/full-screen-modal';
+import { FullScreenModal } from '../../../components/full-screen-modal';
 import { AssetDetails, AssetHeading } from './asset-details';
 import { AssetScanView } from './asset-scan-view';
 

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { FullScreenModal } from '../../scan/components/full-screen-modal';
+import { FullScreenModal } from '../../../components/full-screen-modal';
 
 export function PhotoModal({
   children,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { FullScreenModal } from '../../../components/full-screen-modal';
 import { useServices } from '../../../shell';
 import type { Scan } from '../scan-decoder';
-import { FullScreenModal } from './full-screen-modal';
 import { ScanView } from './scan-view';
 
 interface CodeScannerProps {
