@@ -4,7 +4,9 @@ import { type TextInputProps, View } from 'react-native';
 
 import { useAppSelector } from '../../../shell';
 import { type EntryTarget, selectEntryText } from '../entry-selectors';
-import { InputErrorMessage, ScannerOverlay, ValueCard } from './value-card';
+import { InputErrorMessage } from './input-error-message';
+import { ScannerOverlay } from './scanner-overlay';
+import { ValueCard } from './value-card';
 
 const MAX_LARGE_CODE_LENGTH = 12;
 

@@ -15,7 +15,9 @@ import { useAppSelector } from '../../../shell';
 import { type EntryTarget, selectEntryText, selectInputStatus } from '../entry-selectors';
 import type { InputStatus } from '../input-status';
 import type { KeypadKey } from '../keypad-input';
-import { InputErrorMessage, ScannerOverlay, ValueCard } from './value-card';
+import { InputErrorMessage } from './input-error-message';
+import { ScannerOverlay } from './scanner-overlay';
+import { ValueCard } from './value-card';
 
 const MAX_LARGE_UNIT_LENGTH = 5;
 

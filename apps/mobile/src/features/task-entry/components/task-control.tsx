@@ -6,10 +6,10 @@ import type { EntryTarget } from '../entry-selectors';
 import type { KeypadKey } from '../keypad-input';
 import type { TaskEntry } from '../use-task-entry';
 import { BooleanOptions, ChoiceOptions } from './answer-options';
+import { InputErrorMessage } from './input-error-message';
 import { InstructionsPanel } from './instructions-panel';
 import { Keypad } from './keypad';
 import { ReadOnlyPanel } from './result-status';
-import { InputErrorMessage } from './value-card';
 
 interface TaskControlProps {
   target: EntryTarget;
