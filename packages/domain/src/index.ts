@@ -3,6 +3,7 @@ export * from './display/asset-icons';
 export * from './display/chart-domain';
 export * from './display/labels';
 export * from './display/schedules';
+export * from './display/text';
 export * from './display/times';
 export * from './display/values';
 export * from './rules/active-runs';

@@ -1,4 +1,4 @@
-import { type Asset, matchesTagCode } from '@gaugewalk/domain';
+import { type Asset, matchesTagCode, truncateText } from '@gaugewalk/domain';
 
 import { type RootState, selectAsset, selectAssetByTag, selectLatestProcedures } from '../../state';
 
@@ -15,8 +15,7 @@ export function selectTagOwner(state: RootState, code: string): Asset | undefine
 }
 
 export function describeUnknownTag(code: string): { title: string; message: string } {
-  const displayedCode =
-    code.length > MAX_DISPLAYED_CODE_LENGTH ? `${code.slice(0, MAX_DISPLAYED_CODE_LENGTH)}…` : code;
+  const displayedCode = truncateText(code, MAX_DISPLAYED_CODE_LENGTH);
   return {
     title: 'Unknown tag',
     message: `Nothing on this phone has the tag “${displayedCode}”. If it is new, download the latest procedures.`,

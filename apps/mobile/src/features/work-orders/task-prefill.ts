@@ -1,4 +1,5 @@
 import {
+  capitalizeText,
   formatLimits,
   formatResultValue,
   getLimitViolation,
@@ -14,7 +15,7 @@ const LEADING_VERB = /^(?:read|check|record|measure|enter|inspect|scan)\s+the\s+
 /** Turns the prompt `Read the suction pressure.` into `Suction pressure`. */
 function getTopic(prompt: string): string {
   const topic = prompt.replace(LEADING_VERB, '').replace(/[.:]$/, '');
-  return topic === prompt ? topic : topic.charAt(0).toUpperCase() + topic.slice(1);
+  return topic === prompt ? topic : capitalizeText(topic);
 }
 
 function suggestTitle({ task, result }: TaskSubject): string {

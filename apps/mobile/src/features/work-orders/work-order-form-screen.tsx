@@ -1,4 +1,5 @@
 import {
+  capitalizeText,
   MAX_TEXT_LENGTH,
   MAX_WORK_ORDER_TITLE_LENGTH,
   PRIORITY_DESCRIPTIONS,
@@ -27,7 +28,7 @@ const COUNTER_THRESHOLD = 0.8;
 
 const PRIORITY_OPTIONS = prioritySchema.options.map((value) => {
   const { label, icon, tone } = PRIORITY_BADGES[value];
-  const description = PRIORITY_DESCRIPTIONS[value].replace(/^./, (letter) => letter.toUpperCase());
+  const description = capitalizeText(PRIORITY_DESCRIPTIONS[value]);
   return { value, label, icon, description, color: TONE_STYLES[tone].color };
 });
 

@@ -1,4 +1,5 @@
 import {
+  capitalizeText,
   detectDrift,
   formatCount,
   formatRelativeDay,
@@ -60,6 +61,5 @@ export function TrendCard({ task, items }: TrendCardProps): ReactNode {
 }
 
 function formatAxisDay(item: HistoryView, now: Date): string {
-  const day = formatRelativeDay(new Date(item.recorded_at), now);
-  return `${day.charAt(0).toUpperCase()}${day.slice(1)}`;
+  return capitalizeText(formatRelativeDay(new Date(item.recorded_at), now));
 }

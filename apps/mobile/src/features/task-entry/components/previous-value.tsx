@@ -1,4 +1,4 @@
-import { formatRelativeTime, type Task } from '@gaugewalk/domain';
+import { formatRelativeTime, type Task, truncateText } from '@gaugewalk/domain';
 import { Sparkline, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -35,7 +35,7 @@ export function PreviousValue({ task, pastValues, isCompact }: PreviousValueProp
       <Text variant="secondary" className="flex-1">
         {'Previous '}
         <Text variant="label" color={previous.out_of_limit ? 'danger' : 'foreground'}>
-          {value.length > MAX_VALUE_LENGTH ? `${value.slice(0, MAX_VALUE_LENGTH)}…` : value}
+          {truncateText(value, MAX_VALUE_LENGTH)}
         </Text>
         {previous.out_of_limit && ', out of limit'}
         {isCompact ? `\n${time}` : ` · ${time}`}
