@@ -4,23 +4,23 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { useThemeColor } from '../theme/colors';
 import { buildPlot, formatPolyline } from './geometry';
 
+const WIDTH = 68;
+const HEIGHT = 24;
 const DOT_RADIUS = 3;
 const NO_LIMITS = { min: null, max: null };
 
 interface SparklineProps {
   /** Oldest first. Fewer than two values render nothing. */
   values: readonly number[];
-  width?: number;
-  height?: number;
 }
 
-export function Sparkline({ values, width = 68, height = 24 }: SparklineProps): ReactNode {
+export function Sparkline({ values }: SparklineProps): ReactNode {
   const color = useThemeColor('muted-foreground');
   const area = {
     left: DOT_RADIUS,
-    right: width - DOT_RADIUS,
+    right: WIDTH - DOT_RADIUS,
     top: DOT_RADIUS,
-    bottom: height - DOT_RADIUS,
+    bottom: HEIGHT - DOT_RADIUS,
   };
   const { points } = buildPlot(values, NO_LIMITS, area);
   const lastPoint = points.at(-1);
@@ -28,7 +28,7 @@ export function Sparkline({ values, width = 68, height = 24 }: SparklineProps): 
 
   return (
     <View aria-hidden>
-      <Svg width={width} height={height}>
+      <Svg width={WIDTH} height={HEIGHT}>
         <Polyline
           points={formatPolyline(points)}
           fill="none"

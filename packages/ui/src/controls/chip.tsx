@@ -2,34 +2,23 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon, type IconName } from '../primitives/icon';
 import { Text } from '../primitives/text';
-import { cn } from '../theme/class-names';
 
 interface ChipProps {
   label: string;
   onPress: () => void;
-  icon?: IconName;
-  /** When defined, the chip is a radio button; otherwise it is a plain button. */
-  selected?: boolean;
-  className?: string;
+  icon: IconName;
 }
 
-export function Chip({ label, onPress, icon, selected, className }: ChipProps): ReactNode {
-  const color = selected ? 'primary' : 'foreground';
-  const iconName = selected ? 'check' : icon;
+export function Chip({ label, onPress, icon }: ChipProps): ReactNode {
   return (
     <Pressable
-      role={selected === undefined ? 'button' : 'radio'}
+      role="button"
       aria-label={label}
-      aria-checked={selected}
       onPress={() => onPress()}
-      className={cn(
-        'min-h-12 max-w-full flex-row items-center gap-1.5 rounded-3xl border px-4 py-2 active:opacity-70',
-        selected ? 'border-primary bg-primary-soft' : 'border-border bg-card',
-        className,
-      )}
+      className="min-h-12 max-w-full flex-row items-center gap-1.5 rounded-3xl border border-border bg-card px-4 py-2 active:opacity-70"
     >
-      {iconName && <Icon name={iconName} size={18} color={color} />}
-      <Text variant="label" color={color} className="shrink">
+      <Icon name={icon} size={18} color="foreground" />
+      <Text variant="label" className="shrink">
         {label}
       </Text>
     </Pressable>

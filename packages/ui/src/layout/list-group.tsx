@@ -5,17 +5,15 @@ import { cn } from '../theme/class-names';
 
 interface SectionTitleProps {
   title: string;
-  trailing?: ReactNode;
   className?: string;
 }
 
-export function SectionTitle({ title, trailing, className }: SectionTitleProps): ReactNode {
+export function SectionTitle({ title, className }: SectionTitleProps): ReactNode {
   return (
-    <View className={cn('flex-row items-center justify-between gap-3 px-1 pt-2', className)}>
+    <View className={cn('flex-row px-1 pt-2', className)}>
       <Text role="heading" variant="section" className="shrink">
         {title}
       </Text>
-      {trailing}
     </View>
   );
 }

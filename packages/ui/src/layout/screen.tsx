@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -19,7 +19,6 @@ interface ScreenProps {
   scroll?: boolean;
   /** The tab bar covers the bottom inset, so the screen does not pad it. */
   hasTabBar?: boolean;
-  refreshControl?: ScrollViewProps['refreshControl'];
   className?: string;
   contentClassName?: string;
   children: ReactNode;
@@ -30,7 +29,6 @@ export function Screen({
   footer,
   scroll = true,
   hasTabBar = false,
-  refreshControl,
   className,
   contentClassName,
   children,
@@ -64,7 +62,6 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + CARET_MARGIN}
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
             style={styles.fill}
             contentContainerStyle={styles.grow}
           >

@@ -9,11 +9,6 @@ const BADGES: Record<SyncState, BadgeProps> = {
   failed: { label: 'Failed', icon: 'alert-circle-outline', tone: 'danger' },
 };
 
-interface SyncStateBadgeProps {
-  syncState: SyncState;
-  className?: string;
-}
-
-export function SyncStateBadge({ syncState, className }: SyncStateBadgeProps): ReactNode {
-  return <Badge {...BADGES[syncState]} className={className} />;
+export function SyncStateBadge({ syncState }: { syncState: SyncState }): ReactNode {
+  return <Badge {...BADGES[syncState]} />;
 }
