@@ -17,7 +17,7 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-/** Holds back the router until it is known whether a user is signed in, so that links survive. */
+/** Mounts the router only once the session is loaded, so that a deep link is not redirected. */
 function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const { status } = useSession();
   if (status === 'launching') return <LaunchScreen />;

@@ -5,31 +5,31 @@ import { useRef, useState } from 'react';
 export interface LeaveGuard {
   /** Whether the user tried to leave and must be asked. */
   isAsking: boolean;
-  /** Resumes the navigation that was held. */
+  /** Dispatches the intercepted navigation action. */
   confirmLeave(): void;
   cancelLeave(): void;
   /** Lets later navigation through. Call it after a save, before navigating. */
   allowLeave(): void;
 }
 
-/** Holds every way out of the screen: its own buttons, Android's back and the iOS back swipe. */
+/** Intercepts removal of the screen by its own buttons, Android's back and the iOS back swipe. */
 export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isLeaveAllowedRef.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    else setPendingAction(data.action);
   });
 
   return {
-    isAsking: heldAction !== null,
+    isAsking: pendingAction !== null,
     confirmLeave() {
-      setHeldAction(null);
-      if (heldAction) navigation.dispatch(heldAction);
+      setPendingAction(null);
+      if (pendingAction) navigation.dispatch(pendingAction);
     },
-    cancelLeave: () => setHeldAction(null),
+    cancelLeave: () => setPendingAction(null),
     allowLeave() {
       isLeaveAllowedRef.current = true;
     },

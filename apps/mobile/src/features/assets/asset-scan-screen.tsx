@@ -9,7 +9,7 @@ import { AssetPickerSheet } from './components/asset-picker-sheet';
 import { AssetScanView } from './components/asset-scan-view';
 
 export function AssetScanScreen(): ReactNode {
-  // The scan is state and not a route parameter, so that a link cannot pose as one.
+  // The scan is state and not a route parameter, so that a deep link cannot supply one.
   const [found, setFound] = useState<{ asset: Asset; scan?: Scan } | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 

@@ -15,7 +15,7 @@ export interface RunTarget {
   runId: string;
   nodeId?: string;
   taskId?: string;
-  /** Targets the next unfinished node on the route, wrapping round to earlier ones. */
+  /** Targets the next unfinished node on the route, wrapping around to earlier ones. */
   afterNodeId?: string;
 }
 

@@ -24,13 +24,17 @@ export interface SummaryRow {
   resultId?: string;
 }
 
-type Node = NodeProgress<TaskResult>;
-type Task = TaskProgress<TaskResult>;
+type RunNodeProgress = NodeProgress<TaskResult>;
+type RunTaskProgress = TaskProgress<TaskResult>;
 
 const OUT_OF_LIMIT = { icon: 'alert-outline', tone: 'danger' } as const;
 const SKIPPED = { icon: 'debug-step-over', tone: 'warning' } as const;
 
-function createTaskRow(sectionKey: string, { node }: Node, { task, result }: Task): SummaryRow {
+function createTaskRow(
+  sectionKey: string,
+  { node }: RunNodeProgress,
+  { task, result }: RunTaskProgress,
+): SummaryRow {
   return {
     key: `${sectionKey}:${task.id}`,
     nodeId: node.id,
@@ -42,7 +46,7 @@ function createTaskRow(sectionKey: string, { node }: Node, { task, result }: Tas
 }
 
 /** A locked node is one row, because one scan opens all of its tasks. */
-function listBlockingTaskRows(progress: Node, isUnlocked: boolean): SummaryRow[] {
+function listBlockingTaskRows(progress: RunNodeProgress, isUnlocked: boolean): SummaryRow[] {
   const rows = progress.tasks
     .filter(({ isBlocking }) => isBlocking)
     .map((task): SummaryRow => {
@@ -60,7 +64,7 @@ function listBlockingTaskRows(progress: Node, isUnlocked: boolean): SummaryRow[]
 }
 
 /** A node that was skipped whole is one row. */
-function listAttentionRows(progress: Node, includesMissingNotes: boolean): SummaryRow[] {
+function listAttentionRows(progress: RunNodeProgress, includesMissingNotes: boolean): SummaryRow[] {
   const rows = progress.tasks
     .filter(({ result }) => result?.out_of_limit || result?.skipped)
     .filter(({ status }) => includesMissingNotes || status !== 'needs_note')
@@ -86,7 +90,7 @@ function createUnsavedRow({ node, task, text }: UnsavedInput): SummaryRow {
   };
 }
 
-function listReadingRows(progress: Node): SummaryRow[] {
+function listReadingRows(progress: RunNodeProgress): SummaryRow[] {
   const visibleRows = progress.tasks.map((task): SummaryRow => {
     const row = createTaskRow('reading', progress, task);
     if (!task.result) return { ...row, details: ['Not recorded'] };
@@ -111,7 +115,7 @@ function listReadingRows(progress: Node): SummaryRow[] {
 /** Lists what prevents an open run from completing: unsaved input first, then the route's order. */
 export function listBlockingRows(
   run: Run,
-  nodes: Node[],
+  nodes: RunNodeProgress[],
   unsavedInputs: readonly UnsavedInput[],
 ): SummaryRow[] {
   if (!isRunOpen(run)) return [];
@@ -125,7 +129,7 @@ export function listBlockingRows(
 
 /** Every reading is listed once nothing blocks the run, to check before and after completing it. */
 export function buildSummarySections(
-  nodes: Node[],
+  nodes: RunNodeProgress[],
   blockingRows: SummaryRow[],
 ): Section<SummaryRow>[] {
   const isBlocked = blockingRows.length > 0;

@@ -7,7 +7,7 @@ import type { Scan } from './scan-decoder';
 /** A code must be out of view for this long before it is reported again. */
 const RESCAN_DELAY_MS = 1500;
 
-/** Returns a viewfinder's `onScan`, which fires on every frame, reduced to one scan per sighting. */
+/** Debounces `onScan` per code, because a viewfinder reports a code on every frame. */
 export function useCameraScan(onScan: (scan: Scan) => void): (rawCode: string) => void {
   const { clock } = useServices();
   const lastSeenTimesRef = useRef(new Map<string, number>());

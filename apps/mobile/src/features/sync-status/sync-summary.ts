@@ -42,7 +42,7 @@ export const selectQueueSummary = createSelector(
   },
 );
 
-/** The one fact about sync that matters most, in order of precedence. */
+/** The sync status with the highest precedence. */
 export const selectIndicatorSummary = createSelector(
   [
     selectIsSessionExpired,

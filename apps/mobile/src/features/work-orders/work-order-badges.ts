@@ -35,7 +35,7 @@ export const REVIEW_BADGES: Record<Exclude<ReviewStatus, 'new'>, BadgeStyle> = {
 };
 
 /** The supervisor's decision once there is one, and the upload state until then. */
-export function getStatusBadge({ status, review_status }: WorkOrderItem): BadgeStyle {
+export function getWorkOrderBadge({ status, review_status }: WorkOrderItem): BadgeStyle {
   const isReviewed = status === 'submitted' && review_status !== null && review_status !== 'new';
   return isReviewed ? REVIEW_BADGES[review_status] : STATUS_BADGES[status];
 }

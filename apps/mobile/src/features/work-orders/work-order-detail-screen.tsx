@@ -27,7 +27,7 @@ import { DetailFooter } from './components/detail-footer';
 import { ProgressCard } from './components/progress-card';
 import { TaskLinkRow } from './components/task-link-row';
 import { useLinkedTask } from './use-linked-task';
-import { getStatusBadge, PRIORITY_BADGES } from './work-order-badges';
+import { getWorkOrderBadge, PRIORITY_BADGES } from './work-order-badges';
 import { isUnsentUrgent, selectWorkOrderItems, type WorkOrderItem } from './work-order-items';
 
 export function WorkOrderDetailScreen(): ReactNode {
@@ -72,7 +72,7 @@ export function WorkOrderDetailScreen(): ReactNode {
         {item.title}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
-        <Badge {...getStatusBadge(item)} />
+        <Badge {...getWorkOrderBadge(item)} />
         <Badge {...PRIORITY_BADGES[item.priority]} />
       </View>
       {isUnsentUrgent(item) && <ControlRoomNotice subject="This urgent request" />}

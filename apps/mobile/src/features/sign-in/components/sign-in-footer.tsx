@@ -5,7 +5,7 @@ import { useNow } from '../../../shell';
 import { formatLastSync } from '../../sync-status/queue-labels';
 import type { SignInForm } from '../use-sign-in';
 
-/** The failures that pass with time, which are warnings and not mistakes. */
+/** The icons of transient errors by code. These errors are shown in the warning tone. */
 const WARNING_ICONS: Partial<Record<string, IconName>> = {
   no_connection: 'wifi-off',
   throttled: 'timer-sand',

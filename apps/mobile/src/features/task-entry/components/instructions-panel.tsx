@@ -12,7 +12,7 @@ interface InstructionsPanelProps {
   onChangeValue(): void;
 }
 
-/** Takes the place of the input control after a tap on a blocked Next. */
+/** Replaces the input control after a tap on a blocked Next. */
 export function InstructionsPanel({
   task,
   isCompact,

@@ -30,7 +30,7 @@ export function PendingResultRow({ target, result, entry }: ResultStatusProps): 
   );
 }
 
-/** Takes the place of the input control, and says how the result can still be changed. */
+/** Replaces the input control, and says how the result can still be changed. */
 export function ReadOnlyPanel({
   result,
   entry,

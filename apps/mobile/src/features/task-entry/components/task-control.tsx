@@ -20,7 +20,7 @@ interface TaskControlProps {
   onAddNote(): void;
 }
 
-/** What the operator presses, within reach of the thumb above Previous and Next. */
+/** The input control for the task's type and mode. It is rendered above Previous and Next. */
 export function TaskControl({
   target,
   result,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { goBack, useAppSelector } from '../../../shell';
 import type { TaskResult } from '../../../state';
+import { countRecordedTasks } from '../../runs/run-labels';
 import { type EntryTarget, selectInputStatus } from '../entry-selectors';
 
 /** A node with more tasks than this gets one continuous bar. */
@@ -27,9 +28,9 @@ interface TaskHeaderProps {
 }
 
 export function TaskHeader({ target, progress, currentIndex, onSkip }: TaskHeaderProps): ReactNode {
-  const { node, tasks, taskCount, doneCount, skippedCount } = progress;
+  const { node, tasks, taskCount } = progress;
   const position = `Task ${currentIndex + 1} of ${taskCount}`;
-  const recordedCount = doneCount + skippedCount;
+  const recordedCount = countRecordedTasks(progress);
 
   return (
     <>

@@ -12,7 +12,7 @@ interface ProgressCardProps {
   isOwn: boolean;
 }
 
-/** The way of a request from this phone to the supervisor's decision. */
+/** The creation, upload and review status of a request, as a timeline. */
 export function ProgressCard({ item, isOwn }: ProgressCardProps): ReactNode {
   const now = useNow();
   const photoProgress = formatPhotoProgress(item);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useAccount, useAppSelector, useFocusedSelector } from '../../../shell';
 import { selectRun, type TaskReference } from '../../../state';
-import { getStatusBadge } from '../work-order-badges';
+import { getWorkOrderBadge } from '../work-order-badges';
 import { isUnsentUrgent, selectWorkOrderItems } from '../work-order-items';
 import { ControlRoomNotice } from './control-room-notice';
 
@@ -24,7 +24,7 @@ export function TaskWorkOrders({ runId, taskId }: TaskReference): ReactNode {
           key={item.id}
           icon="wrench-outline"
           title={item.title}
-          trailing={<Badge {...getStatusBadge(item)} />}
+          trailing={<Badge {...getWorkOrderBadge(item)} />}
           className="rounded-2xl bg-card py-2"
           onPress={() =>
             router.navigate({

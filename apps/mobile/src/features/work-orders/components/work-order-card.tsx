@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAccount, useNow } from '../../../shell';
 import { useAsset } from '../../assets/use-asset';
 import { PhotoThumbnail } from '../../photos/components/photo-thumbnail';
-import { getStatusBadge, PRIORITY_BADGES } from '../work-order-badges';
+import { getWorkOrderBadge, PRIORITY_BADGES } from '../work-order-badges';
 import { formatPhotoProgress, type WorkOrderItem } from '../work-order-items';
 
 interface WorkOrderCardProps {
@@ -43,7 +43,7 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
           <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
           {!isOwn && <Text variant="secondary">{`${workOrder.display_name} · ${time}`}</Text>}
           <View className="flex-row flex-wrap gap-1.5 pt-2">
-            <Badge {...getStatusBadge(workOrder)} />
+            <Badge {...getWorkOrderBadge(workOrder)} />
             <Badge {...PRIORITY_BADGES[workOrder.priority]} />
             {photoProgress !== null && <Badge icon="image-outline" label={photoProgress} />}
           </View>
