@@ -1,4 +1,4 @@
--- drizzle-kit generates neither this extension nor the triggers at the end.
+-- drizzle-kit generates neither this extension nor the functions and triggers at the end.
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "login_attempts" (
 	"email_hash" text PRIMARY KEY NOT NULL,
@@ -349,4 +349,41 @@ BEGIN
 	RETURN NULL;
 END $$;--> statement-breakpoint
 CREATE TRIGGER runs_restore_awaited_run AFTER DELETE ON runs
-FOR EACH ROW EXECUTE FUNCTION restore_awaited_run();
+FOR EACH ROW EXECUTE FUNCTION restore_awaited_run();--> statement-breakpoint
+CREATE FUNCTION get_author_lock_key(author_id uuid) RETURNS bigint LANGUAGE sql IMMUTABLE
+RETURN hashtextextended('author:' || author_id, 0);--> statement-breakpoint
+-- Inserts the uploads that are neither stored nor deleted, and returns their ids as a JSON array.
+-- As a function it takes one round trip, and the INSERT still sees all that was committed before
+-- the lock was granted. Inserting in id order keeps concurrent batches from deadlocking.
+CREATE FUNCTION insert_new_results(
+	author_site_id uuid, author_id uuid, receipt_time timestamptz, uploads jsonb, clock_wrong_ids uuid[]
+) RETURNS json LANGUAGE plpgsql AS $$
+DECLARE
+	inserted_ids json;
+BEGIN
+	PERFORM pg_advisory_xact_lock_shared(get_author_lock_key(author_id));
+	WITH inserted AS (
+		INSERT INTO results (
+			id, revision, run_id, task_id, procedure_version, value, out_of_limit, skipped,
+			corrected_result_id, recorded_at, site_id, user_id, received_at, clock_wrong, corrected
+		)
+		SELECT upload.*, author_site_id, author_id, receipt_time, upload.id = ANY (clock_wrong_ids),
+			EXISTS (
+				SELECT FROM results
+				WHERE corrected_result_id = upload.id AND task_id = upload.task_id AND user_id = author_id
+			)
+		FROM jsonb_to_recordset(uploads) AS upload (
+			id uuid, revision integer, run_id uuid, task_id uuid, procedure_version integer, value text,
+			out_of_limit boolean, skipped boolean, corrected_result_id uuid, recorded_at timestamptz
+		)
+		WHERE NOT EXISTS (
+			SELECT FROM tombstones
+			WHERE id = upload.id AND record_type = 'task_result' AND user_id = author_id
+		)
+		ORDER BY upload.id
+		ON CONFLICT (id) DO NOTHING
+		RETURNING id
+	)
+	SELECT json_agg(id) INTO inserted_ids FROM inserted;
+	RETURN inserted_ids;
+END $$;

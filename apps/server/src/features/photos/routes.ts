@@ -71,7 +71,7 @@ export const photoRoutes: FastifyPluginAsyncZod = async (server) => {
       const { id } = request.params;
       const { file, ...parent } = request.body;
       const photo = { id, ...parent, ...(await processJpeg(file)) };
-      await runWithAuthorLock(server.database, request.author, 'exclusive', (transaction) =>
+      await runWithAuthorLock(server.database, request.author, (transaction) =>
         storePhoto(transaction, getUploadContext(request), photo),
       );
       return { id, remote_key: `photos/${id}` };

@@ -28,7 +28,7 @@ export const deletionRoutes: FastifyPluginAsyncZod = async (server) => {
         },
       },
       async ({ author, params }, reply) => {
-        await runWithAuthorLock(server.database, author, 'exclusive', (transaction) =>
+        await runWithAuthorLock(server.database, author, (transaction) =>
           deleteRecord(transaction, author, type, params.id),
         );
         return reply.status(204).send(null);

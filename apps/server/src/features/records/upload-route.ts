@@ -35,7 +35,7 @@ export function addUploadRoute<Body, Response>(
     },
     (request) => {
       const upload = { ...(request.body as Body), id: request.params.id };
-      return runWithAuthorLock(server.database, request.author, 'exclusive', (transaction) =>
+      return runWithAuthorLock(server.database, request.author, (transaction) =>
         store(transaction, getUploadContext(request), upload),
       );
     },

@@ -1,5 +1,5 @@
 import { getVisibleTasks, indexEffectiveResults, type ResultBatchItem } from '@gaugewalk/domain';
-import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 
 import { groupBy } from '../../collections';
 import { matchAnyId, RESULT_TASK_JOIN } from '../../database/conditions';
@@ -12,16 +12,6 @@ type ChangedResult = Pick<
   ResultBatchItem,
   'id' | 'run_id' | 'task_id' | 'procedure_version' | 'corrected_result_id'
 >;
-
-/** True if the author has stored a correction of the result that `resultAlias` names. */
-export function hasCorrection(author: Author, resultAlias: SQL): SQL {
-  return sql`exists (
-    select from results correction
-    where correction.corrected_result_id = ${resultAlias}.id
-      and correction.task_id = ${resultAlias}.task_id
-      and correction.user_id = ${author.id}
-  )`;
-}
 
 /**
  * Recomputes `corrected` and `not_applicable` around results that were stored, replaced or
@@ -45,7 +35,12 @@ async function refreshCorrected(
   const ids = changedResults
     .flatMap((result) => [result.id, result.corrected_result_id ?? []])
     .flat();
-  const isCorrected = hasCorrection(author, sql`results`);
+  const isCorrected = sql`exists (
+    select from results correction
+    where correction.corrected_result_id = results.id
+      and correction.task_id = results.task_id
+      and correction.user_id = ${author.id}
+  )`;
   await transaction
     .update(results)
     .set({ corrected: isCorrected })

@@ -9,7 +9,7 @@ import { runWithAuthorLock } from '../records/author-lock';
 import { isNewerRevision } from '../records/revisions';
 import { storeRecord } from '../records/store-record';
 import { isClockWrong, type UploadContext } from '../records/upload-context';
-import { hasCorrection, refreshDerivedColumns } from './derived-columns';
+import { refreshDerivedColumns } from './derived-columns';
 import { evaluateResult, type TaskRulesCache } from './task-rules';
 
 type ResultOutcome = Acknowledgement | ApiError;
@@ -38,16 +38,14 @@ export async function storeResults(
   const affectsOtherResults =
     tasks.some((task) => task?.node_has_conditions) ||
     validResults.some((result) => result.corrected_result_id !== null);
-  const lockMode = affectsOtherResults ? 'exclusive' : 'shared';
-  const insertedResults = await runWithAuthorLock(
-    database,
-    author,
-    lockMode,
-    async (transaction) => {
-      const inserted = await insertNewResults(transaction, context, validResults);
-      if (affectsOtherResults) await refreshDerivedColumns(transaction, author, inserted);
-      return new Set(inserted);
-    },
+  const insertedResults = new Set(
+    affectsOtherResults
+      ? await runWithAuthorLock(database, author, async (transaction) => {
+          const inserted = await insertNewResults(transaction, context, validResults);
+          await refreshDerivedColumns(transaction, author, inserted);
+          return inserted;
+        })
+      : await insertNewResults(database, context, validResults),
   );
 
   const knownResults = validResults.filter((result) => !insertedResults.has(result));
@@ -65,7 +63,7 @@ function isResult(upload: ResultBatchItem | ApiError): upload is ResultBatchItem
 
 /** Returns those of `uploads` that it inserted: the ones that are neither stored nor deleted. */
 async function insertNewResults(
-  transaction: Queryable,
+  database: Queryable,
   context: UploadContext,
   uploads: readonly ResultBatchItem[],
 ): Promise<ResultBatchItem[]> {
@@ -76,29 +74,11 @@ async function insertNewResults(
     .filter((row) => isClockWrong(context, row.recorded_at))
     .map((row) => row.id);
 
-  // Inserting in id order keeps concurrent batches with the same ids from deadlocking.
-  const inserted = await transaction.execute<{ ids: string[] | null }>(sql`
-    with inserted as (
-      insert into results (
-        id, revision, run_id, task_id, procedure_version, value, out_of_limit, skipped,
-        corrected_result_id, recorded_at, site_id, user_id, received_at, clock_wrong, corrected
-      )
-      select upload.*, ${author.site_id}, ${author.id}, ${receivedAt.toISOString()},
-        upload.id = any(${sql.param(clockWrongIds)}), ${hasCorrection(author, sql`upload`)}
-      from jsonb_to_recordset(${JSON.stringify(rows)}) as upload (
-        id uuid, revision integer, run_id uuid, task_id uuid, procedure_version integer, value text,
-        out_of_limit boolean, skipped boolean, corrected_result_id uuid, recorded_at timestamptz
-      )
-      where not exists (
-        select from tombstones
-        where id = upload.id and record_type = 'task_result' and user_id = ${author.id}
-      )
-      order by upload.id
-      on conflict (id) do nothing
-      returning id
-    )
-    select json_agg(id) as ids from inserted
-  `);
+  const inserted = await database.execute<{ ids: string[] | null }>(sql`
+    select insert_new_results(
+      ${author.site_id}, ${author.id}, ${receivedAt.toISOString()},
+      ${JSON.stringify(rows)}, ${sql.param(clockWrongIds)}
+    ) as ids`);
   const insertedIds = getOnlyRow(inserted.rows).ids ?? [];
   return insertedIds.flatMap((id) => firstUploadsById.get(id) ?? []);
 }
@@ -111,7 +91,7 @@ async function reconcileKnownResults(
   const outcomes = new Map<ResultBatchItem, ResultOutcome>();
   if (uploads.length === 0) return outcomes;
 
-  await runWithAuthorLock(database, context.author, 'exclusive', async (transaction) => {
+  await runWithAuthorLock(database, context.author, async (transaction) => {
     const ids = uploads.map((upload) => upload.id);
     const storedRows = await transaction.select().from(results).where(matchAnyId(results.id, ids));
     const storedById = new Map(storedRows.map((row) => [row.id, row]));
