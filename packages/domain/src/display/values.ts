@@ -50,6 +50,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns `P-12 · Pump house`, without the details that are empty. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 function appendUnit(text: string, unit: string | null): string {
   return unit ? `${text} ${unit}` : text;
 }

@@ -1,4 +1,4 @@
-import { formatCount } from '@gaugewalk/domain';
+import { formatCount, joinDetails } from '@gaugewalk/domain';
 import type { AcknowledgementInput, ExceptionDetail } from '@gaugewalk/domain/console/exceptions';
 import { useState, type ReactNode } from 'react';
 
@@ -7,7 +7,6 @@ import { CheckboxField } from '../../components/fields';
 import { CellText } from '../../components/table';
 import { useToast } from '../../components/toast';
 import { CommentDialog } from '../review/comment-dialog';
-import { joinDetails } from '../review/format';
 import { isOpenException } from '../review/open-exception';
 import { ResultValue } from '../review/result-value';
 import { ExceptionStatus } from './exception-status';

@@ -1,4 +1,9 @@
-import { formatLimits, formatTimeOfDay, formatWorkOrderNumber } from '@gaugewalk/domain';
+import {
+  formatLimits,
+  formatTimeOfDay,
+  formatWorkOrderNumber,
+  joinDetails,
+} from '@gaugewalk/domain';
 import { exceptionDetailSchema, type ExceptionDetail } from '@gaugewalk/domain/console/exceptions';
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +14,6 @@ import { Button, ButtonLink } from '../../components/button';
 import { QueryState } from '../../components/states';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { NoteList } from '../review/annotation';
-import { joinDetails } from '../review/format';
 import { isOpenException } from '../review/open-exception';
 import { AUTO_REFRESH } from '../review/refresh';
 import { ResultValue } from '../review/result-value';

@@ -1,10 +1,10 @@
+import { joinDetails } from '@gaugewalk/domain';
 import type { DescribedResult } from '@gaugewalk/domain/console/review';
 import { mdiCheckCircleOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../components/icon';
 import { CellText } from '../../components/table';
-import { joinDetails } from '../review/format';
 import { ResultValue } from '../review/result-value';
 import { RowList } from '../review/row-list';
 import { ShortTime } from '../review/short-time';

@@ -1,4 +1,9 @@
-import { formatWorkOrderNumber, HANDOVER_HOURS, REVIEW_STATUS_LABELS } from '@gaugewalk/domain';
+import {
+  formatWorkOrderNumber,
+  HANDOVER_HOURS,
+  joinDetails,
+  REVIEW_STATUS_LABELS,
+} from '@gaugewalk/domain';
 import { handoverReportSchema, type HandoverReport } from '@gaugewalk/domain/console/handover';
 import type { ReactNode } from 'react';
 
@@ -9,7 +14,7 @@ import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { LogEntry } from '../logs/log-entry';
 import { PriorityBadge } from '../requests/request-badges';
-import { formatLastSync, joinDetails } from '../review/format';
+import { formatLastSync } from '../review/format';
 import { PrintButton } from '../review/page-actions';
 import { PrintFooter } from '../review/print-footer';
 import { AUTO_REFRESH } from '../review/refresh';

@@ -1,4 +1,4 @@
-import { formatLimits } from '@gaugewalk/domain';
+import { formatLimits, joinDetails } from '@gaugewalk/domain';
 import type { HandoverReport } from '@gaugewalk/domain/console/handover';
 import type { ReactNode } from 'react';
 
@@ -6,7 +6,6 @@ import { appendQuery } from '../../api/client';
 import { Badge } from '../../components/badge';
 import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { joinDetails } from '../review/format';
 import { ResultValue } from '../review/result-value';
 import { LinkRow } from '../review/row-list';
 import { ShortTime } from '../review/short-time';

@@ -1,4 +1,4 @@
-import { LOG_CATEGORY_LABELS, type LogCategory } from '@gaugewalk/domain';
+import { joinDetails, LOG_CATEGORY_LABELS, type LogCategory } from '@gaugewalk/domain';
 import type { ReviewLog } from '@gaugewalk/domain/console/logs';
 import {
   mdiEyeOutline,
@@ -14,7 +14,6 @@ import { Badge } from '../../components/badge';
 import { IconTile } from '../../components/icon';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { Annotation, NoteList } from '../review/annotation';
-import { joinDetails } from '../review/format';
 import { PhotoStrip } from '../review/photo-strip';
 import { WrongClockBadge } from '../review/wrong-clock';
 

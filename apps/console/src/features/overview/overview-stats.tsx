@@ -1,7 +1,8 @@
+import { joinDetails } from '@gaugewalk/domain';
 import type { OpenCounts, Overview } from '@gaugewalk/domain/console/rounds';
 import type { ReactNode } from 'react';
 
-import { formatOpenCount, formatPercentage, joinDetails } from '../review/format';
+import { formatOpenCount, formatPercentage } from '../review/format';
 import { StatCard, StatGrid } from '../review/stat-card';
 
 interface Statistic {

@@ -1,4 +1,4 @@
-import { formatLimits, type InputType } from '@gaugewalk/domain';
+import { formatLimits, type InputType, joinDetails } from '@gaugewalk/domain';
 import { convertToPublishedTask } from '@gaugewalk/domain/console/procedure-conversion';
 import { describeAnswers } from '@gaugewalk/domain/console/procedure-descriptions';
 import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
@@ -25,11 +25,9 @@ export function describeTaskLimits(typedTask: DraftTask): string {
   const { min, max, unit } = convertToPublishedTask(task);
   const areLimitsValid = !Number.isNaN(min) && !Number.isNaN(max);
   const abnormalAnswers = describeAnswers(task, task.abnormal_values);
-  return [
+  return joinDetails(
     (areLimitsValid && formatLimits({ min, max, unit })) || unit,
     task.choices.join(' / '),
     abnormalAnswers && `abnormal: ${abnormalAnswers}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

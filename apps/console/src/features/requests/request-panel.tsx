@@ -1,6 +1,7 @@
 import {
   formatLimits,
   formatWorkOrderNumber,
+  joinDetails,
   PRIORITY_DESCRIPTIONS,
   REVIEW_STATUS_LABELS,
   type ReviewStatus,
@@ -21,7 +22,6 @@ import { QueryState } from '../../components/states';
 import { CellText } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { NoteList } from '../review/annotation';
-import { joinDetails } from '../review/format';
 import { PhotoStrip } from '../review/photo-strip';
 import { AUTO_REFRESH } from '../review/refresh';
 import { ResultValue } from '../review/result-value';

@@ -1,4 +1,9 @@
-import { formatWorkOrderNumber, PRIORITY_LABELS, REVIEW_STATUS_LABELS } from '@gaugewalk/domain';
+import {
+  formatWorkOrderNumber,
+  joinDetails,
+  PRIORITY_LABELS,
+  REVIEW_STATUS_LABELS,
+} from '@gaugewalk/domain';
 import { workOrderPageSchema, type WorkOrderListItem } from '@gaugewalk/domain/console/work-orders';
 import { mdiWrenchOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -16,7 +21,6 @@ import { CellText } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { buildFilterOptions } from '../review/filter-options';
-import { joinDetails } from '../review/format';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';
 import { RowList } from '../review/row-list';

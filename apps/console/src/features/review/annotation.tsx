@@ -1,8 +1,8 @@
+import { joinDetails } from '@gaugewalk/domain';
 import type { PhotoSet, ReviewNote } from '@gaugewalk/domain/console/review';
 import type { ReactNode } from 'react';
 
 import { useSiteTime } from '../../hooks/use-site-time';
-import { joinDetails } from './format';
 import { PhotoStrip } from './photo-strip';
 
 interface AnnotationProps {

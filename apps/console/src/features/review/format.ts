@@ -3,10 +3,6 @@ import { MAX_OPEN_COUNT } from '@gaugewalk/domain/console/review';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function formatOpenCount(count: number): string {
   return count >= MAX_OPEN_COUNT ? `${MAX_OPEN_COUNT - 1}+` : String(count);
 }
@@ -24,3 +20,5 @@ export function formatLastSync(lastSyncAt: string | null, nowMs: number): string
     ageMs < millisecondsInDay ? formatDuration(ageMs) : formatDistanceStrict(lastSyncAt, nowMs);
   return `last phone sync ${age} ago`;
 }
+
+export { joinDetails } from '@gaugewalk/domain';

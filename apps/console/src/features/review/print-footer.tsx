@@ -1,8 +1,8 @@
+import { joinDetails } from '@gaugewalk/domain';
 import type { ReactNode } from 'react';
 
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useSession } from '../../session/session-context';
-import { joinDetails } from './format';
 
 /** Says on paper where a report comes from and how current it is. */
 export function PrintFooter({ loadedAtMs }: { loadedAtMs: number }): ReactNode {

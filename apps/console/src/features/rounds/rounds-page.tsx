@@ -1,4 +1,4 @@
-import { formatSchedule } from '@gaugewalk/domain';
+import { formatSchedule, joinDetails } from '@gaugewalk/domain';
 import {
   scheduledProcedurePageSchema,
   type RoundCounts,
@@ -20,7 +20,7 @@ import { Toolbar } from '../../components/toolbar';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useUrlFilters } from '../../hooks/use-url-filters';
 import { buildFilterOptions } from '../review/filter-options';
-import { formatPercentage, joinDetails } from '../review/format';
+import { formatPercentage } from '../review/format';
 import { AUTO_REFRESH } from '../review/refresh';
 import { StatCard, StatGrid } from '../review/stat-card';
 import { DueBadge, LatestActivity } from './due-status';

@@ -1,4 +1,4 @@
-import { UNLOCK_METHOD_LABELS, type UnlockMethod } from '@gaugewalk/domain';
+import { joinDetails, UNLOCK_METHOD_LABELS, type UnlockMethod } from '@gaugewalk/domain';
 import type { RunDetail } from '@gaugewalk/domain/console/runs';
 import { mdiBarcodeScan, mdiKeyboardOutline, mdiLockOutline, mdiQrcodeScan } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -6,7 +6,6 @@ import { Link } from 'react-router';
 
 import { Badge } from '../../components/badge';
 import { Card } from '../../components/card';
-import { joinDetails } from '../review/format';
 import { RowList } from '../review/row-list';
 import type { NodeReport } from './run-report';
 import { TaskRow } from './task-row';

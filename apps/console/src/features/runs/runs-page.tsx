@@ -1,4 +1,4 @@
-import { formatCount } from '@gaugewalk/domain';
+import { formatCount, joinDetails } from '@gaugewalk/domain';
 import { runPageSchema, type RunListItem } from '@gaugewalk/domain/console/runs';
 import { mdiClipboardCheckOutline, mdiCloudClockOutline, mdiKeyboardOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -18,7 +18,6 @@ import { CellText, RowLink, type Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { buildFilterOptions } from '../review/filter-options';
-import { joinDetails } from '../review/format';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';
 import { useListFilters } from '../review/use-list-filters';

@@ -2,6 +2,7 @@ import {
   formatLimits,
   formatResultValue,
   formatWorkOrderNumber,
+  joinDetails,
   type Task,
 } from '@gaugewalk/domain';
 import type { RunChange, RunDetail, RunResult } from '@gaugewalk/domain/console/runs';
@@ -11,7 +12,6 @@ import { Link } from 'react-router';
 
 import { Badge } from '../../components/badge';
 import { Annotation } from '../review/annotation';
-import { joinDetails } from '../review/format';
 import { isOpenException } from '../review/open-exception';
 import { ResultValue } from '../review/result-value';
 import { WrongClockBadge } from '../review/wrong-clock';

@@ -1,4 +1,4 @@
-import { formatDrift, formatLimits } from '@gaugewalk/domain';
+import { formatDrift, formatLimits, joinDetails } from '@gaugewalk/domain';
 import { trendPageSchema, type Trend } from '@gaugewalk/domain/console/trends';
 import { mdiChartLine } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -10,7 +10,6 @@ import { PagedList } from '../../components/paged-table';
 import { EmptyState } from '../../components/states';
 import { CellText } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { joinDetails } from '../review/format';
 import { ResultValue } from '../review/result-value';
 import { DRIFT_ICONS } from './drift-warnings';
 import { TrendChart } from './trend-chart';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { normalizeTagCode, type Asset } from '@gaugewalk/domain';
+import { type Asset, joinDetails, normalizeTagCode } from '@gaugewalk/domain';
 import {
   assetInputSchema,
   attributeNameSchema,
@@ -53,7 +53,7 @@ export function planAssetImport(
     const fields = existing
       ? diffFields(describeAsset(existing, table), describeAsset(input, table))
       : [];
-    const detail = [input.tag_code, input.type, input.location].filter(Boolean).join(' · ');
+    const detail = joinDetails(input.tag_code, input.type, input.location);
     const change = { id: `row-${row.number}`, title: input.name, detail, fields };
     if (existing === undefined) {
       writes.push({ before: null, after: { ...input, id: randomUUID(), retired: false } });

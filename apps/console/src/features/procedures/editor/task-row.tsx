@@ -1,4 +1,4 @@
-import { INPUT_TYPE_LABELS } from '@gaugewalk/domain';
+import { INPUT_TYPE_LABELS, joinDetails } from '@gaugewalk/domain';
 import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { clsx } from 'clsx';
@@ -85,7 +85,7 @@ export const TaskRow = memo(function TaskRow({
           <span className="min-w-0 flex-1">
             <span className="block truncate font-semibold">{task.prompt || 'New task'}</span>
             <span className="text-muted-foreground block truncate text-sm">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(...details)}
             </span>
           </span>
           {isInvalid && (
