@@ -9,6 +9,7 @@ import {
 import { revisionSchema } from '@gaugewalk/domain/console/procedures';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import fastq from 'fastq';
 import { z } from 'zod';
 
 import { createApiError } from '../../errors';
@@ -18,7 +19,7 @@ import { importProcedure, previewProcedureImport } from './import-procedure';
 import { ASSET_COLUMNS } from './plan-asset-import';
 import { PROCEDURE_COLUMNS } from './procedure-columns';
 import { SpreadsheetError } from './spreadsheet/limits';
-import { readTable } from './spreadsheet/read-table';
+import { type Column, readTable, type Table } from './spreadsheet/read-table';
 import { buildCsvTemplate, buildXlsxTemplate } from './templates';
 
 const CONTENT_TYPES = {
@@ -47,35 +48,54 @@ export const importRoutes: FastifyPluginAsyncZod = async (server) => {
         .send(format === 'csv' ? buildCsvTemplate(kind) : await buildXlsxTemplate(kind)),
   );
 
-  server.post('/import/assets/preview', assetOptions, async (request) => {
-    const table = await readTable(await readFile(request), ASSET_COLUMNS);
-    return (await prepareAssetImport(server.database, request.supervisor.site_id, table)).preview;
-  });
+  // A table takes far more memory than its file, so the process holds one at a time.
+  const importQueue = fastq.promise((task: () => Promise<unknown>) => task(), 1);
 
-  server.post('/import/assets', assetOptions, async (request) => {
-    const table = await readTable(await readFile(request), ASSET_COLUMNS);
-    return runEdit(request, ({ transaction, author }) => importAssets(transaction, author, table));
-  });
+  async function processTable<Key extends string, Result>(
+    request: FastifyRequest,
+    columns: Record<Key, Column>,
+    operation: (table: Table<Key>) => Promise<Result>,
+  ): Promise<Result> {
+    const file = await readFile(request);
+    return importQueue.push(async () =>
+      operation(await readTable(file, columns)),
+    ) as Promise<Result>;
+  }
+
+  server.post('/import/assets/preview', assetOptions, (request) =>
+    processTable(request, ASSET_COLUMNS, async (table) => {
+      const plan = await prepareAssetImport(server.database, request.supervisor.site_id, table);
+      return plan.preview;
+    }),
+  );
+
+  server.post('/import/assets', assetOptions, (request) =>
+    processTable(request, ASSET_COLUMNS, (table) =>
+      runEdit(request, ({ transaction, author }) => importAssets(transaction, author, table)),
+    ),
+  );
 
   server.post(
     '/import/procedure/preview',
     { schema: { response: { 200: procedureImportSchema } } },
-    async (request) => {
-      const table = await readTable(await readFile(request), PROCEDURE_COLUMNS);
-      return runEdit(request, ({ transaction, author }) =>
-        previewProcedureImport(transaction, author.site_id, table),
-      );
-    },
+    (request) =>
+      processTable(request, PROCEDURE_COLUMNS, (table) =>
+        runEdit(request, ({ transaction, author }) =>
+          previewProcedureImport(transaction, author.site_id, table),
+        ),
+      ),
   );
 
   server.post(
     '/import/procedure',
     { schema: { querystring: revisionSchema.partial() } },
-    async (request) => {
-      const table = await readTable(await readFile(request), PROCEDURE_COLUMNS);
-      const { revision } = request.query;
-      return { id: await runEdit(request, (context) => importProcedure(context, table, revision)) };
-    },
+    (request) =>
+      processTable(request, PROCEDURE_COLUMNS, async (table) => {
+        const { revision } = request.query;
+        return {
+          id: await runEdit(request, (context) => importProcedure(context, table, revision)),
+        };
+      }),
   );
 };
 
