@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { INPUT_TYPE_LABELS } from '../display/labels';
 import { formatCount } from '../display/values';
+import { indexById } from '../rules/collections';
 import type { Asset, Procedure } from '../schemas/procedure';
 import { convertToDraft } from './procedure-conversion';
 import {
@@ -10,7 +11,7 @@ import {
   describeSchedule,
   describeScheduleWindow,
 } from './procedure-descriptions';
-import { indexById, type DraftNode, type DraftTask, type ProcedureDraft } from './procedure-draft';
+import type { DraftNode, DraftTask, ProcedureDraft } from './procedure-draft';
 import { normalizeDraft } from './procedure-normalization';
 
 const fieldChangeSchema = z.object({

@@ -74,10 +74,6 @@ export const DEFAULT_SCHEDULE: DraftSchedule = {
   minutes_after: '120',
 };
 
-export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
 export function getNodeAndTaskIds(nodes: readonly DraftNode[]): string[] {
   return nodes.flatMap((node) => [node.id, ...node.tasks.map((task) => task.id)]);
 }

@@ -1,4 +1,5 @@
-import { indexById, type DraftNode, type ProcedureDraft } from './procedure-draft';
+import { indexById } from '../rules/collections';
+import type { DraftNode, ProcedureDraft } from './procedure-draft';
 
 interface Identified {
   id: string;

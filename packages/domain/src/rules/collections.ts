@@ -13,6 +13,10 @@ export function groupByKey<Item>(
   return groups;
 }
 
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
 /** Returns a copy of `items` in descending order of an ISO timestamp. */
 export function sortNewestFirst<Item>(
   items: readonly Item[],

@@ -9,7 +9,7 @@ import {
 } from '../schemas/downloads';
 import type { Procedure } from '../schemas/procedure';
 import { groupRunsByProcedure } from './active-runs';
-import { sortNewestFirst } from './collections';
+import { indexById, sortNewestFirst } from './collections';
 import {
   getHandoverResults,
   summarizeProcedure,
@@ -69,7 +69,7 @@ export function buildHandover<
   const ascendingVersions = [...sources.procedures].sort(
     (left, right) => left.version - right.version,
   );
-  const latestProcedures = new Map(ascendingVersions.map((procedure) => [procedure.id, procedure]));
+  const latestProcedures = indexById(ascendingVersions);
 
   return {
     since,

@@ -1,7 +1,7 @@
 import { HISTORY_RESULTS_PER_TASK } from '../constants';
 import type { HistoryItem } from '../schemas/downloads';
 import type { Task } from '../schemas/procedure';
-import { sortNewestFirst } from './collections';
+import { indexById, sortNewestFirst } from './collections';
 import { excludeCorrectedResults } from './corrections';
 import { isPlainDecimal } from './reading';
 
@@ -16,7 +16,7 @@ type PastResult = Pick<
  * result that it corrects and takes its `recorded_at`, which is when the value was observed.
  */
 export function getCountedResults<Result extends PastResult>(results: readonly Result[]): Result[] {
-  const resultsById = new Map(results.map((result) => [result.id, result]));
+  const resultsById = indexById(results);
 
   function getObservationTime(result: Result): string {
     const original = resultsById.get(result.corrected_result_id ?? '');

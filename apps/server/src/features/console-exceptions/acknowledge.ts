@@ -1,4 +1,4 @@
-import type { User } from '@gaugewalk/domain';
+import { indexById, type User } from '@gaugewalk/domain';
 import type { AcknowledgementInput } from '@gaugewalk/domain/console/exceptions';
 import { and, eq, sql } from 'drizzle-orm';
 
@@ -27,7 +27,7 @@ export async function acknowledgeExceptions(
     .where(and(matchAnyId(results.id, ids), eq(results.site_id, supervisor.site_id)))
     .orderBy(results.id)
     .for('update');
-  const storedById = new Map(storedRows.map((row) => [row.id, row]));
+  const storedById = indexById(storedRows);
 
   for (const { id, revision } of input.results) {
     const stored = storedById.get(id);

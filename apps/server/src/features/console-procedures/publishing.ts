@@ -1,10 +1,10 @@
-import type { Procedure } from '@gaugewalk/domain';
+import { indexById, type Procedure } from '@gaugewalk/domain';
 import {
   convertToDraft,
   convertToPublishedSchedule,
   convertToPublishedTask,
 } from '@gaugewalk/domain/console/procedure-conversion';
-import { getAssetIds, indexById } from '@gaugewalk/domain/console/procedure-draft';
+import { getAssetIds } from '@gaugewalk/domain/console/procedure-draft';
 import { normalizeDraft } from '@gaugewalk/domain/console/procedure-normalization';
 import { validateDraft } from '@gaugewalk/domain/console/procedure-validation';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';

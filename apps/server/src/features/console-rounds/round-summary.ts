@@ -6,6 +6,7 @@ import {
   getDueStatus,
   getRoundOutcomes,
   groupRunsByProcedure,
+  indexById,
   type RemoteRun,
   type RoundOutcome,
   type RoundQuery,
@@ -145,7 +146,7 @@ export async function describeScheduledProcedures(
     })
     .from(procedures)
     .where(matchAnyId(procedures.id, ids));
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const rowsById = indexById(rows);
 
   return entries.map(({ procedure, schedule, due, outcomes, counts, activeRun }) => ({
     ...procedure,

@@ -1,3 +1,4 @@
+import { indexById } from '@gaugewalk/domain';
 import type { RunHeader, RunListItem } from '@gaugewalk/domain/console/runs';
 import { type SQL, sql } from 'drizzle-orm';
 
@@ -46,7 +47,7 @@ export async function summarizeRuns(
       .where(matchAnyId(procedures.id, procedureIds)),
   ]);
   const countsByRun = new Map(countRows.map((row) => [row.run_id + row.user_id, row]));
-  const proceduresById = new Map(procedureRows.map((row) => [row.id, row]));
+  const proceduresById = indexById(procedureRows);
 
   return runs.flatMap((run) => {
     const procedure = proceduresById.get(run.procedure_id);

@@ -1,3 +1,4 @@
+import { indexById } from '@gaugewalk/domain';
 import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -44,7 +45,7 @@ export async function getChangesPage<Item extends { id: string }>(
   const updatedIds = pageChanges.filter((change) => !change.isDeletion).map(({ id }) => id);
   const updatedItems =
     updatedIds.length > 0 ? await source.loadItems(request.database, updatedIds) : [];
-  const itemsById = new Map(updatedItems.map((item) => [item.id, item]));
+  const itemsById = indexById(updatedItems);
 
   return {
     items: pageChanges.flatMap<PageContent<Item>['items'][number]>(

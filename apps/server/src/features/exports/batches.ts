@@ -1,4 +1,4 @@
-import { groupByKey } from '@gaugewalk/domain';
+import { groupByKey, indexById } from '@gaugewalk/domain';
 import type { ExceptionFilter } from '@gaugewalk/domain/console/exceptions';
 import type { LogFilter, ReviewLog } from '@gaugewalk/domain/console/logs';
 import type { RunFilter, RunHeader } from '@gaugewalk/domain/console/runs';
@@ -59,7 +59,7 @@ export async function* iterateRunResults(
   for (let start = 0; start < orderedIds.length; start += ROWS_PER_BATCH) {
     const ids = orderedIds.slice(start, start + ROWS_PER_BATCH);
     const rows = await getDescribedResults(database, site.id, matchAnyId(results.id, ids));
-    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    const rowsById = indexById(rows);
     const orderedRows = ids.flatMap((id) => rowsById.get(id) ?? []);
     yield attachNotes(database, 'task_result', orderedRows);
   }

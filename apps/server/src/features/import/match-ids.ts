@@ -1,4 +1,5 @@
-import { indexById, type DraftNode } from '@gaugewalk/domain/console/procedure-draft';
+import { groupByKey, indexById } from '@gaugewalk/domain';
+import type { DraftNode } from '@gaugewalk/domain/console/procedure-draft';
 import { replaceTaskIds } from '@gaugewalk/domain/console/procedure-edits';
 
 import { normalizeName } from './parse-task';
@@ -45,10 +46,8 @@ function matchItems<Item extends { id: string }>(
   const matchesByImportedId = new Map<string, Item>();
   for (const getKey of keyFunctions) {
     const matched = new Set(matchesByImportedId.values());
-    const candidatesByKey = new Map<string, Item[]>();
-    for (const item of existing.filter((candidate) => !matched.has(candidate))) {
-      candidatesByKey.set(getKey(item), [...(candidatesByKey.get(getKey(item)) ?? []), item]);
-    }
+    const candidates = existing.filter((item) => !matched.has(item));
+    const candidatesByKey = groupByKey(candidates, getKey);
     for (const item of imported.filter(({ id }) => !matchesByImportedId.has(id))) {
       const match = candidatesByKey.get(getKey(item))?.shift();
       if (match !== undefined) matchesByImportedId.set(item.id, match);

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  type Asset,
+  indexById,
   MAX_NODES_PER_PROCEDURE,
   MAX_TASKS_PER_NODE,
   normalizeTagCode,
-  type Asset,
 } from '@gaugewalk/domain';
 import { assetInputSchema } from '@gaugewalk/domain/console/assets';
 import type { CellError } from '@gaugewalk/domain/console/import';
 import {
-  indexById,
   MAX_TASKS_PER_PROCEDURE,
   type DraftNode,
   type ProcedureDraft,

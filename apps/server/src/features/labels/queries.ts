@@ -1,4 +1,4 @@
-import { type Asset, normalizeTagCode, type ProcedureNode } from '@gaugewalk/domain';
+import { type Asset, groupByKey, normalizeTagCode, type ProcedureNode } from '@gaugewalk/domain';
 import type { LabelQuery } from '@gaugewalk/domain/console/labels';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
@@ -73,8 +73,7 @@ function getNodes(database: Queryable, siteId: string, condition: SQL): Promise<
 }
 
 function buildLabels(selectedAssets: LabelledAsset[], nodes: LabelledNode[]): Label[] {
-  const nodesByAssetId = new Map(selectedAssets.map((asset) => [asset.id, [] as LabelledNode[]]));
-  for (const node of nodes) nodesByAssetId.get(node.asset_id)?.push(node);
+  const nodesByAssetId = groupByKey(nodes, (node) => node.asset_id);
 
   return selectedAssets.flatMap((asset) => {
     const labels = [{ tagCode: asset.tag_code, title: asset.name, detail: asset.location }];

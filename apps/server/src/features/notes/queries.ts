@@ -1,7 +1,12 @@
-import type { Acknowledgement, NoteParentType, NoteUpload, RemoteNote } from '@gaugewalk/domain';
+import {
+  type Acknowledgement,
+  groupByKey,
+  type NoteParentType,
+  type NoteUpload,
+  type RemoteNote,
+} from '@gaugewalk/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { groupBy } from '../../collections';
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { notes } from '../../database/schema';
@@ -46,7 +51,7 @@ export async function attachNotes<Parent extends { id: string; user_id: string }
     .from(notes)
     .where(and(matchAnyId(notes.parent_id, parentIds), eq(notes.parent_type, parentType)))
     .orderBy(notes.created_at, notes.id);
-  const notesByParent = groupBy(
+  const notesByParent = groupByKey(
     await attachPhotoIds(database, 'note', rows),
     (note) => note.parent_id + note.user_id,
   );

@@ -1,7 +1,11 @@
-import { MAX_PHOTOS_PER_PARENT, type PhotoParentType, type PhotoUpload } from '@gaugewalk/domain';
+import {
+  groupByKey,
+  MAX_PHOTOS_PER_PARENT,
+  type PhotoParentType,
+  type PhotoUpload,
+} from '@gaugewalk/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { groupBy } from '../../collections';
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { photos } from '../../database/schema';
@@ -97,7 +101,7 @@ export async function attachPhotoIds<Parent extends { id: string; user_id: strin
     .from(photos)
     .where(and(matchAnyId(photos.parent_id, parentIds), eq(photos.parent_type, parentType)))
     .orderBy(photos.received_at, photos.id);
-  const photosByParent = groupBy(rows, (photo) => photo.parent_id + photo.user_id);
+  const photosByParent = groupByKey(rows, (photo) => photo.parent_id + photo.user_id);
   return parents.map((parent) => ({
     ...parent,
     photo_ids: photosByParent.get(parent.id + parent.user_id)?.map((photo) => photo.id) ?? [],

@@ -1,6 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Asset, Procedure, ProcedureNode, Task, User } from '@gaugewalk/domain';
+import {
+  type Asset,
+  indexById,
+  type Procedure,
+  type ProcedureNode,
+  type Task,
+  type User,
+} from '@gaugewalk/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/conditions';
@@ -112,7 +119,7 @@ async function getNodeAssets(
     .select(assetColumns)
     .from(assets)
     .where(and(eq(assets.site_id, siteId), matchAnyId(assets.id, assetIds)));
-  const assetsById = new Map(rows.map((asset) => [asset.id, asset]));
+  const assetsById = indexById(rows);
   return assetIds.map((assetId) => {
     const asset = assetsById.get(assetId);
     if (asset === undefined) throw createApiError('unknown_asset', `No asset with id ${assetId}`);

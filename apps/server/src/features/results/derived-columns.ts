@@ -1,7 +1,11 @@
-import { getVisibleTasks, indexEffectiveResults, type ResultBatchItem } from '@gaugewalk/domain';
+import {
+  getVisibleTasks,
+  groupByKey,
+  indexEffectiveResults,
+  type ResultBatchItem,
+} from '@gaugewalk/domain';
 import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 
-import { groupBy } from '../../collections';
 import { matchAnyId, RESULT_TASK_JOIN } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { results, taskVersions } from '../../database/schema';
@@ -85,7 +89,7 @@ async function refreshNotApplicable(
 ): Promise<void> {
   const tasks = await loadConditionalNodeTasks(transaction, changedResults);
   if (tasks.length === 0) return;
-  const tasksByNode = groupBy(
+  const tasksByNode = groupByKey(
     tasks.map((task) => ({ ...task, id: task.task_id })),
     getNodeKey,
   );
@@ -109,8 +113,8 @@ async function refreshNotApplicable(
     .orderBy(results.recorded_at, results.id);
 
   const outdatedIds: string[] = [];
-  for (const runResults of groupBy(rows, (row) => row.run_id).values()) {
-    for (const [nodeKey, nodeResults] of groupBy(runResults, getNodeKey)) {
+  for (const runResults of groupByKey(rows, (row) => row.run_id).values()) {
+    for (const [nodeKey, nodeResults] of groupByKey(runResults, getNodeKey)) {
       const visibleTasks = getVisibleTasks(
         tasksByNode.get(nodeKey) ?? [],
         indexEffectiveResults(nodeResults),

@@ -1,4 +1,4 @@
-import type { Acknowledgement, ResultBatchItem } from '@gaugewalk/domain';
+import { type Acknowledgement, indexById, type ResultBatchItem } from '@gaugewalk/domain';
 import { sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/conditions';
@@ -94,7 +94,7 @@ async function reconcileKnownResults(
   await runWithAuthorLock(database, context.author, async (transaction) => {
     const ids = uploads.map((upload) => upload.id);
     const storedRows = await transaction.select().from(results).where(matchAnyId(results.id, ids));
-    const storedById = new Map(storedRows.map((row) => [row.id, row]));
+    const storedById = indexById(storedRows);
     for (const upload of uploads) {
       const stored = storedById.get(upload.id);
       try {

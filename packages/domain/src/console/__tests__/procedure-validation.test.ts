@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  DEFAULT_SCHEDULE,
-  indexById,
-  type DraftTask,
-  type ProcedureDraft,
-} from '../procedure-draft';
+import { indexById } from '../../rules/collections';
+import { DEFAULT_SCHEDULE, type DraftTask, type ProcedureDraft } from '../procedure-draft';
 import { validateDraft, type ValidationContext } from '../procedure-validation';
 import { buildAnswerCondition, buildDraft, buildNode, buildTask, PUMP } from './procedure-builders';
 

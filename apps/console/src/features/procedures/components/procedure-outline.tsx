@@ -1,4 +1,4 @@
-import { formatCount, INPUT_TYPE_LABELS } from '@gaugewalk/domain';
+import { formatCount, indexById, INPUT_TYPE_LABELS } from '@gaugewalk/domain';
 import {
   describeCondition,
   describeSchedule,
@@ -7,7 +7,6 @@ import {
 import type { DraftWithAssets } from '@gaugewalk/domain/console/procedure-diff';
 import {
   countTasks,
-  indexById,
   type DraftTask,
   type ProcedureDraft,
 } from '@gaugewalk/domain/console/procedure-draft';

@@ -1,4 +1,5 @@
-import { indexById, type DraftNode } from '@gaugewalk/domain/console/procedure-draft';
+import { indexById } from '@gaugewalk/domain';
+import type { DraftNode } from '@gaugewalk/domain/console/procedure-draft';
 import { createNode } from '@gaugewalk/domain/console/procedure-edits';
 import { validateDraft } from '@gaugewalk/domain/console/procedure-validation';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';

@@ -1,7 +1,7 @@
-import type { Asset, Procedure } from '@gaugewalk/domain';
+import { type Asset, indexById, type Procedure } from '@gaugewalk/domain';
 import { idParamsSchema } from '@gaugewalk/domain/console/paging';
 import { diffDrafts, type Change } from '@gaugewalk/domain/console/procedure-diff';
-import { indexById, type ProcedureDraft } from '@gaugewalk/domain/console/procedure-draft';
+import type { ProcedureDraft } from '@gaugewalk/domain/console/procedure-draft';
 import { mergeDrafts } from '@gaugewalk/domain/console/procedure-merge';
 import {
   procedureStateSchema,
