@@ -31,7 +31,7 @@ export async function startServerProcess(databaseUrl: string): Promise<ServerPro
   });
 
   const child = fork(bundlePath, {
-    execArgv: ['--enable-source-maps'],
+    execArgv: ['--enable-source-maps', '--heap-growing-percent=50'],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       ...process.env,

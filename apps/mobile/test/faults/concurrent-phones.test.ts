@@ -8,7 +8,7 @@ import { setUpTestServer } from '@gaugewalk/server/test/test-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { selectUnsyncedCount } from '../../src/state';
-import { getRecordTable } from '../../src/state/tables';
+import { listRecords } from '../../src/state/tables';
 import { buildAsset } from '../builders';
 import { createRandom } from '../random';
 import { performAction, PROCEDURE, type Simulation } from '../simulation/actions';
@@ -136,7 +136,7 @@ test.each(Object.keys(TABLE_NAMES) as (keyof typeof TABLE_NAMES)[])(
   'the server holds each acknowledged %s exactly once, under its author, and no other',
   async (type) => {
     const expectedRows = phones.flatMap(({ app }) =>
-      Object.keys(getRecordTable(app.getState(), type)).map((id) => ({
+      listRecords(app.getState(), type).map(({ id }) => ({
         id,
         user_id: app.account.user.id,
       })),
