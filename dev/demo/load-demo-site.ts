@@ -1,4 +1,5 @@
 import { roleSchema, type User } from '@gaugewalk/domain';
+import { acquireLock } from '@gaugewalk/server/database/advisory-lock';
 import { runTransaction, type Database, type Queryable } from '@gaugewalk/server/database/database';
 import { sites } from '@gaugewalk/server/database/schema/index';
 import { createSite, type SiteSettings } from '@gaugewalk/server/features/sites/queries';
@@ -22,7 +23,7 @@ const EMPTY_SITE_NAME = 'Hillside station';
 export async function loadDemoSite(database: Database, now: Date): Promise<void> {
   await runTransaction(database, async (transaction) => {
     const siteId = createSiteId(DEMO_SITE_NAME);
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${siteId}, 0))`);
+    await acquireLock(transaction, siteId);
     if ((await transaction.$count(sites, eq(sites.id, siteId))) > 0) return;
 
     await createSiteWithUsers(transaction, EMPTY_SITE_NAME);

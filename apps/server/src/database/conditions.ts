@@ -1,6 +1,6 @@
 import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 
-import { results, taskVersions } from './schema';
+import { procedures, procedureVersions, results, taskVersions } from './schema';
 
 /** Like `inArray`, with one array parameter however many ids there are. */
 export function matchAnyId(column: Column, ids: readonly string[]): SQL {
@@ -11,4 +11,10 @@ export function matchAnyId(column: Column, ids: readonly string[]): SQL {
 export const RESULT_TASK_JOIN = and(
   eq(taskVersions.task_id, results.task_id),
   eq(taskVersions.procedure_version, results.procedure_version),
+);
+
+/** Joins a procedure to its current version. */
+export const CURRENT_VERSION_JOIN = and(
+  eq(procedureVersions.procedure_id, procedures.id),
+  eq(procedureVersions.version, procedures.version),
 );

@@ -1,3 +1,4 @@
+import type { AuditedRecordType } from '@gaugewalk/domain/console/audit-log';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -14,7 +15,6 @@ import { sites, users } from './accounts';
 import { isoTimestamp, TRANSACTION_TIME } from './columns';
 
 export type UploadedRecordType = 'task_result' | 'note' | 'photo' | 'log' | 'work_order' | 'run';
-export type AuditedRecordType = UploadedRecordType | 'site' | 'user' | 'asset' | 'procedure';
 
 /** The run of an edited or deleted result, or the parent of such a note. */
 export const AUDIT_PARENT_ID = sql`coalesce(old_content ->> 'run_id', old_content ->> 'parent_id')`;

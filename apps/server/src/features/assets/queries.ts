@@ -66,6 +66,17 @@ export function getAssets(database: Queryable, ids: string[]): Promise<Asset[]> 
   return database.select(assetColumns).from(assets).where(matchAnyId(assets.id, ids));
 }
 
+export function getSiteAssets(
+  database: Queryable,
+  siteId: string,
+  ids: string[],
+): Promise<Asset[]> {
+  return database
+    .select(assetColumns)
+    .from(assets)
+    .where(and(eq(assets.site_id, siteId), matchAnyId(assets.id, ids)));
+}
+
 /** A retired asset passes: the phone may have recorded it before the supervisor retired it. */
 export async function assertSiteAsset(
   database: Queryable,

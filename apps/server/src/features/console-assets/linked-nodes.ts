@@ -2,14 +2,9 @@ import type { Procedure } from '@gaugewalk/domain';
 import type { LinkedNode } from '@gaugewalk/domain/console/assets';
 import { and, eq, exists } from 'drizzle-orm';
 
+import { CURRENT_VERSION_JOIN } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { procedures, procedureVersions, taskVersions } from '../../database/schema';
-
-/** Joins a procedure to its current version. */
-export const CURRENT_VERSION_JOIN = and(
-  eq(procedureVersions.procedure_id, procedures.id),
-  eq(procedureVersions.version, procedures.version),
-);
 
 /** Returns the current version of each active procedure that has a node at the asset. */
 export async function getProceduresUsingAsset(

@@ -41,6 +41,18 @@ export async function fetchPage<Field extends string, Row extends Record<Field, 
   return { items, next_cursor: Buffer.from(JSON.stringify(values)).toString('base64url') };
 }
 
+/** Yields the items of each page. Every page is its own query, so no transaction stays open. */
+export async function* iteratePages<Item>(
+  getPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await getPage(cursor);
+    yield page.items;
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor !== undefined);
+}
+
 function buildCursorCondition({ keys, direction }: Keyset<string>, cursor: string): SQL {
   const columns = keys.map((key) => key.column);
   const values = decodeCursor(keys, cursor);

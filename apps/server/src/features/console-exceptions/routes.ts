@@ -35,7 +35,7 @@ export const consoleExceptionRoutes: FastifyPluginAsyncZod = async (server) => {
       await runTransaction(database, (transaction) =>
         acknowledgeExceptions(transaction, supervisor, body, clock.now()),
       );
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 };

@@ -1,7 +1,7 @@
 import { buildHandover, HANDOVER_HOURS, type Procedure } from '@gaugewalk/domain';
 import type { HandoverReport, HandoverSection } from '@gaugewalk/domain/console/handover';
 import { subHours } from 'date-fns';
-import { and, gte, inArray, sql } from 'drizzle-orm';
+import { and, gte, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
@@ -20,7 +20,7 @@ import {
   type ResultRow,
 } from '../console-results/queries';
 import { loadScheduleSources } from '../console-rounds/schedule-sources';
-import { getWorkOrders } from '../console-work-orders/queries';
+import { getWorkOrders, IS_HIGH_OR_URGENT } from '../console-work-orders/queries';
 import { attachNotes } from '../notes/queries';
 
 const MAX_SECTION_ITEM_COUNT = 25;
@@ -33,11 +33,11 @@ export async function computeHandover(
   now: Date,
 ): Promise<HandoverContent> {
   const since = subHours(now, HANDOVER_HOURS);
-  const isPriority = inArray(workOrders.priority, ['high', 'urgent']);
+
   const [sources, resultRows, workOrderRows, logRows] = await Promise.all([
     loadScheduleSources(database, siteId, { since, now }),
     getRelevantResults(database, siteId, since),
-    getWorkOrders(database, siteId, and(IS_OPEN_WORK_ORDER, isPriority)),
+    getWorkOrders(database, siteId, and(IS_OPEN_WORK_ORDER, IS_HIGH_OR_URGENT)),
     getLogs(database, siteId, gte(logs.created_at, since.toISOString())),
   ]);
   const [resultsWithNotes, documents] = await Promise.all([

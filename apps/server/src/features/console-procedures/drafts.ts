@@ -11,12 +11,12 @@ import type { DraftSave, NewProcedure, SavedDraft } from '@gaugewalk/domain/cons
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
+import { acquireLock } from '../../database/advisory-lock';
 import { runTransaction, type Queryable } from '../../database/database';
 import { procedureDrafts } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { writeAuditEntry } from '../audit/queries';
 import {
-  acquireLock,
   assertRevision,
   findProcedureId,
   isCodeTaken,

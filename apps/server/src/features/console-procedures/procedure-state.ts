@@ -1,20 +1,14 @@
-import type { Asset } from '@gaugewalk/domain';
 import { convertToDraft } from '@gaugewalk/domain/console/procedure-conversion';
 import { getAssetIds } from '@gaugewalk/domain/console/procedure-draft';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { matchAnyId } from '../../database/conditions';
+import { acquireLock } from '../../database/advisory-lock';
+import { CURRENT_VERSION_JOIN } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
-import {
-  assets,
-  procedureDrafts,
-  procedures,
-  procedureVersions,
-  users,
-} from '../../database/schema';
+import { procedureDrafts, procedures, procedureVersions, users } from '../../database/schema';
 import { createApiError } from '../../errors';
-import { assetColumns } from '../assets/queries';
+import { getSiteAssets } from '../assets/queries';
 
 export async function getProcedureState(
   database: Queryable,
@@ -35,13 +29,7 @@ export async function getProcedureState(
   const [latest] = await database
     .select({ document: procedureVersions.document })
     .from(procedures)
-    .innerJoin(
-      procedureVersions,
-      and(
-        eq(procedureVersions.procedure_id, id),
-        eq(procedureVersions.version, procedures.version),
-      ),
-    )
+    .innerJoin(procedureVersions, CURRENT_VERSION_JOIN)
     .where(and(eq(procedures.id, id), eq(procedures.site_id, siteId)));
 
   const content = draft?.content ?? (latest && convertToDraft(latest.document));
@@ -50,7 +38,7 @@ export async function getProcedureState(
     id,
     revision: draft?.revision ?? `version-${latest?.document.version}`,
     content,
-    assets: await getAssets(database, siteId, getAssetIds(content.nodes)),
+    assets: await getSiteAssets(database, siteId, getAssetIds(content.nodes)),
     is_code_taken: await isCodeTaken(database, siteId, { id, code: content.code }),
     has_draft: draft !== undefined,
     last_edit: draft ? { author_name: draft.author_name, updated_at: draft.updated_at } : null,
@@ -66,10 +54,6 @@ export async function lockProcedureState(
 ): Promise<ProcedureState> {
   await acquireLock(transaction, id);
   return getProcedureState(transaction, siteId, id);
-}
-
-export async function acquireLock(transaction: Queryable, key: string): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
 export function assertRevision(actual: string | undefined, expected: string | undefined): void {
@@ -115,11 +99,4 @@ async function findPublishedId(
 
 function matchCode(column: Column, code: string): SQL {
   return sql`lower(${column}) = lower(${code.trim()})`;
-}
-
-export function getAssets(database: Queryable, siteId: string, ids: string[]): Promise<Asset[]> {
-  return database
-    .select(assetColumns)
-    .from(assets)
-    .where(and(eq(assets.site_id, siteId), matchAnyId(assets.id, ids)));
 }

@@ -10,13 +10,15 @@ import { validateDraft } from '@gaugewalk/domain/console/procedure-validation';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
 import { and, ne } from 'drizzle-orm';
 
+import { acquireLock } from '../../database/advisory-lock';
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { taskVersions } from '../../database/schema';
 import { createApiError } from '../../errors';
+import { getSiteAssets } from '../assets/queries';
 import { publishProcedure, type ProcedureContent } from '../procedures/publish';
 import { deleteDraft, type EditContext } from './drafts';
-import { acquireLock, assertRevision, getAssets, lockProcedureState } from './procedure-state';
+import { assertRevision, lockProcedureState } from './procedure-state';
 
 /** Publishes the content at `revision`. A retired procedure is restored by it. */
 export async function publishDraft(
@@ -47,7 +49,7 @@ export async function setRetired(
   if (published.retired === retired) return published;
 
   const content = convertToDraft(published);
-  const assets = await getAssets(transaction, author.site_id, getAssetIds(content.nodes));
+  const assets = await getSiteAssets(transaction, author.site_id, getAssetIds(content.nodes));
   const retiredAsset = assets.find((asset) => asset.retired);
   if (!retired && retiredAsset !== undefined) {
     throw createApiError(

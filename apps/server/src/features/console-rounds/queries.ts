@@ -1,10 +1,11 @@
 import { MAX_OPEN_COUNT } from '@gaugewalk/domain/console/review';
 import type { OpenCounts } from '@gaugewalk/domain/console/rounds';
-import { and, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
+import { and, eq, max, type SQL, sql } from 'drizzle-orm';
 
 import { getOnlyRow, type Queryable } from '../../database/database';
 import { results, users, workOrders } from '../../database/schema';
 import { IS_OPEN_EXCEPTION } from '../console-results/queries';
+import { IS_HIGH_OR_URGENT } from '../console-work-orders/queries';
 
 export async function getOpenCounts(database: Queryable, siteId: string): Promise<OpenCounts> {
   const countRows = (table: typeof results | typeof workOrders, condition: SQL | undefined): SQL =>
@@ -12,13 +13,12 @@ export async function getOpenCounts(database: Queryable, siteId: string): Promis
       select from ${table} where ${and(eq(table.site_id, siteId), condition)} limit ${MAX_OPEN_COUNT}
     ) open_rows)`;
   const isNew = eq(workOrders.review_status, 'new');
-  const isPriority = inArray(workOrders.priority, ['high', 'urgent']);
 
   const { rows } = await database.execute<OpenCounts>(sql`select
     ${countRows(results, IS_OPEN_EXCEPTION)} as exception_count,
     ${countRows(results, and(IS_OPEN_EXCEPTION, sql`${results.out_of_limit}`))} as out_of_limit_count,
     ${countRows(workOrders, isNew)} as new_request_count,
-    ${countRows(workOrders, and(isNew, isPriority))} as priority_request_count`);
+    ${countRows(workOrders, and(isNew, IS_HIGH_OR_URGENT))} as priority_request_count`);
   return getOnlyRow(rows);
 }
 

@@ -6,7 +6,7 @@ import type {
   WorkOrderFilter,
   WorkOrderListItem,
 } from '@gaugewalk/domain/console/work-orders';
-import { and, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
@@ -31,6 +31,8 @@ import { attachPhotoIds } from '../photos/queries';
 import type { SiteSettings } from '../sites/queries';
 
 export type WorkOrderRow = typeof workOrders.$inferSelect & WorkOrderListItem;
+
+export const IS_HIGH_OR_URGENT = inArray(workOrders.priority, ['high', 'urgent']);
 
 const WORK_ORDER_NUMBER_PATTERN = /^(?:wr-?)?(\d{1,9})$/i;
 

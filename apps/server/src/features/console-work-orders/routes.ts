@@ -34,7 +34,7 @@ export const consoleWorkOrderRoutes: FastifyPluginAsyncZod = async (server) => {
       await runTransaction(database, (transaction) =>
         reviewWorkOrder(transaction, supervisor, { ...body, id: params.id }, clock.now()),
       );
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 };

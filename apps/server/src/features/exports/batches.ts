@@ -7,6 +7,7 @@ import type { WorkOrderFilter } from '@gaugewalk/domain/console/work-orders';
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { results } from '../../database/schema';
+import { iteratePages } from '../console-base/paging';
 import { listExceptions } from '../console-exceptions/queries';
 import { listLogs } from '../console-logs/queries';
 import { getDescribedResults } from '../console-results/queries';
@@ -16,7 +17,6 @@ import { attachNotes } from '../notes/queries';
 import { attachPhotoIds } from '../photos/queries';
 import type { SiteSettings } from '../sites/queries';
 import type { ExportedResult, ExportedWorkOrder } from './columns';
-import { iteratePages } from './csv';
 
 /** Small enough for a batch to be collected from the young generation, which keeps memory flat. */
 const ROWS_PER_BATCH = 200;

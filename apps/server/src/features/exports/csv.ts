@@ -2,7 +2,6 @@ import { Readable } from 'node:stream';
 
 import { tzOffset } from '@date-fns/tz';
 import { formatPlainDecimal } from '@gaugewalk/domain';
-import type { Page } from '@gaugewalk/domain/console/paging';
 import { type Options, stringify } from 'csv-stringify/sync';
 import { addMinutes } from 'date-fns';
 import type { FastifyReply } from 'fastify';
@@ -20,18 +19,6 @@ interface CsvExport<Row> {
   columns: CsvColumns<Row>;
   /** Read only as fast as the client downloads. */
   batches: AsyncIterable<Row[]>;
-}
-
-/** Yields the items of each page. Every page is its own query, so no transaction stays open. */
-export async function* iteratePages<Item>(
-  getPage: (cursor: string | undefined) => Promise<Page<Item>>,
-): AsyncGenerator<Item[]> {
-  let cursor: string | undefined;
-  do {
-    const page = await getPage(cursor);
-    yield page.items;
-    cursor = page.next_cursor ?? undefined;
-  } while (cursor !== undefined);
 }
 
 export function sendCsv<Row>(reply: FastifyReply, csvExport: CsvExport<Row>): FastifyReply {

@@ -2,11 +2,11 @@ import { normalizeTagCode } from '@gaugewalk/domain';
 import type { AssetImport } from '@gaugewalk/domain/console/import';
 import { sql } from 'drizzle-orm';
 
+import { acquireLock } from '../../database/advisory-lock';
 import { splitIntoInsertBatches, type Queryable } from '../../database/database';
 import { assets, auditLog } from '../../database/schema';
 import { rethrowTagCodeConflict } from '../assets/queries';
 import type { Actor } from '../audit/queries';
-import { acquireLock } from '../console-procedures/procedure-state';
 import { findAssetsByTagCode } from './find-assets';
 import { assertNoErrors } from './import-errors';
 import { planAssetImport, type AssetImportPlan, type AssetTable } from './plan-asset-import';

@@ -2,10 +2,10 @@ import { type Asset, groupByKey, normalizeTagCode, type ProcedureNode } from '@g
 import type { LabelQuery } from '@gaugewalk/domain/console/labels';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import { matchAnyId } from '../../database/conditions';
+import { CURRENT_VERSION_JOIN, matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { assets, procedures, procedureVersions } from '../../database/schema';
-import { CURRENT_VERSION_JOIN, getLinkedNodes } from '../console-assets/linked-nodes';
+import { getLinkedNodes } from '../console-assets/linked-nodes';
 import { matchAssetFilter } from '../console-assets/queries';
 
 export interface Label {

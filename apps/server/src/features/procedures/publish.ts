@@ -8,14 +8,15 @@ import {
   type Task,
   type User,
 } from '@gaugewalk/domain';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
+import { acquireLock } from '../../database/advisory-lock';
 import { matchAnyId } from '../../database/conditions';
 import { type Queryable, splitIntoInsertBatches } from '../../database/database';
 import { isUniqueViolation } from '../../database/database-errors';
-import { assets, procedures, procedureVersions, taskVersions } from '../../database/schema';
+import { procedures, procedureVersions, taskVersions } from '../../database/schema';
 import { createApiError } from '../../errors';
-import { assetColumns } from '../assets/queries';
+import { getSiteAssets } from '../assets/queries';
 import { writeAuditEntry } from '../audit/queries';
 
 export type TaskContent = Omit<Task, 'node_id' | 'order'>;
@@ -36,7 +37,7 @@ export async function publishProcedure(
   content: ProcedureContent,
   now: Date,
 ): Promise<Procedure> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${content.id}, 0))`);
+  await acquireLock(transaction, content.id);
   const [previous] = await transaction
     .select()
     .from(procedures)
@@ -115,10 +116,7 @@ async function getNodeAssets(
   nodes: readonly NodeContent[],
 ): Promise<Asset[]> {
   const assetIds = [...new Set(nodes.map((node) => node.asset_id))];
-  const rows = await transaction
-    .select(assetColumns)
-    .from(assets)
-    .where(and(eq(assets.site_id, siteId), matchAnyId(assets.id, assetIds)));
+  const rows = await getSiteAssets(transaction, siteId, assetIds);
   const assetsById = indexById(rows);
   return assetIds.map((assetId) => {
     const asset = assetsById.get(assetId);

@@ -1,7 +1,7 @@
 import type { Procedure } from '@gaugewalk/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { matchAnyId } from '../../database/conditions';
+import { CURRENT_VERSION_JOIN, matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { procedures, procedureVersions, taskVersions } from '../../database/schema';
 import { createApiError } from '../../errors';
@@ -13,13 +13,7 @@ export async function getLatestProcedures(
   const rows = await database
     .select({ document: procedureVersions.document })
     .from(procedures)
-    .innerJoin(
-      procedureVersions,
-      and(
-        eq(procedureVersions.procedure_id, procedures.id),
-        eq(procedureVersions.version, procedures.version),
-      ),
-    )
+    .innerJoin(procedureVersions, CURRENT_VERSION_JOIN)
     .where(matchAnyId(procedures.id, ids));
   return rows.map((row) => row.document);
 }
