@@ -7,8 +7,9 @@ import { goBack, useAccount, useAppSelector } from '../../shell';
 import { deleteLog, isUnsynced, type LogView, selectLog, selectLogs } from '../../state';
 import { RemovalDialog } from '../drafts/removal-dialog';
 import { useLastDefined } from '../drafts/use-last-defined';
+import { UploadFailureBanner } from '../sync-status/components/upload-failure-banner';
+import { ControlRoomNotice } from '../work-orders/components/control-room-notice';
 import { LogContent } from './components/log-content';
-import { LogUploadState } from './components/log-upload-state';
 import { useOpenLogEditor } from './use-open-log-editor';
 
 export function LogDetailScreen(): ReactNode {
@@ -63,7 +64,8 @@ function LogDetail({ log }: { log: LogView }): ReactNode {
       header={<StackHeader title="Log" onBack={goBack} action={isEditable && deleteButton} />}
       footer={(isEditable || isCorrectable) && footer}
     >
-      {isEditable && <LogUploadState log={log} />}
+      {isEditable && log.category === 'safety' && <ControlRoomNotice subject="This safety log" />}
+      <UploadFailureBanner type="log" record={log} />
       {correction && (
         <Banner
           icon="history"

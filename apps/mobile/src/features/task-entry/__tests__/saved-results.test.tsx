@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { failUploads } from '../../../../test/fail-uploads';
 import { runAndSettle } from '../../../../test/render-app';
 import {
   PRESSURE_TASK,
@@ -68,6 +69,21 @@ describe('a pending result', () => {
     await runAndSettle(() => app.services.setOnline(true));
     await runAndSettle(() => app.session.getSnapshot().account?.sync.waitUntilIdle());
     expect(app.getResult()?.sync_state).toBe('pending');
+  });
+});
+
+describe('a result whose upload has failed', () => {
+  it('is sent by Retry once the server accepts it', async () => {
+    const app = await renderTaskEntry({
+      tasks: [PRESSURE_TASK],
+      async seed(seedApp) {
+        const result = await seedApp.execute(saveResult({ ...seedApp.reference, value: '30' }));
+        await failUploads(seedApp, [result.id]);
+        seedApp.services.server.acceptRecord(result.id);
+      },
+    });
+    await app.tap('Retry');
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });
 });
 

@@ -1,12 +1,11 @@
 import { formatRelativeTime, formatResultValue } from '@gaugewalk/domain';
-import { Banner, Button, Card, IconButton, Text } from '@gaugewalk/ui';
+import { Button, Card, IconButton, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector, useNow } from '../../../shell';
 import { isUnsynced, selectIsNodeUnlocked, type TaskResult } from '../../../state';
 import { SyncStateBadge } from '../../sync-status/components/sync-state-badge';
-import { formatUploadError } from '../../sync-status/queue-labels';
 import { type EntryTarget, selectIsRunOpen } from '../entry-selectors';
 import type { TaskEntry } from '../use-task-entry';
 
@@ -81,17 +80,6 @@ export function ReadOnlyPanel({
         </View>
       )}
     </Card>
-  );
-}
-
-export function UploadFailure({ result }: { result: TaskResult }): ReactNode {
-  if (result.sync_state !== 'failed') return null;
-  return (
-    <Banner
-      tone="danger"
-      title="This result could not be sent"
-      message={result.sync_error === null ? undefined : formatUploadError(result.sync_error)}
-    />
   );
 }
 

@@ -7,12 +7,13 @@ import { useAppSelector } from '../../../shell';
 import type { TaskResult } from '../../../state';
 import { DriftWarning } from '../../history/components/drift-warning';
 import { NoteList } from '../../notes/components/note-list';
+import { UploadFailureBanner } from '../../sync-status/components/upload-failure-banner';
 import { TaskWorkOrders } from '../../work-orders/components/task-work-orders';
 import { type EntryTarget, selectEntryNotes, selectEntryResultId } from '../entry-selectors';
 import type { TaskEntry } from '../use-task-entry';
 import type { TaskLinks } from '../use-task-links';
 import { PreviousValue } from './previous-value';
-import { PendingResultRow, UploadFailure } from './result-status';
+import { PendingResultRow } from './result-status';
 import { TaskActions } from './task-actions';
 
 interface TaskDetailsProps {
@@ -63,7 +64,7 @@ export function TaskDetails({
       {mode === 'correcting' && result && (
         <Banner icon="pencil-outline" title={`Correcting ${formatResultValue(task, result)}`} />
       )}
-      {result && <UploadFailure result={result} />}
+      {result && <UploadFailureBanner type="result" record={result} />}
       {pastValues.drift && (
         <DriftWarning task={task} drift={pastValues.drift} isCompact={isCompact} />
       )}
