@@ -20,7 +20,7 @@ test('no requests', async ({ phone }) => {
   await phone.signIn(OTHER_SITE_OPERATOR);
   await phone.openTab('Requests');
   await captureRequest(phone, 'list-empty');
-  await phone.tap('Report a problem');
+  await phone.tap('New request');
   await phone.getField('Title').waitFor();
   await captureRequest(phone, 'form-blank');
   await phone.tap('Submit request');

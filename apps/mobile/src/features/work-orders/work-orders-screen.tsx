@@ -1,7 +1,7 @@
 import {
   Banner,
+  Button,
   EmptyState,
-  IconButton,
   Screen,
   SectionTitle,
   SegmentedControl,
@@ -34,12 +34,18 @@ export function WorkOrdersScreen(): ReactNode {
   const siteItems = useFocusedSelector(selectWorkOrderItems);
   const items = siteItems.filter((item) => scope === 'site' || item.user_id === user.id);
 
-  const newButton = (
-    <IconButton variant="soft" icon="plus" label="New request" onPress={() => openNewRequest()} />
-  );
-
   return (
-    <Screen hasTabBar scroll={false} header={<TabHeader title="Requests" action={newButton} />}>
+    <Screen
+      hasTabBar
+      scroll={false}
+      header={<TabHeader title="Requests" />}
+      footer={
+        <>
+          {error && <Banner tone="danger" title={error.message} />}
+          <Button icon="plus" label="New request" onPress={() => openNewRequest()} />
+        </>
+      }
+    >
       <View className="gap-3 px-4 pb-1">
         {siteItems.length > 0 && (
           <SegmentedControl
@@ -52,7 +58,6 @@ export function WorkOrdersScreen(): ReactNode {
         {isFocused && items.some(isUnsentUrgent) && (
           <ControlRoomNotice subject="Your urgent request" />
         )}
-        {error && <Banner tone="danger" title={error.message} />}
         {failureMessage !== null && (
           <Banner tone="warning" icon="sync-alert" title={failureMessage} />
         )}
@@ -61,8 +66,7 @@ export function WorkOrdersScreen(): ReactNode {
         <EmptyState
           icon="wrench-outline"
           title="No requests yet"
-          message="Seen a leak or a fault? Report it here, with or without a signal."
-          action={{ label: 'Report a problem', icon: 'plus', onPress: () => openNewRequest() }}
+          message="Seen a leak or a fault? Report it here. It works without signal."
         />
       ) : (
         <VirtualList
