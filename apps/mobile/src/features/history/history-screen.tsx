@@ -28,12 +28,10 @@ export function HistoryScreen(): ReactNode {
   const location = useAppSelector((state) => selectHistoryTask(state, taskId, runId));
   if (!location) return <NotFoundScreen subject="procedure" />;
 
-  const subtitle = `${location.task.prompt} · ${location.node.title}`;
-
   return (
     <Screen
       scroll={false}
-      header={<StackHeader title="History" subtitle={subtitle} onBack={goBack} />}
+      header={<StackHeader title="History" subtitle={location.node.title} onBack={goBack} />}
     >
       <HistoryList task={location.task} />
     </Screen>
@@ -73,6 +71,9 @@ function HistoryList({ task }: { task: Task }): ReactNode {
       recycleItems={false}
       ListHeaderComponent={
         <View className="pt-1">
+          <Text role="heading" variant="value" className="px-1 pb-3">
+            {task.prompt}
+          </Text>
           {status === 'failed' && <Banner tone="danger" className="mb-3" {...readFailure} />}
           {task.input_type === 'number' && <TrendCard task={task} items={items} />}
         </View>

@@ -18,7 +18,7 @@ export const LOG_CATEGORY_STYLES: Record<
   safety: {
     icon: 'shield-alert-outline',
     tone: 'warning',
-    description: 'A hazard or near miss. It is sent at once and appears in Shift handover.',
+    description: 'A hazard or near miss. It appears in Shift handover.',
   },
   other: { icon: 'text-box-outline', tone: 'neutral', description: 'Anything else worth keeping.' },
 };

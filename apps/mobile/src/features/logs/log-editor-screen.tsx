@@ -52,7 +52,7 @@ function LogEditor({ draft }: { draft: Draft<'log'> }): ReactNode {
       />
       {category === 'safety' && !isConnected && (
         <Banner
-          tone="warning"
+          tone="danger"
           icon="phone-alert-outline"
           title="No signal. Call the control room."
           message="Nobody can see this log until you reconnect."

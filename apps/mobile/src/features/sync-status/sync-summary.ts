@@ -78,6 +78,9 @@ export const selectUnsentUrgentSubject = createSelector(
     const safetyLogs = Object.values(logs).filter(
       (log) => log.category === 'safety' && isUnsynced(log),
     );
+    if (urgentRequests.length + safetyLogs.length === 1) {
+      return urgentRequests.length === 1 ? 'Your urgent request' : 'Your safety log';
+    }
     const counts = [
       urgentRequests.length > 0 && formatCount(urgentRequests.length, 'urgent request'),
       safetyLogs.length > 0 && formatCount(safetyLogs.length, 'safety log'),

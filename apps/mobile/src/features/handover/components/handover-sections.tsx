@@ -27,11 +27,11 @@ export function HandoverSections({ handover }: { handover: SiteHandover }): Reac
             key={result.id}
             icon="alert-outline"
             tone="danger"
-            title={node.title}
+            title={asset ? asset.name : node.title}
             value={formatHistoryValue(task, result)}
             details={[
-              asset && formatAssetName(asset),
-              [task.prompt, formatLimits(task)].filter(Boolean).join(' · '),
+              task.prompt,
+              [node.title, formatLimits(task)].filter(Boolean).join(' · '),
               formatByline(result, result.recorded_at),
             ]}
             comment={result.notes[0]?.text}
@@ -45,7 +45,7 @@ export function HandoverSections({ handover }: { handover: SiteHandover }): Reac
         renderRow={({ procedure, node, asset, result, skippedCount, taskCount, reason }) => (
           <HandoverRow
             key={result.id}
-            icon="skip-next-outline"
+            icon="debug-step-over"
             tone="warning"
             title={node.title}
             details={[

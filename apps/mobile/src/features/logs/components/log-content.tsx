@@ -3,7 +3,7 @@ import { Card, IconTile, ListGroup, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNow } from '../../../shell';
+import { useAccount, useNow } from '../../../shell';
 import type { LogView } from '../../../state';
 import { AssetLinkRow } from '../../assets/components/asset-link-row';
 import { useAsset } from '../../assets/use-asset';
@@ -13,9 +13,11 @@ import { LOG_CATEGORY_STYLES } from '../log-categories';
 
 export function LogContent({ log }: { log: LogView }): ReactNode {
   const { category, asset_id: assetId } = log;
+  const { user } = useAccount();
   const now = useNow();
   const asset = useAsset(assetId);
   const { icon, tone } = LOG_CATEGORY_STYLES[category];
+  const author = log.user_id === user.id ? 'You' : log.display_name;
 
   return (
     <>
@@ -28,7 +30,7 @@ export function LogContent({ log }: { log: LogView }): ReactNode {
               <SyncStateBadge syncState={log.sync_state} />
             </View>
             <Text variant="secondary">
-              {`${log.display_name} · ${formatRelativeTime(new Date(log.created_at), now)}`}
+              {`${author} · ${formatRelativeTime(new Date(log.created_at), now)}`}
             </Text>
           </View>
         </View>

@@ -10,7 +10,7 @@ import { PhotoStrip } from '../../photos/components/photo-strip';
 import { formatUploadError } from '../../sync-status/queue-labels';
 import { useOpenNote } from '../use-open-note';
 
-const SYNC_LABELS = { pending: 'on this phone', failed: 'not sent', synced: 'sent' };
+const SYNC_LABELS = { pending: 'queued', failed: 'failed', synced: 'sent' };
 
 interface NoteListProps {
   notes: readonly NoteView[];

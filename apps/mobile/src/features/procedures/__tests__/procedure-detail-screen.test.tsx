@@ -60,7 +60,7 @@ test('before a run, a node lists its tasks and limits', async () => {
   await app.tap(/^P-12 inlet/);
 
   expect(screen.getByText('Inlet pressure')).toBeOnTheScreen();
-  expect(screen.getByText('10–50 psi')).toBeOnTheScreen();
+  expect(screen.getByText('Number · 10–50 psi')).toBeOnTheScreen();
 });
 
 test('an out-of-limit reading without a note is flagged on its node', async () => {

@@ -73,7 +73,7 @@ test('a download offline says so and keeps the list', async () => {
 
   await app.tap('Download latest');
 
-  expect(await screen.findByText('Couldn’t reach the server')).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen();
   expect(screen.getByText('Pump round')).toBeOnTheScreen();
 });
 

@@ -30,7 +30,7 @@ function DownloadOutcome({ outcome }: { outcome: SyncOutcome }): ReactNode {
     <Banner
       tone="warning"
       icon={status === 'no_connection' ? 'wifi-off' : undefined}
-      title={status === 'no_connection' ? 'Couldn’t reach the server' : 'Download didn’t finish'}
+      title={status === 'no_connection' ? 'Can’t reach the server' : 'Download didn’t finish'}
       message={
         status === 'no_connection'
           ? 'What is on this phone still works. Try again when you have signal.'

@@ -6,8 +6,8 @@ import { ExpandableGroup } from '../../../components/expandable-group';
 
 function describeTask(task: Task): string {
   return [
-    formatLimits(task) ??
-      (task.unit ? `Number in ${task.unit}` : INPUT_TYPE_LABELS[task.input_type]),
+    INPUT_TYPE_LABELS[task.input_type],
+    formatLimits(task) ?? task.unit,
     !task.required && 'optional',
     task.visibility_condition && 'depends on an earlier answer',
   ]

@@ -10,7 +10,7 @@ import {
   type UnsavedInput,
 } from '../../../state';
 
-const SKIP_REASONS = ['Out of service', 'Can’t reach it', 'Not safe to enter', 'Locked out'];
+const SKIP_REASONS = ['Out of service', 'Can’t reach it', 'No safe access', 'Locked out'];
 
 function formatDiscardWarning({ task }: UnsavedInput): string {
   return `What you typed for “${task.prompt}” will be lost. To keep it, tap Next on that task first.`;

@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from '@gaugewalk/domain';
+import { formatCount, MAX_TEXT_LENGTH } from '@gaugewalk/domain';
 import { TextField } from '@gaugewalk/ui';
 import { type ReactNode, useState } from 'react';
 
@@ -35,7 +35,9 @@ export function TextAnswerField({
       defaultValue={initialText}
       maxLength={MAX_TEXT_LENGTH}
       hint={
-        remainingLength <= LENGTH_HINT_THRESHOLD ? `Characters left: ${remainingLength}` : undefined
+        remainingLength <= LENGTH_HINT_THRESHOLD
+          ? `${formatCount(remainingLength, 'character')} left`
+          : undefined
       }
       inputClassName="min-h-36"
       error={errorMessage}

@@ -22,7 +22,7 @@ function useUploadStatusLine(priority: Priority): StatusLine | null {
   if (isConnected && !isSessionExpired) return null;
 
   const icon = isConnected ? 'account-clock-outline' : 'wifi-off';
-  const cause = isConnected ? 'Your sign-in has expired.' : 'No signal.';
+  const cause = isConnected ? 'Your session has expired.' : 'No signal.';
   if (priority === 'urgent') {
     return { icon, text: `${cause} Call the control room too.`, color: 'danger' };
   }
