@@ -15,7 +15,7 @@ const proxyAddressSchema = z.union([
   z.cidrv6(),
 ]);
 
-export const portSchema = z.coerce.number().int().min(0).max(65_535);
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({

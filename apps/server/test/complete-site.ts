@@ -14,7 +14,7 @@ import type { TestServer } from './start-server';
 /** Each fixture is a dump of the complete site under an earlier schema, with its responses. */
 export const FIXTURES_DIRECTORY = fileURLToPath(new URL('fixtures', import.meta.url));
 
-export interface CompleteSite {
+interface CompleteSite {
   supervisorEmail: string;
   /** Together, these GET requests return everything that the site holds. */
   urls: string[];

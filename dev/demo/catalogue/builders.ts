@@ -10,15 +10,15 @@ import { createDemoId } from '../demo-id';
 import { createAssetId } from './assets';
 
 /** What an operator normally records. The decimals of `typical` set a reading's precision. */
-export interface ValueProfile {
+interface ValueProfile {
   typical: string;
   standardDeviation?: number;
   /** Makes the task a meter that counts up from `typical`. */
   increasePerDay?: number;
 }
 
-export type DemoTask = Task & { profile: ValueProfile };
-export type DemoNode = Omit<ProcedureNode, 'tasks'> & { tasks: DemoTask[] };
+type DemoTask = Task & { profile: ValueProfile };
+type DemoNode = Omit<ProcedureNode, 'tasks'> & { tasks: DemoTask[] };
 export type DemoProcedure = Pick<
   Procedure,
   'id' | 'code' | 'title' | 'description' | 'schedule'
@@ -30,7 +30,7 @@ type ConditionDefinition = { type: 'answer'; values: string[] } | { type: 'out_o
 type TaskDefinition = Pick<DemoTask, 'prompt' | 'input_type' | 'profile'> &
   Partial<Task> & { condition?: ConditionDefinition };
 
-export interface NodeDefinition {
+interface NodeDefinition {
   assetTagCode: string;
   tagCode: string;
   title: string;

@@ -26,10 +26,9 @@ export interface HistoryContext {
 }
 
 export type PhotoSubject = 'high_gauge' | 'dripping_flange';
-export type PhotoRow = Omit<
-  typeof photos.$inferInsert,
-  'width' | 'height' | 'content' | 'thumbnail'
-> & { subject: PhotoSubject };
+type PhotoRow = Omit<typeof photos.$inferInsert, 'width' | 'height' | 'content' | 'thumbnail'> & {
+  subject: PhotoSubject;
+};
 export type ResultRow = typeof results.$inferInsert & { skipped: boolean };
 
 export interface HistoryRows {

@@ -11,7 +11,7 @@ export interface RawRequest {
 }
 
 /** Replaces one part of a request. A position wraps around the number of such parts. */
-export type Mutation =
+type Mutation =
   | { target: 'params' | 'query' | 'headers'; name: string; text: string }
   | { target: 'json_value'; position: number; json: string }
   | { target: 'cell'; position: number; text: string }

@@ -9,7 +9,7 @@ import type { TestServer } from '../test-server';
 import type { RawRequest } from './mutations';
 
 /** Sends requests to one route as the supervisor of a new site, who may use both APIs. */
-export interface RouteClient {
+interface RouteClient {
   validRequest: RawRequest;
   send(request: RawRequest): Promise<LightMyRequestResponse>;
   dumpRows(): Promise<string>;

@@ -6,7 +6,7 @@ import { dateRangeSchema } from './review';
 
 const contentSchema = z.record(z.string(), z.unknown()).nullable();
 
-export const auditedRecordTypeSchema = z.enum([
+const auditedRecordTypeSchema = z.enum([
   'procedure',
   'asset',
   'user',
@@ -20,7 +20,7 @@ export const auditedRecordTypeSchema = z.enum([
 ]);
 export type AuditedRecordType = z.infer<typeof auditedRecordTypeSchema>;
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.int(),
   created_at: timestampSchema,
   /** Null for a change made from the command line. */

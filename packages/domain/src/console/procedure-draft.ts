@@ -74,7 +74,7 @@ export const DEFAULT_SCHEDULE: DraftSchedule = {
   minutes_after: '120',
 };
 
-export function getNodeAndTaskIds(nodes: readonly DraftNode[]): string[] {
+function getNodeAndTaskIds(nodes: readonly DraftNode[]): string[] {
   return nodes.flatMap((node) => [node.id, ...node.tasks.map((task) => task.id)]);
 }
 

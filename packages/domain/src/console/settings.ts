@@ -13,7 +13,7 @@ function isNamedTimeZone(timeZone: string): boolean {
   }
 }
 
-export const timeZoneSchema = nameSchema.refine(
+const timeZoneSchema = nameSchema.refine(
   isNamedTimeZone,
   'Choose a time zone such as Europe/Berlin.',
 );

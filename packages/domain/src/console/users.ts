@@ -36,7 +36,7 @@ export type PasswordReset = z.infer<typeof passwordResetSchema>;
 export const userInputSchema = userProfileSchema.extend(passwordResetSchema.shape);
 export type UserInput = z.infer<typeof userInputSchema>;
 
-export const userListItemSchema = userSchema.extend({
+const userListItemSchema = userSchema.extend({
   deactivated_at: timestampSchema.nullable(),
   last_sync_at: timestampSchema.nullable(),
 });

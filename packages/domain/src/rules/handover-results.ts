@@ -13,12 +13,12 @@ interface HandoverEntry<Result> {
   result: Result;
 }
 
-export interface OutOfLimitReading<Result = HistoryItem> extends HandoverEntry<Result> {
+interface OutOfLimitReading<Result = HistoryItem> extends HandoverEntry<Result> {
   task: Task;
 }
 
 /** A node of one run in which a required task was skipped. `result` is the latest such skip. */
-export interface SkippedNode<Result = HistoryItem> extends HandoverEntry<Result> {
+interface SkippedNode<Result = HistoryItem> extends HandoverEntry<Result> {
   skippedCount: number;
   taskCount: number;
   reason: string;

@@ -21,7 +21,7 @@ import type { SiteTimeZone } from './site-time';
 
 export const HANDOVER_HOURS = 12;
 
-export interface HandoverSources<Result, Run, WorkOrder, Log> {
+interface HandoverSources<Result, Run, WorkOrder, Log> {
   site: SiteTimeZone;
   now: Date;
   /** May hold several versions of a procedure. */
@@ -32,7 +32,7 @@ export interface HandoverSources<Result, Run, WorkOrder, Log> {
   logs: readonly Log[];
 }
 
-export interface MissedRound {
+interface MissedRound {
   procedure: ProcedureSummary;
   dueAt: Date;
 }

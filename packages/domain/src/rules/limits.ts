@@ -3,7 +3,7 @@ import { countDecimals, formatPlainDecimal } from './reading';
 
 export type Limits = Pick<Task, 'min' | 'max'>;
 
-export interface LimitViolation {
+interface LimitViolation {
   limit: 'min' | 'max';
   /** The distance from the limit, as a plain decimal. */
   amount: string;

@@ -1,6 +1,6 @@
 import { MAX_READING_DIGIT_COUNT } from '../constants';
 
-export type ParsedReading =
+type ParsedReading =
   | { isValid: true; value: string }
   | { isValid: false; reason: 'empty' | 'malformed' | 'ambiguous' | 'too_long'; message: string };
 

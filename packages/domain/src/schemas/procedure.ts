@@ -20,7 +20,7 @@ export const inputTypeSchema = z.enum(['number', 'text', 'choice', 'boolean', 's
 export type InputType = z.infer<typeof inputTypeSchema>;
 
 /** `task_id` refers to an earlier task of the same node. */
-export const visibilityConditionSchema = z.discriminatedUnion('type', [
+const visibilityConditionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('answer'), task_id: idSchema, values: z.array(z.string()) }),
   z.object({ type: z.literal('out_of_limit'), task_id: idSchema }),
 ]);
@@ -45,7 +45,7 @@ export const taskSchema = z.object({
 export type Task = z.infer<typeof taskSchema>;
 
 /** `tasks` is sorted by `order`. */
-export const procedureNodeSchema = z.object({
+const procedureNodeSchema = z.object({
   id: idSchema,
   procedure_id: idSchema,
   asset_id: idSchema,

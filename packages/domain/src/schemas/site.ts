@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 
 /** The UTC offset that applies from `starts_at` until the next period starts. */
-export const utcOffsetPeriodSchema = z.object({
+const utcOffsetPeriodSchema = z.object({
   starts_at: timestampSchema,
   offset_minutes: z.int(),
 });

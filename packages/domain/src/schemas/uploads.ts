@@ -20,10 +20,10 @@ const optionalIdSchema = idSchema.nullable().default(null);
 const optionalTimestampSchema = timestampSchema.nullable().default(null);
 const photoCountSchema = countSchema.max(MAX_PHOTOS_PER_PARENT).default(0);
 
-export const noteParentTypeSchema = z.enum(['task_result', 'log', 'work_order']);
+const noteParentTypeSchema = z.enum(['task_result', 'log', 'work_order']);
 export type NoteParentType = z.infer<typeof noteParentTypeSchema>;
 
-export const photoParentTypeSchema = z.enum(['note', 'log', 'work_order']);
+const photoParentTypeSchema = z.enum(['note', 'log', 'work_order']);
 export type PhotoParentType = z.infer<typeof photoParentTypeSchema>;
 
 export const logCategorySchema = z.enum(['shift', 'observation', 'safety', 'other']);
@@ -32,7 +32,7 @@ export type LogCategory = z.infer<typeof logCategorySchema>;
 export const prioritySchema = z.enum(['low', 'medium', 'high', 'urgent']);
 export type Priority = z.infer<typeof prioritySchema>;
 
-export const unlockMethodSchema = z.enum(['camera', 'peripheral', 'manual']);
+const unlockMethodSchema = z.enum(['camera', 'peripheral', 'manual']);
 export type UnlockMethod = z.infer<typeof unlockMethodSchema>;
 
 export const photoUploadSchema = z.object({

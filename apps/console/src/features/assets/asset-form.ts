@@ -20,7 +20,7 @@ const attributeRowsSchema = z
   );
 
 export const assetFormSchema = assetInputSchema.extend({ attributes: attributeRowsSchema });
-export type AssetFormValues = z.input<typeof assetFormSchema>;
+type AssetFormValues = z.input<typeof assetFormSchema>;
 
 interface AttributeRow {
   name: string;

@@ -18,7 +18,7 @@ export const assetColumns = {
   retired: assets.retired,
 };
 
-export type NewAsset = Pick<Asset, 'tag_code' | 'name' | 'type' | 'location'> & Partial<Asset>;
+type NewAsset = Pick<Asset, 'tag_code' | 'name' | 'type' | 'location'> & Partial<Asset>;
 
 /** Pass it to `catch` on any statement that writes `tag_code`. */
 export function rethrowTagCodeConflict(error: unknown): never {

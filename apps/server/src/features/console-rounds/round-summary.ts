@@ -32,7 +32,7 @@ const MAX_LISTED_ROUND_COUNT = 24;
 const MAX_LISTED_MISSED_COUNT = 3;
 
 /** A scheduled procedure, with the rounds whose window overlaps the period. */
-export interface ProcedureRounds {
+interface ProcedureRounds {
   procedure: ScheduleSources['procedures'][number];
   schedule: Schedule;
   due: DueStatus;

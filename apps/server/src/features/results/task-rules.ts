@@ -21,7 +21,7 @@ const taskRuleColumns = {
   abnormal_values: taskVersions.abnormal_values,
   node_has_conditions: taskVersions.node_has_conditions,
 };
-export type TaskRules = Pick<typeof taskVersions.$inferSelect, keyof typeof taskRuleColumns>;
+type TaskRules = Pick<typeof taskVersions.$inferSelect, keyof typeof taskRuleColumns>;
 
 function getTaskKey({ task_id, procedure_version }: TaskReference): string {
   return `${task_id}:${procedure_version}`;

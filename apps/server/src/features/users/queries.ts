@@ -14,7 +14,7 @@ export const userColumns = {
   role: users.role,
 };
 
-export type NewUser = Pick<User, 'email' | 'display_name' | 'role'> & {
+type NewUser = Pick<User, 'email' | 'display_name' | 'role'> & {
   id?: string;
   password: string;
 };
