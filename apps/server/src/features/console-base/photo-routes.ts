@@ -1,10 +1,7 @@
 import { idParamsSchema } from '@gaugewalk/domain/console/paging';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
-import { sendPhoto } from '../photos/routes';
-
-const photoQuerySchema = z.object({ size: z.literal('thumbnail').optional() });
+import { photoQuerySchema, sendPhoto } from '../photos/routes';
 
 export const consolePhotoRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(

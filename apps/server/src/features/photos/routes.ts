@@ -12,6 +12,8 @@ import { getUploadContext } from '../records/upload-context';
 import { processJpeg } from './jpeg';
 import { findPhotoContent, storePhoto } from './queries';
 
+export const photoQuerySchema = z.object({ size: z.literal('thumbnail').optional() });
+
 const photoFormSchema = photoUploadSchema.extend({
   file: z
     .instanceof(Buffer, { error: 'Expected a file' })
@@ -85,7 +87,7 @@ export const photoRoutes: FastifyPluginAsyncZod = async (server) => {
         summary: 'Download a JPEG photo or its thumbnail',
         produces: ['image/jpeg'],
         params: recordParamsSchema,
-        querystring: z.object({ size: z.literal('thumbnail').optional() }),
+        querystring: photoQuerySchema,
       },
     },
     ({ author, params, query }, reply) =>
