@@ -62,7 +62,7 @@ function readStoredState(directory: string): Promise<RootState> {
   });
 }
 
-function listDamage(state: RootState, saves: readonly Save[]): object {
+function findIntegrityViolations(state: RootState, saves: readonly Save[]): object {
   const valuesById = new Map(listRecords(state, 'result').map(({ id, value }) => [id, value]));
   return {
     lostSaves: saves.filter(([id, value]) => valuesById.get(id) !== value),
@@ -91,7 +91,7 @@ test(
       for (let killIndex = 0; killIndex < KILL_COUNT; killIndex += 1) {
         saves.push(...(await runUntilKilled(entryPath, databaseDirectory, random)));
         const state = await readStoredState(databaseDirectory);
-        expect(listDamage(state, saves), `kill ${killIndex + 1}`).toEqual({
+        expect(findIntegrityViolations(state, saves), `kill ${killIndex + 1}`).toEqual({
           lostSaves: [],
           miscountedRuns: [],
           quarantinedCount: 0,

@@ -34,7 +34,7 @@ export async function downloadItems(
 }
 
 /** Moves every stored change out of the overlap, and returns the `since` of an up-to-date phone. */
-export async function catchUp(database: Database, user: TestUser): Promise<string> {
+export async function establishSyncBaseline(database: Database, user: TestUser): Promise<string> {
   for (const table of ['procedures', 'assets', 'results', 'logs', 'work_orders', 'runs']) {
     await database.execute(
       sql`update ${sql.identifier(table)} set updated_at = updated_at - interval '1 hour' where site_id = ${user.site_id}`,

@@ -23,7 +23,7 @@ const MIN_RANDOM_MISS_AGE_MS = 2 * DAY_MS;
 const MAX_START_DELAY_MS = 30 * MINUTE_MS;
 const DURATION_PER_NODE_MS = 5 * MINUTE_MS;
 
-/** When operators walk the procedures that have no schedule. */
+/** The start times of runs of procedures that have no schedule. */
 const UNSCHEDULED_RUN_TIMES = defineSchedule(['13:00'], [0, 120], [1, 3, 5]);
 
 export interface RunPlan {
@@ -92,7 +92,7 @@ function getStartTimes(
   if (usualStartMs + durationMs <= nowMs) return [...startTimesMs, usualStartMs];
   if (procedure.id !== COMPRESSOR_ROUND.id) return startTimesMs;
 
-  // The current compressor round is always completed, so it is walked early.
+  // The current compressor round is always completed, so its run starts early.
   const earlyCompletionMs = Math.max(openRound.opensAt.getTime(), nowMs - HOUR_MS);
   return [...startTimesMs, earlyCompletionMs - durationMs];
 }

@@ -61,13 +61,13 @@ export function diffDrafts(beforeDraft: DraftWithAssets, afterDraft: DraftWithAs
 
   const changes = [...after.values()].flatMap((part) => {
     const previous = before.get(part.id);
-    if (previous === undefined) return hasParent(part, before) ? [toChange('added', part)] : [];
+    if (previous === undefined) return hasParent(part, before) ? [createChange('added', part)] : [];
     const fields = diffFields(previous.values, part.values);
-    return fields.length > 0 ? [toChange('changed', part, fields)] : [];
+    return fields.length > 0 ? [createChange('changed', part, fields)] : [];
   });
   const removals = [...before.values()]
     .filter((part) => !after.has(part.id) && hasParent(part, after))
-    .map((part) => toChange('removed', part));
+    .map((part) => createChange('removed', part));
   return [...changes, ...removals];
 }
 
@@ -114,7 +114,7 @@ function hasParent(part: Part, parts: ReadonlyMap<string, Part>): boolean {
   return part.parentId === undefined || parts.has(part.parentId);
 }
 
-function toChange(
+function createChange(
   kind: Change['kind'],
   { id, title, detail }: Part,
   fields: FieldChange[] = [],

@@ -43,18 +43,21 @@ export function validateDraft(
 ): DraftIssue[] {
   const draft = normalizeDraft(typedDraft);
   return [
-    ...toIssues(validateProcedureFields(draft, context)),
-    ...toIssues(validateSchedule(draft.schedule)),
+    ...convertToIssues(validateProcedureFields(draft, context)),
+    ...convertToIssues(validateSchedule(draft.schedule)),
     ...draft.nodes.flatMap((node) => [
-      ...toIssues(validateNodeFields(node, context), { nodeId: node.id }),
+      ...convertToIssues(validateNodeFields(node, context), { nodeId: node.id }),
       ...node.tasks.flatMap((task) =>
-        toIssues(validateTask(task, node.tasks), { nodeId: node.id, taskId: task.id }),
+        convertToIssues(validateTask(task, node.tasks), { nodeId: node.id, taskId: task.id }),
       ),
     ]),
   ];
 }
 
-function toIssues(errors: FieldErrors, ids?: Pick<DraftIssue, 'nodeId' | 'taskId'>): DraftIssue[] {
+function convertToIssues(
+  errors: FieldErrors,
+  ids?: Pick<DraftIssue, 'nodeId' | 'taskId'>,
+): DraftIssue[] {
   return Object.entries(errors)
     .filter(([, message]) => message !== undefined)
     .map(([field, message]) => ({ ...ids, field: field as DraftField, message }));

@@ -39,7 +39,7 @@ const scheduledProcedureSchema = procedureReferenceSchema.extend({
   /** Of the first node's asset. */
   asset_type: z.string(),
   last_completed_at: timestampSchema.nullable(),
-  /** Who is walking the round now. */
+  /** The operator of the latest active run. */
   active_operator_name: z.string().nullable(),
   due: z.object({ status: z.enum(['overdue', 'due', 'upcoming']), label: z.string() }),
   counts: roundCountsSchema,

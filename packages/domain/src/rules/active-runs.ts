@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { RemoteRun } from '../schemas/downloads';
 import { groupByKey, sortNewestFirst } from './collections';
 
-/** A run left open for longer than a shift no longer means that someone is walking the round. */
+/** A run that has been open for longer than a shift is stale. */
 const MAX_ACTIVE_RUN_AGE_MS = 12 * millisecondsInHour;
 
 /** Returns the runs that have not ended and are not stale, newest first. */

@@ -2,7 +2,7 @@ import type { Limits } from './limits';
 
 const MIN_STEP_COUNT = 4;
 const MAX_ROUNDS_TO_LIMIT = 10;
-/** A larger share of the whole change in one step is a jump, not a drift. */
+/** A larger share of the whole change in one step is a step change, not a drift. */
 const MAX_STEP_SHARE = 0.6;
 
 export interface Drift {

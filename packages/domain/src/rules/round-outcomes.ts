@@ -36,17 +36,19 @@ export function getRoundOutcomes<Run extends CompletableRun>({
   to,
 }: RoundQuery<Run> & TimeRange): RoundOutcome<Run>[] {
   const completions = runs
-    .flatMap((run) => (run.completed_at === null ? [] : { run, ms: Date.parse(run.completed_at) }))
-    .sort((left, right) => left.ms - right.ms);
+    .flatMap((run) =>
+      run.completed_at === null ? [] : { run, completedMs: Date.parse(run.completed_at) },
+    )
+    .sort((left, right) => left.completedMs - right.completedMs);
   let completionIndex = 0;
 
   return listOccurrences(procedure, site, { from, to }).map((occurrence) => {
     let completion = completions[completionIndex];
-    while (completion && completion.ms < occurrence.opensAt.getTime()) {
+    while (completion && completion.completedMs < occurrence.opensAt.getTime()) {
       completionIndex += 1;
       completion = completions[completionIndex];
     }
-    if (completion && completion.ms <= occurrence.closesAt.getTime()) {
+    if (completion && completion.completedMs <= occurrence.closesAt.getTime()) {
       return { ...occurrence, status: 'completed', run: completion.run };
     }
     const status = now > occurrence.closesAt ? 'missed' : getPendingStatus(occurrence, now);

@@ -29,8 +29,8 @@ export function AcknowledgeDialog({
   const showToast = useToast();
   const [includesOtherSkips, setIncludesOtherSkips] = useState(false);
 
-  async function acknowledge(seen: ExceptionDetail, comment: string): Promise<void> {
-    const results = [seen, ...(includesOtherSkips ? seen.other_skips : [])].map(
+  async function submitAcknowledgement(displayed: ExceptionDetail, comment: string): Promise<void> {
+    const results = [displayed, ...(includesOtherSkips ? displayed.other_skips : [])].map(
       ({ id, revision }) => ({ id, revision }),
     );
     const input: AcknowledgementInput = { results, comment };
@@ -47,23 +47,23 @@ export function AcknowledgeDialog({
       hint="Optional. Say what was done about it. It is kept with the run."
       item={exception}
       getVersion={getVersion}
-      onSubmit={acknowledge}
+      onSubmit={submitAcknowledgement}
       onClose={onClose}
     >
-      {(seen) => (
+      {(displayed) => (
         <>
           <div className="flex items-center justify-between gap-4">
             <CellText
-              title={seen.task.prompt}
-              detail={joinDetails(seen.asset.name, seen.display_name)}
+              title={displayed.task.prompt}
+              detail={joinDetails(displayed.asset.name, displayed.display_name)}
             />
-            <ResultValue task={seen.task} result={seen} className="text-right text-lg" />
+            <ResultValue task={displayed.task} result={displayed} className="text-right text-lg" />
           </div>
-          <ExceptionStatus exception={seen} />
-          {seen.other_skips.length > 0 && (
+          <ExceptionStatus exception={displayed} />
+          {displayed.other_skips.length > 0 && (
             <CheckboxField
-              label={`Include the ${formatCount(seen.other_skips.length, 'other task')} skipped at ${seen.node.title}`}
-              hint={joinDetails(...seen.other_skips.map((skip) => skip.prompt))}
+              label={`Include the ${formatCount(displayed.other_skips.length, 'other task')} skipped at ${displayed.node.title}`}
+              hint={joinDetails(...displayed.other_skips.map((skip) => skip.prompt))}
               checked={includesOtherSkips}
               onChange={({ target }) => setIncludesOtherSkips(target.checked)}
             />

@@ -5,7 +5,7 @@ import { Banner } from '../../components/banner';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { isOpenException } from '../review/open-exception';
 
-/** Says why a result needs no review, and nothing if it does. */
+/** Renders the reason why `exception` needs no review, or nothing while it is open. */
 export function ExceptionStatus({ exception }: { exception: ExceptionDetail }): ReactNode {
   const { formatTime } = useSiteTime();
   if (isOpenException(exception)) return null;

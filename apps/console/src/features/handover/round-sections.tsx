@@ -12,7 +12,7 @@ import { ShortTime } from '../review/short-time';
 import { RunStatusBadge } from '../runs/run-status-badge';
 import { HandoverSection } from './handover-section';
 
-function Remark({ text }: { text: string | null }): ReactNode {
+function CommentText({ text }: { text: string | null }): ReactNode {
   return text && <p className="wrap-anywhere whitespace-pre-line">{text}</p>;
 }
 
@@ -44,7 +44,7 @@ export function RoundSections({ report }: { report: HandoverReport }): ReactNode
                   result.acknowledged_at && 'acknowledged',
                 )}
               />
-              <Remark text={result.notes.map((note) => note.text).join('\n')} />
+              <CommentText text={result.notes.map((note) => note.text).join('\n')} />
             </div>
             <ResultValue task={result.task} result={result} className="max-w-32 text-right" />
             <ShortTime timestamp={result.recorded_at} />
@@ -69,7 +69,7 @@ export function RoundSections({ report }: { report: HandoverReport }): ReactNode
                   result.display_name,
                 )}
               />
-              <Remark text={reason} />
+              <CommentText text={reason} />
             </div>
             <ShortTime timestamp={result.recorded_at} />
           </LinkRow>
@@ -88,7 +88,7 @@ export function RoundSections({ report }: { report: HandoverReport }): ReactNode
                 title={<RowLink to={`/runs/${run.id}`}>{procedure.title}</RowLink>}
                 detail={joinDetails(run.display_name, `started ${formatTime(run.started_at)}`)}
               />
-              <Remark text={run.abandon_reason} />
+              <CommentText text={run.abandon_reason} />
             </div>
             <RunStatusBadge status={run.abandoned_at ? 'abandoned' : 'in_progress'} />
           </LinkRow>

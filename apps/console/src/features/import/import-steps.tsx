@@ -15,7 +15,7 @@ import { requestPreview, type Upload } from './upload-file';
 interface ImportStepsProps<Preview> {
   kind: ImportKind;
   previewSchema: z.ZodType<Preview>;
-  /** How to lay out the spreadsheet, as pairs of a lead and its explanation. */
+  /** How to lay out the spreadsheet, as pairs of a heading and its explanation. */
   tips: [string, string][];
   /** Renders a preview without errors. */
   children: (upload: Upload<Preview>) => ReactNode;
@@ -28,32 +28,32 @@ export function ImportSteps<Preview extends ImportErrors>({
   tips,
   children,
 }: ImportStepsProps<Preview>): ReactNode {
-  const check = useMutation({
+  const previewMutation = useMutation({
     mutationFn: (file: File) => requestPreview(previewSchema, `/import/${kind}/preview`, file),
     meta: { skipInvalidation: true },
   });
-  const upload = check.data;
+  const upload = previewMutation.data;
   const isValid = upload?.preview.error_count === 0;
 
   return (
     <>
       <FileDropZone
-        fileName={check.variables?.name}
-        isPending={check.isPending}
-        onSelect={check.mutate}
+        fileName={previewMutation.variables?.name}
+        isPending={previewMutation.isPending}
+        onSelect={previewMutation.mutate}
       />
-      {check.isError && (
+      {previewMutation.isError && (
         <Banner tone="danger" title="Nothing was imported">
-          {getErrorMessage(check.error)}
+          {getErrorMessage(previewMutation.error)}
         </Banner>
       )}
       {upload && (isValid ? children(upload) : <ErrorTable {...upload.preview} />)}
       {!isValid && (
         <Card title="How to lay out the spreadsheet" padded>
           <dl className="grid gap-x-8 gap-y-4 md:grid-cols-2">
-            {tips.map(([lead, explanation]) => (
-              <div key={lead}>
-                <dt className="font-semibold">{lead}</dt>
+            {tips.map(([heading, explanation]) => (
+              <div key={heading}>
+                <dt className="font-semibold">{heading}</dt>
                 <dd className="text-muted-foreground">{explanation}</dd>
               </div>
             ))}

@@ -28,23 +28,23 @@ interface ReviewDialogProps {
 export function ReviewDialog({ request, decision, onClose }: ReviewDialogProps): ReactNode {
   const showToast = useToast();
   const { action, outcome } = DECISION_LABELS[decision];
-  const number = formatWorkOrderNumber(request.work_order_number);
+  const requestNumber = formatWorkOrderNumber(request.work_order_number);
   const isRejection = decision === 'rejected';
 
-  async function submitReview(seen: WorkOrderDetail, comment: string): Promise<void> {
+  async function submitReview(displayed: WorkOrderDetail, comment: string): Promise<void> {
     const input: ReviewInput = {
-      revision: seen.revision,
-      previous_status: seen.review_status,
+      revision: displayed.revision,
+      previous_status: displayed.review_status,
       status: decision,
       comment,
     };
-    await sendRequest('PUT', `/work-orders/${seen.id}/review`, input);
-    showToast(`${number} ${outcome}`);
+    await sendRequest('PUT', `/work-orders/${displayed.id}/review`, input);
+    showToast(`${requestNumber} ${outcome}`);
   }
 
   return (
     <CommentDialog
-      title={`${action}: ${number}`}
+      title={`${action}: ${requestNumber}`}
       submitLabel={action}
       label="Comment"
       hint={`${isRejection ? '' : 'Optional. '}${request.display_name} sees it on the phone after the next sync.`}
@@ -54,15 +54,15 @@ export function ReviewDialog({ request, decision, onClose }: ReviewDialogProps):
       onSubmit={submitReview}
       onClose={onClose}
     >
-      {(seen) => (
+      {(displayed) => (
         <>
-          <CellText title={seen.title} detail={seen.asset.name} />
-          {seen.description && (
-            <p className="wrap-anywhere whitespace-pre-line">{seen.description}</p>
+          <CellText title={displayed.title} detail={displayed.asset.name} />
+          {displayed.description && (
+            <p className="wrap-anywhere whitespace-pre-line">{displayed.description}</p>
           )}
           <div className="flex gap-2">
-            <PriorityBadge priority={seen.priority} />
-            <ReviewStatusBadge status={seen.review_status} />
+            <PriorityBadge priority={displayed.priority} />
+            <ReviewStatusBadge status={displayed.review_status} />
           </div>
         </>
       )}

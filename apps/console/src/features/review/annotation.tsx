@@ -12,7 +12,7 @@ interface AnnotationProps {
   isCompact?: boolean;
 }
 
-/** Someone's words under a small heading, with their photos beside them. */
+/** Renders `text` under `heading`, with `photos` beside it. */
 export function Annotation({ heading, text, photos, isCompact }: AnnotationProps): ReactNode {
   return (
     <div className="flex flex-wrap items-start gap-x-4 gap-y-2">

@@ -22,8 +22,8 @@ interface CommentDialogProps<Item> {
   /** Differs between two copies of `item` if the supervisor must see the change. */
   getVersion: (item: Item) => string;
   /** Shows the copy that `onSubmit` will receive. */
-  children: (seenItem: Item) => ReactNode;
-  onSubmit: (seenItem: Item, comment: string) => Promise<unknown>;
+  children: (displayedItem: Item) => ReactNode;
+  onSubmit: (displayedItem: Item, comment: string) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -39,21 +39,21 @@ export function CommentDialog<Item>({
   ...dialogProps
 }: CommentDialogProps<Item>): ReactNode {
   const queryClient = useQueryClient();
-  const [seenItem, setSeenItem] = useState(item);
+  const [displayedItem, setDisplayedItem] = useState(item);
   const { register, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ comment: commentSchema })),
     defaultValues: { comment: '' },
   });
   const mutation = useMutation({
-    mutationFn: (comment: string) => onSubmit(seenItem, comment),
+    mutationFn: (comment: string) => onSubmit(displayedItem, comment),
     onSuccess: dialogProps.onClose,
     onError: (error) => hasErrorCode(error, 'review_conflict') && queryClient.invalidateQueries(),
   });
   const isOutdated =
-    !mutation.isPending && !mutation.isSuccess && getVersion(item) !== getVersion(seenItem);
+    !mutation.isPending && !mutation.isSuccess && getVersion(item) !== getVersion(displayedItem);
 
   function showLatestItem(): void {
-    setSeenItem(item);
+    setDisplayedItem(item);
     mutation.reset();
   }
 
@@ -79,7 +79,7 @@ export function CommentDialog<Item>({
         </Banner>
       )}
       <div className="bg-background flex flex-col gap-2 rounded-xl px-3.5 py-3">
-        {children(seenItem)}
+        {children(displayedItem)}
       </div>
       <TextAreaField
         label={label}

@@ -19,10 +19,12 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
   const [failedUrl, setFailedUrl] = useState<string>();
   const url = buildApiUrl(`/photos/${photoIds[index]}`);
   const title = `Photo ${index + 1} of ${photoIds.length}`;
-  const moveBy = (step: number): void =>
+  const advanceIndex = (step: number): void =>
     setIndex((current) => (current + step + photoIds.length) % photoIds.length);
 
-  const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) => moveBy(KEY_STEPS[key] ?? 0));
+  const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) =>
+    advanceIndex(KEY_STEPS[key] ?? 0),
+  );
   useEffect(() => {
     document.addEventListener('keydown', handleKeyDown);
     return () => document.removeEventListener('keydown', handleKeyDown);
@@ -40,10 +42,10 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
           </DownloadLink>
           {photoIds.length > 1 && (
             <>
-              <Button icon={mdiChevronLeft} onClick={() => moveBy(-1)}>
+              <Button icon={mdiChevronLeft} onClick={() => advanceIndex(-1)}>
                 Previous
               </Button>
-              <Button icon={mdiChevronRight} onClick={() => moveBy(1)}>
+              <Button icon={mdiChevronRight} onClick={() => advanceIndex(1)}>
                 Next
               </Button>
             </>

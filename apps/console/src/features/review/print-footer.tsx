@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useSession } from '../../session/session-context';
 
-/** Says on paper where a report comes from and how current it is. */
+/** A print-only footer with the site, its time zone and the time of `loadedAtMs`. */
 export function PrintFooter({ loadedAtMs }: { loadedAtMs: number }): ReactNode {
   const { site } = useSession();
   const { formatDateTime } = useSiteTime();

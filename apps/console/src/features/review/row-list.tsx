@@ -13,7 +13,7 @@ export function LinkRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** One quiet line in place of a card's rows. */
+/** The one-line empty state of a card. */
 export function EmptyRow({ children }: { children: ReactNode }): ReactNode {
   return <p className="text-muted-foreground px-4 py-3.5">{children}</p>;
 }

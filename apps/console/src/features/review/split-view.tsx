@@ -64,7 +64,7 @@ interface SelectableRowProps {
 }
 
 export function SelectableRow({ isSelected, onSelect, children }: SelectableRowProps): ReactNode {
-  function selectAndReveal(): void {
+  function selectAndScrollToDetail(): void {
     onSelect();
     // In a narrow window the detail is above the list, and may be out of view.
     document.querySelector('[data-detail-start]')?.scrollIntoView({ block: 'nearest' });
@@ -75,7 +75,7 @@ export function SelectableRow({ isSelected, onSelect, children }: SelectableRowP
       <button
         type="button"
         aria-current={isSelected}
-        onClick={selectAndReveal}
+        onClick={selectAndScrollToDetail}
         className="hover:bg-primary-soft/50 aria-[current=true]:bg-primary-soft flex w-full items-center gap-4 px-4 py-2.5 text-left -outline-offset-2 transition-colors"
       >
         {children}

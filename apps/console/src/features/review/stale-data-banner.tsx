@@ -8,7 +8,7 @@ interface StaleDataBannerProps {
   query: { isRefetchError: boolean; dataUpdatedAt: number };
 }
 
-/** Says so when a page that refreshes by itself still shows older data. */
+/** Warns that the last refetch of `query` failed, so the page shows stale data. */
 export function StaleDataBanner({ query }: StaleDataBannerProps): ReactNode {
   const { formatTime } = useSiteTime();
   if (!query.isRefetchError) return null;

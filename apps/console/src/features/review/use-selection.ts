@@ -21,7 +21,7 @@ export function useSelection(
   { items, query }: PagedListState<{ id: string }>,
   filters: object = {},
 ): Selection {
-  const [{ id: chosenId }, setParameters] = useUrlFilters({ id: '' });
+  const [{ id: urlId }, setParameters] = useUrlFilters({ id: '' });
   const [lastFinishedIds, setLastFinishedIds] = useState<readonly string[]>([]);
   const [defaultItem, setDefaultItem] = useState<{ id: string; filterKey: string } | null>(null);
 
@@ -32,7 +32,7 @@ export function useSelection(
     setDefaultItem({ id: firstItem.id, filterKey });
   }
 
-  const selectedId = chosenId || defaultId;
+  const selectedId = urlId || defaultId;
   const select = (id: string): void => setParameters({ id });
 
   function selectNext(finishedIds: readonly string[]): void {

@@ -14,7 +14,7 @@ export function UserFilter({ value, onChange }: UserFilterProps): ReactNode {
   const { items, query } = usePagedList(userPageSchema, '/users', { status: 'all' });
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
 
-  // A select needs every option, so the remaining pages load without being asked for.
+  // A select needs every option, so the remaining pages are fetched eagerly.
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);

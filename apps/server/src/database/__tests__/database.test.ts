@@ -21,7 +21,7 @@ test('a transaction that exceeds the timeout is rolled back', async () => {
   expect(await database.$count(sites)).toBe(0);
 });
 
-test('after more cut connections than the pool holds, queries work again', async () => {
+test('after more terminated connections than the pool holds, queries work again', async () => {
   for (let cutCount = 0; cutCount < 7; cutCount += 1) {
     const cutTransaction = runTransaction(database, (transaction) =>
       transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),

@@ -45,7 +45,7 @@ export const auditLog = pgTable(
   ],
 );
 
-/** A deleted record leaves its own table, so no other query has to filter it out. */
+/** A deleted record is removed from its own table, so no other query has to filter it out. */
 export const tombstones = pgTable(
   'tombstones',
   {

@@ -20,7 +20,7 @@ const AUDIT_KEYSET = {
 
 const IS_AUDITED_RECORD = sql`id = ${auditLog.record_id} and site_id = ${auditLog.site_id}`;
 
-/** A deleted result has left its table, and is named through the task id in its old content. */
+/** A deleted result has no row, so its name comes from the `task_id` in `old_content`. */
 const RECORD_NAME = sql<string | null>`case ${auditLog.record_type}
   when 'user' then (select display_name from users where ${IS_AUDITED_RECORD})
   when 'asset' then (select name from assets where ${IS_AUDITED_RECORD})

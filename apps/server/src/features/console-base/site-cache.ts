@@ -6,7 +6,7 @@ import type { Queryable } from '../../database/database';
 
 interface CacheRequest {
   siteId: string;
-  /** Tells apart the values of one site. It must come from a small fixed set. */
+  /** Distinguishes the cache entries of one site. It must come from a small fixed set. */
   variant?: string;
   now: Date;
 }
@@ -14,7 +14,7 @@ interface CacheRequest {
 type SiteCache<Value> = (request: CacheRequest, compute: () => Promise<Value>) => Promise<Value>;
 
 /**
- * Keeps a summary of a whole site, which every open console polls, until a row of `tables`
+ * Caches a summary of a whole site, which every open console polls, until a row of `tables`
  * changes, the audit log grows (publishing, deletions, settings) or the minute ends. The check
  * reads one index entry per table, so it also sees the writes of other processes. The end of the
  * minute covers schedules, and transactions that commit out of order.

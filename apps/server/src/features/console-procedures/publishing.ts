@@ -39,7 +39,7 @@ export async function publishDraft(
 }
 
 /** Publishes the current version again with another `retired` flag. A draft is left as it is. */
-export async function setRetired(
+export async function setProcedureRetired(
   { transaction, author, now }: EditContext,
   id: string,
   retired: boolean,

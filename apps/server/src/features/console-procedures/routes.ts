@@ -13,14 +13,14 @@ import { z } from 'zod';
 
 import { createDraft, discardDraft, runEdit, saveDraft } from './drafts';
 import { getProcedureState } from './procedure-state';
-import { publishDraft, setRetired } from './publishing';
+import { publishDraft, setProcedureRetired } from './publishing';
 import { getVersion, listProcedures, listVersions } from './queries';
 
 /** Enough for the draft of the largest spreadsheet that can be imported. */
 const MAX_DRAFT_BYTES = 8 * 1024 * 1024;
 
 const params = idParamsSchema;
-const versionParams = params.extend({ version: z.coerce.number().pipe(versionSchema) });
+const versionParamsSchema = params.extend({ version: z.coerce.number().pipe(versionSchema) });
 const versionResponse = { 200: publishedVersionSchema };
 
 export const consoleProcedureRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -68,7 +68,9 @@ export const consoleProcedureRoutes: FastifyPluginAsyncZod = async (server) => {
     '/procedures/:id/retired',
     { schema: { params, body: z.object({ retired: z.boolean() }), response: versionResponse } },
     (request) =>
-      runEdit(request, (context) => setRetired(context, request.params.id, request.body.retired)),
+      runEdit(request, (context) =>
+        setProcedureRetired(context, request.params.id, request.body.retired),
+      ),
   );
 
   server.get(
@@ -80,7 +82,7 @@ export const consoleProcedureRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.get(
     '/procedures/:id/versions/:version',
-    { schema: { params: versionParams } },
+    { schema: { params: versionParamsSchema } },
     (request) => getVersion(server.database, request.supervisor.site_id, request.params),
   );
 };

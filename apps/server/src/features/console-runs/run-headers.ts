@@ -40,7 +40,7 @@ function getUploadedRuns(
     .limit(limit);
 }
 
-/** Leaves out a run whose results have all been deleted. */
+/** Excludes a run whose results have all been deleted. */
 async function getAwaitedRuns(
   database: Queryable,
   { condition, orderBy = [], limit }: RunSelection,
@@ -91,7 +91,7 @@ export async function findRunHeader(
   return run ?? (await getAwaitedRuns(database, selectById(awaitedRuns)))[0];
 }
 
-/** Lists awaited runs only when `status` asks for them. */
+/** Lists awaited runs only when `status` is `awaited`. */
 export function listRunHeaders(
   database: Queryable,
   site: SiteSettings,

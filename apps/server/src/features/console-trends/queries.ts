@@ -18,7 +18,7 @@ import { selectPoints } from './points';
 
 const ASSET_TRENDS_PER_PAGE = 12;
 const ASSET_TREND_POINT_COUNT = 60;
-/** A procedure that has not been walked for this long no longer warns on the overview. */
+/** A procedure whose latest run is older than this is not checked for drift. */
 const MAX_DRIFT_AGE_DAYS = 31;
 
 const TASK_KEYSET = {
@@ -69,7 +69,7 @@ export async function listAssetTrends(
 }
 
 /**
- * Pages through the procedures, most recently walked first, and returns their drifting readings.
+ * Pages through the procedures, by descending start of their latest run, and returns their drifting readings.
  * A page can therefore be empty and still have a `next_cursor`.
  */
 export async function listDriftWarnings(

@@ -101,7 +101,7 @@ export async function setUserDeactivation(
   });
 }
 
-/** Also revokes the user's sessions and lifts any sign-in throttling. */
+/** Also revokes the user's sessions and clears their login attempts. */
 export async function setUserPassword(
   transaction: Queryable,
   actor: User,

@@ -56,7 +56,7 @@ export const importRoutes: FastifyPluginAsyncZod = async (server) => {
     columns: Record<Key, Column>,
     operation: (table: Table<Key>) => Promise<Result>,
   ): Promise<Result> {
-    const file = await readFile(request);
+    const file = await readUploadedFile(request);
     return importQueue.push(async () =>
       operation(await readTable(file, columns)),
     ) as Promise<Result>;
@@ -99,7 +99,7 @@ export const importRoutes: FastifyPluginAsyncZod = async (server) => {
   );
 };
 
-async function readFile(request: FastifyRequest): Promise<Buffer> {
+async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   const content = await request
     .file()
     .then((part) => part?.toBuffer())

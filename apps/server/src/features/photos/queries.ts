@@ -37,8 +37,8 @@ export async function storePhoto(
   if (await isDeleted(transaction, author, 'photo', photo.id)) return;
   if (await isDeleted(transaction, author, photo.parent_type, photo.parent_id)) return;
 
-  // A replacement that overtakes the old photo's deletion is refused here, and the refusal leaves
-  // no trace, so the phone's next attempt succeeds once the deletion has arrived.
+  // A replacement that arrives before the old photo's deletion is refused here. The refusal writes
+  // nothing, so the phone's next attempt succeeds once the deletion has arrived.
   const siblingCount = await transaction.$count(
     photos,
     and(

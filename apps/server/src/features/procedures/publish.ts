@@ -24,7 +24,7 @@ export type NodeContent = Omit<ProcedureNode, 'procedure_id' | 'order' | 'tasks'
   tasks: TaskContent[];
 };
 
-/** What an author decides. Array positions give the order. A `Procedure` is also valid content. */
+/** The author-supplied fields. Array indexes give `order`. A `Procedure` is also valid content. */
 export type ProcedureContent = Pick<
   Procedure,
   'id' | 'code' | 'title' | 'description' | 'schedule' | 'retired'

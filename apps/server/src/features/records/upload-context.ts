@@ -24,7 +24,7 @@ function isWithinSkew(deviceTime: string, serverTime: Date): boolean {
   return Math.abs(Date.parse(deviceTime) - serverTime.getTime()) <= MAX_CLOCK_SKEW_MS;
 }
 
-/** A record from the future was made under a wrong clock, even if the clock is right by now. */
+/** A `recordTime` after `receivedAt` implies clock skew, even if the clock is correct by now. */
 export function isClockWrong(context: UploadContext, recordTime: string): boolean {
   const leadMs = Date.parse(recordTime) - context.receivedAt.getTime();
   return context.isDeviceClockWrong || leadMs > MAX_CLOCK_SKEW_MS;

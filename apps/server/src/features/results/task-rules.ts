@@ -48,14 +48,14 @@ export class TaskRulesCache {
   ): Promise<(TaskRules | undefined)[]> {
     const keys = references.map(getTaskKey);
     const cachedRules = keys.map((key) => this.rulesByKey.get(key));
-    const loadedRules = await this.query(references.filter((_, index) => !cachedRules[index]));
+    const loadedRules = await this.fetchRules(references.filter((_, index) => !cachedRules[index]));
     return keys.map((key, index) => {
       const rules = cachedRules[index] ?? loadedRules.get(key);
       return rules?.site_id === siteId ? rules : undefined;
     });
   }
 
-  private async query(references: readonly TaskReference[]): Promise<Map<string, TaskRules>> {
+  private async fetchRules(references: readonly TaskReference[]): Promise<Map<string, TaskRules>> {
     if (references.length === 0) return new Map();
     const rows = await this.database
       .select(taskRuleColumns)

@@ -23,7 +23,7 @@ describe('diffDrafts', () => {
     ]);
   });
 
-  it('reports a removed task, and not the tasks that move up', () => {
+  it('reports a removed task, and not the tasks whose index changes', () => {
     expect(getChanges(buildDraft([flow]))).toMatchObject([{ kind: 'removed', title: 'Pressure' }]);
   });
 

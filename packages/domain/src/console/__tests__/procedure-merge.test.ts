@@ -33,7 +33,7 @@ it('keeps the tasks that each side added, where they were added', () => {
   expect(tasks).toEqual([pressure, level, flow, noise]);
 });
 
-it('drops a task that one side deleted and the other left alone', () => {
+it('drops a task that one side deleted and the other did not change', () => {
   expect(mergeTasks([pressure, flow], [flow])).toEqual([flow]);
 });
 

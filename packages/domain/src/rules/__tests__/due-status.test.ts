@@ -34,7 +34,7 @@ describe('getDueStatus', () => {
     );
   });
 
-  it('moves on to the next round once the current one is completed', () => {
+  it('returns the next round once the current one is completed', () => {
     const procedure = buildScheduledProcedure({ times: ['08:00', '16:00'] });
     expect(getStatus('08:30', procedure, ['08:10'])).toMatchObject({
       label: 'Due 16:00',
@@ -77,7 +77,7 @@ describe('getActiveRuns', () => {
     { completed_at: '2027-01-11T19:30Z' },
     { abandoned_at: '2027-01-11T19:30Z' },
     { started_at: '2027-01-11T07:59Z' },
-  ])('leaves out a run with %j', (overrides) => {
+  ])('excludes a run with %j', (overrides) => {
     expect(getActiveRuns([{ ...openRun, ...overrides }], now)).toEqual([]);
   });
 });

@@ -50,7 +50,7 @@ describe('buildHandover', () => {
     });
 
     it.each([{ recorded_at: BEFORE_PERIOD }, { not_applicable: true }, { out_of_limit: false }])(
-      'leaves out a result with %j',
+      'excludes a result with %j',
       (overrides) => {
         expect(build({ historyItems: [{ ...result, ...overrides }] }).outOfLimitReadings).toEqual(
           [],
@@ -58,7 +58,7 @@ describe('buildHandover', () => {
       },
     );
 
-    it('leaves out a reading that was corrected', () => {
+    it('excludes a reading that was corrected', () => {
       const correction = buildResult({ id: 'correction', corrected_result_id: result.id });
       expect(build({ historyItems: [result, correction] }).outOfLimitReadings).toEqual([]);
     });
@@ -78,7 +78,7 @@ describe('buildHandover', () => {
       ]);
     });
 
-    it('leaves out a node in which only an optional task was passed', () => {
+    it('excludes a node in which only an optional task was passed', () => {
       const procedures = [buildProcedure({ nodes: [buildNode([buildTask({ required: false })])] })];
       expect(
         build({ procedures, historyItems: [buildResult({ skipped: true })] }).skippedNodes,

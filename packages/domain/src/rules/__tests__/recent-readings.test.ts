@@ -24,7 +24,7 @@ describe('getComparableResults', () => {
     return getComparableResults({ unit: 'psi' }, items).map(({ value }) => value);
   }
 
-  it("leaves out a reading in a unit other than the task's", () => {
+  it("excludes a reading in a unit other than the task's", () => {
     const results = [
       { ...buildResult({ id: 'bar' }), unit: 'bar' },
       { ...buildResult({ id: 'psi' }), unit: 'psi' },
@@ -39,7 +39,7 @@ describe('getComparableResults', () => {
   });
 
   it.each([{ skipped: true, value: '' }, { not_applicable: true }, { value: 'Dry' }])(
-    'leaves out a result with %j',
+    'excludes a result with %j',
     (overrides) => {
       expect(getComparableValues([buildResult(overrides)])).toEqual([]);
     },

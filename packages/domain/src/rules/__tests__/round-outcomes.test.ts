@@ -80,7 +80,7 @@ describe('getRoundOutcomes', () => {
 });
 
 describe('getCompletionRate', () => {
-  it('leaves out rounds that can still be completed', () => {
+  it('excludes rounds that can still be completed', () => {
     const statuses = ['completed', 'missed', 'overdue', 'due', 'upcoming'] as const;
     expect(getCompletionRate(statuses.map((status) => ({ status })))).toBe(0.5);
   });

@@ -7,7 +7,7 @@ import { ChangeList } from '../components/change-list';
 import { StickyBanner } from './sticky-banner';
 import type { DraftConflict } from './use-draft';
 
-/** Closing it decides nothing: saving stays paused and a banner leads back to it. */
+/** Closing it does not resolve `conflict`: autosave stays paused and a banner reopens it. */
 export function ConflictDialog({ conflict }: { conflict: DraftConflict }): ReactNode {
   const [isOpen, setIsOpen] = useState(true);
   const hasLocalChanges = conflict.localChanges.length > 0;

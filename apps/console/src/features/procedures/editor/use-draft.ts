@@ -39,7 +39,7 @@ export interface Draft {
   hasUnsavedChanges: boolean;
   saveError: Error | null;
   conflict: DraftConflict | null;
-  /** Takes over the server's current state, or opens a conflict if someone changed the draft. */
+  /** Rebases onto the server's current state, or opens a conflict if someone changed the draft. */
   refresh: () => Promise<void>;
   /** Moves the content to a new procedure, after someone deleted this one. Returns its id. */
   recreate: () => Promise<string>;

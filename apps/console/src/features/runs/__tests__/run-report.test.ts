@@ -29,7 +29,7 @@ function buildReport(overrides: Partial<RunDetail>) {
   return { ...report, tasks: report.nodes.flatMap((node) => node.tasks) };
 }
 
-it('leaves out a hidden task that has no value', () => {
+it('excludes a hidden task that has no value', () => {
   const { tasks } = buildReport({ results: [buildResult(IS_RUNNING, 'false')] });
 
   expect(tasks).toMatchObject([{ task: IS_RUNNING }]);
@@ -52,7 +52,7 @@ it('shows a correction as the result, and the corrected value as an earlier one'
   expect(tasks[0]).toMatchObject({ result: correction, earlierResults: [original] });
 });
 
-it('puts the deleted note of a deleted result under its task', () => {
+it('lists the deleted note of a deleted result under its task', () => {
   const deleted = buildResult(PRESSURE, '62');
   const changes = [
     { record_type: 'task_result', old_content: deleted },

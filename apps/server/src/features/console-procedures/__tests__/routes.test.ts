@@ -46,7 +46,7 @@ async function createDraft(code = 'PR-2'): Promise<ProcedureState> {
   return getState((await client.post('/procedures', { code, title: 'Boiler log' })).json().id);
 }
 
-function setRetired(retired: boolean) {
+function setProcedureRetired(retired: boolean) {
   return client.put(`/procedures/${initial.id}/retired`, { retired });
 }
 
@@ -207,8 +207,8 @@ describe('publishing', () => {
 
 describe('retiring and restoring', () => {
   it('each publish a higher version', async () => {
-    await setRetired(true);
-    await setRetired(false);
+    await setProcedureRetired(true);
+    await setProcedureRetired(false);
 
     expect((await client.get(`/procedures/${initial.id}/versions`)).json().items).toMatchObject([
       { version: 3, retired: false },
@@ -220,7 +220,7 @@ describe('retiring and restoring', () => {
   it('do not publish the draft', async () => {
     await saveDraft(initial, { title: 'Draft title' });
 
-    await setRetired(true);
+    await setProcedureRetired(true);
 
     expect(await getState()).toMatchObject({
       content: { title: 'Draft title' },
@@ -229,13 +229,13 @@ describe('retiring and restoring', () => {
   });
 
   it('do not restore a procedure whose asset is retired', async () => {
-    await setRetired(true);
+    await setProcedureRetired(true);
     await testServer.database
       .update(assets)
       .set({ retired: true })
       .where(eq(assets.id, site.asset.id));
 
-    expect((await setRetired(false)).json().message).toContain('Feed pump is retired');
+    expect((await setProcedureRetired(false)).json().message).toContain('Feed pump is retired');
   });
 });
 
@@ -248,8 +248,8 @@ describe('the list', () => {
     ]);
   });
 
-  it('leaves out a retired procedure by default', async () => {
-    await setRetired(true);
+  it('excludes a retired procedure by default', async () => {
+    await setProcedureRetired(true);
 
     expect((await client.get('/procedures')).json().items).toEqual([]);
   });

@@ -70,7 +70,7 @@ it('leaves an open round out of the completion rate', async () => {
   expect((await getOverview()).round_counts.completion_rate).toBe(0.5);
 });
 
-it('counts a run from before the period for a round whose window reaches into it', async () => {
+it('counts a run from before the period for a round whose window overlaps it', async () => {
   const procedure = await publishSchedule('10:00');
   await site.upload('runs', buildRun(procedure, { completed_at: offsetTestTime(1) }));
 
@@ -87,7 +87,7 @@ it('lists the overdue procedure before the upcoming one', async () => {
   expect(await listRounds()).toMatchObject([{ id: overdue.id }, { id: upcoming.id }]);
 });
 
-it('lists only procedures with a missed round when asked', async () => {
+it('lists only procedures with a missed round for status=missed', async () => {
   await publishSchedule('15:00');
   const missed = await publishSchedule('09:10');
   testServer.clock.advanceMinutes(120);

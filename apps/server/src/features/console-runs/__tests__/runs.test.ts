@@ -146,7 +146,7 @@ describe('the detail', () => {
     ]);
   });
 
-  it('leaves out a result that another user uploaded with the run’s id', async () => {
+  it('excludes a result that another user uploaded with the run’s id', async () => {
     const { run, result } = await uploadRunWithResult();
 
     await site.supervisor.upload('results', buildResult(site.task, { run_id: run.id }));

@@ -132,7 +132,7 @@ describe('deactivating a user', () => {
     expect(items).toMatchObject([{ id: operator.id }]);
   });
 
-  it('revokes their sessions, which reactivation does not bring back', async () => {
+  it('revokes their sessions, which reactivation does not restore', async () => {
     const { client, operator } = await setUpSite();
 
     await client.post(`/users/${operator.id}/deactivate`);

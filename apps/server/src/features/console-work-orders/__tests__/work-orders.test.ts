@@ -50,7 +50,7 @@ describe('the list', () => {
     );
   });
 
-  it('leaves out closed requests by default', async () => {
+  it('excludes closed requests by default', async () => {
     const [open, closed] = [await uploadWorkOrder(), await uploadWorkOrder()];
 
     await submitReview(closed, { status: 'done' });

@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { buildLog, buildResult, buildRun, buildWorkOrder } from '../../../../test/builders';
 import { TEST_TIME } from '../../../../test/fake-clock';
 import { seedSite, type TestSite, type TestUser } from '../../../../test/seed';
-import { catchUp, downloadAll, downloadItems } from '../../../../test/sync-helpers';
+import { establishSyncBaseline, downloadAll, downloadItems } from '../../../../test/sync-helpers';
 import { setUpTestServer } from '../../../../test/test-server';
 import { runTransaction } from '../../../database/database';
 import { users } from '../../../database/schema';
@@ -42,11 +42,13 @@ test.each(COLLECTIONS)('/%s sends the site’s records and no other site’s', a
 
 test.each(COLLECTIONS)('with nothing new, /%s is empty', async (collection) => {
   await uploadOneOfEach(site);
-  expect(await downloadItems(operator, collection, await catchUp(database, operator))).toEqual([]);
+  expect(
+    await downloadItems(operator, collection, await establishSyncBaseline(database, operator)),
+  ).toEqual([]);
 });
 
 test('a new version of a procedure is sent whole', async () => {
-  const since = await catchUp(database, operator);
+  const since = await establishSyncBaseline(database, operator);
   const secondVersion = await site.publish({ ...site.procedure, title: 'Pump round, revised' });
   expect(await downloadItems(operator, 'procedures', since)).toEqual([secondVersion]);
 });
@@ -74,7 +76,7 @@ test('a transaction that commits after a download is in the next one', async () 
 test('a deleted log comes as a tombstone', async () => {
   const log = buildLog();
   await operator.upload('logs', log);
-  const since = await catchUp(database, operator);
+  const since = await establishSyncBaseline(database, operator);
   await operator.delete(`/logs/${log.id}`);
   expect(await downloadItems(site.supervisor, 'logs', since)).toEqual([
     { id: log.id, deleted_at: expect.any(String) },
@@ -82,12 +84,12 @@ test('a deleted log comes as a tombstone', async () => {
 });
 
 test('the deletion of a log that never arrived sends no tombstone', async () => {
-  const since = await catchUp(database, operator);
+  const since = await establishSyncBaseline(database, operator);
   await operator.delete(`/logs/${buildLog().id}`);
   expect(await downloadItems(operator, 'logs', since)).toEqual([]);
 });
 
-test('a first download leaves out logs older than 30 days', async () => {
+test('a first download excludes logs older than 30 days', async () => {
   await operator.upload('logs', buildLog({ created_at: '2026-02-01T00:00:00Z' }));
   expect(await downloadItems(operator, 'logs')).toEqual([]);
 });

@@ -11,7 +11,7 @@ import {
   buildTask,
 } from '../../../../test/builders';
 import { createJpeg, seedSite, type TestSite, type TestUser } from '../../../../test/seed';
-import { catchUp, downloadItems } from '../../../../test/sync-helpers';
+import { establishSyncBaseline, downloadItems } from '../../../../test/sync-helpers';
 import { setUpTestServer } from '../../../../test/test-server';
 import { TASKS_PER_PAGE } from '../queries';
 
@@ -84,18 +84,18 @@ test.each<[string, (note: { id: string }) => Promise<unknown>]>([
   const note = buildNote(result);
   await operator.upload('notes', note);
   await operator.upload('results', result);
-  const since = await catchUp(testServer.database, operator);
+  const since = await establishSyncBaseline(testServer.database, operator);
   await change(note);
   expect(await downloadItems(operator, 'history', since)).toContainEqual(
     expect.objectContaining({ id: result.id }),
   );
 });
 
-test('deleting one of a task’s latest 20 results sends the result that moves up', async () => {
+test('deleting one of a task’s latest 20 results sends the 21st', async () => {
   const oldestResult = buildResult(site.task, { recorded_at: '2026-01-01T00:00:00.000Z' });
   const otherResults = Array.from({ length: 19 }, () => buildResult(site.task));
   await operator.put('/results', { items: [oldestResult, result, ...otherResults] });
-  const since = await catchUp(testServer.database, operator);
+  const since = await establishSyncBaseline(testServer.database, operator);
 
   await operator.delete(`/results/${result.id}`);
 

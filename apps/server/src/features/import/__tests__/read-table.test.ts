@@ -96,7 +96,7 @@ describe('an XLSX file', () => {
     await expect(readAssetTable(buildXlsx(sheetData))).rejects.toThrow(expected);
   });
 
-  it('that expands enormously is refused although its size headers are small', async () => {
+  it('that inflates beyond the limit is refused although its size headers are small', async () => {
     const file = buildXlsx(' '.repeat(40_000_000));
     file.writeUInt32LE(100, LOCAL_HEADER_SIZE_OFFSET);
     file.writeUInt32LE(100, file.indexOf('PK\x01\x02') + CENTRAL_HEADER_SIZE_OFFSET);
@@ -116,7 +116,7 @@ describe('an XLSX file', () => {
     await expect(readAssetTable(file)).rejects.toThrow('too much data');
   });
 
-  it('that is cut short is refused as damaged', async () => {
+  it('that is truncated is refused as damaged', async () => {
     const file = await writeXlsx(['A', 'B']);
 
     await expect(readAssetTable(file.subarray(0, 500))).rejects.toThrow('damaged');

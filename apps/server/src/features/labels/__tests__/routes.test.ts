@@ -65,7 +65,7 @@ it.each(['Pompa zasilająca', 'Насос подачи', 'Αντλία', '给水
   },
 );
 
-it('leaves out a right-to-left name, which would be printed reversed', async () => {
+it('excludes a right-to-left name, which would be printed reversed', async () => {
   const text = extractText(await downloadAssetSheet({ name: 'مضخة التغذية' }));
 
   expect(text.trim().split('\n')).toEqual(['T-1', 'Yard']);

@@ -114,7 +114,7 @@ test('after a lost response, one of 5 photos is acknowledged again', async () =>
   expect((await operator.uploadPhoto(await fillParent(), jpeg)).statusCode).toBe(200);
 });
 
-test('a replacement that overtakes the old photo’s deletion is stored on the next attempt', async () => {
+test('a replacement that arrives before the old photo’s deletion is stored on the next attempt', async () => {
   const oldPhoto = await fillParent();
   const replacement = buildPhoto(oldPhoto.parent_id);
   await operator.uploadPhoto(replacement, jpeg);
@@ -123,7 +123,7 @@ test('a replacement that overtakes the old photo’s deletion is stored on the n
   expect(await getPhotoStatus(replacement)).toBe(200);
 });
 
-test('a late upload does not revive a deleted photo', async () => {
+test('a late upload does not restore a deleted photo', async () => {
   const photo = await uploadPhoto();
   await operator.delete(`/photos/${photo.id}`);
   expect(await getPhotoStatus(await uploadPhoto(photo))).toBe(404);
@@ -143,7 +143,7 @@ test('deleting a result deletes the photos of its notes', async () => {
   expect(await getPhotoStatus(photo)).toBe(404);
 });
 
-test('a note that arrives after its result’s deletion takes its photos with it', async () => {
+test('a note that arrives after its result’s deletion has its photos deleted too', async () => {
   const note = buildNote(buildResult(task));
   const photo = await uploadPhoto(buildPhoto(note.id, 'note'));
   await operator.delete(`/results/${note.parent_id}`);

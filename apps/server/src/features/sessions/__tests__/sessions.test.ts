@@ -71,7 +71,7 @@ test('throttling ends with its window', async () => {
   expect((await logIn(operator.email)).statusCode).toBe(200);
 });
 
-test('throttling one account leaves another free', async () => {
+test('throttling one account does not throttle another', async () => {
   await failLogins('someone-else@example.com');
   expect((await logIn(operator.email)).statusCode).toBe(200);
 });
@@ -110,7 +110,7 @@ test('the rate limit counts per account, not per address', async () => {
   expect((await colleague.get('/assets')).statusCode).toBe(200);
 });
 
-test('a sign-in that a password change overtakes gets no session', async () => {
+test('a sign-in that races a password change gets no session', async () => {
   const credentials = { email: operator.email, password: TEST_PASSWORD };
   const account = await verifyCredentials(database, credentials, clock.now());
 

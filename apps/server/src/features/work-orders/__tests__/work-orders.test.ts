@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { buildWorkOrder } from '../../../../test/builders';
 import { seedSite, type TestSite } from '../../../../test/seed';
-import { catchUp, downloadItems } from '../../../../test/sync-helpers';
+import { establishSyncBaseline, downloadItems } from '../../../../test/sync-helpers';
 import { setUpTestServer } from '../../../../test/test-server';
 import { assets, workOrders } from '../../../database/schema';
 
@@ -47,7 +47,7 @@ test('a higher revision keeps the number and clears the review', async () => {
 
 test('a review reaches the phone', async () => {
   const { id } = await uploadWorkOrder();
-  const since = await catchUp(database, site.operator);
+  const since = await establishSyncBaseline(database, site.operator);
   await setReviewStatus(id, 'accepted');
   expect(await downloadItems(site.operator, 'work-orders', since)).toMatchObject([
     { id, review_status: 'accepted', review_comment: 'Seen' },
