@@ -72,7 +72,8 @@ export function WorkOrdersScreen(): ReactNode {
         <VirtualList
           key={scope}
           data={buildWorkOrderRows(items)}
-          estimatedItemSize={80}
+          // The smallest row, a title: the list sizes its pool of row containers from this.
+          estimatedItemSize={44}
           getItemType={(row) => row.type}
           keyExtractor={(row) => row.key}
           refreshing={isSyncing}
