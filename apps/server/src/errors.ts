@@ -28,6 +28,10 @@ const ERROR_CATALOGUE = {
   last_supervisor: [409, 'The site needs an active supervisor. Make someone else one first.'],
   own_password_reset: [409, 'Change your own password in Settings.'],
   asset_in_use: [409, 'A procedure still visits this asset. Remove its nodes and publish first.'],
+  asset_conflict: [
+    409,
+    'Someone else has just changed this asset. Cancel to see their change, then edit it again.',
+  ],
   concurrent_publish: [409, 'Someone has just published a procedure with this asset. Save again.'],
   review_conflict: [409, 'This changed after you opened it. Check the change, then try again.'],
   email_taken: [409, 'Another account already uses this email.'],

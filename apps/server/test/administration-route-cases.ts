@@ -24,7 +24,10 @@ export const ADMINISTRATION_ROUTE_CASES: Record<string, RouteCase> = {
   'POST /assets': { prepare: () => ({ payload: ASSET_INPUT }) },
   'GET /assets/:id': { prepare: ({ asset }) => ({ params: { id: asset.id } }) },
   'PUT /assets/:id': {
-    prepare: ({ asset }) => ({ params: { id: asset.id }, payload: ASSET_INPUT }),
+    prepare: async ({ supervisor }, { database }) => ({
+      params: { id: (await createAsset(database, supervisor, ASSET_INPUT)).id },
+      payload: { ...ASSET_INPUT, name: 'Day tank', previous: ASSET_INPUT },
+    }),
   },
   'POST /assets/:id/retire': {
     prepare: async ({ supervisor }, { database }) => ({

@@ -29,6 +29,18 @@ export const assetInputSchema = z.object({
 });
 export type AssetInput = z.infer<typeof assetInputSchema>;
 
+/** `previous` is the asset as the form loaded it. The update applies only while it still is so. */
+export const assetUpdateSchema = assetInputSchema.extend({
+  previous: assetSchema.pick({
+    tag_code: true,
+    name: true,
+    type: true,
+    location: true,
+    attributes: true,
+  }),
+});
+export type AssetUpdate = z.infer<typeof assetUpdateSchema>;
+
 export const assetFilterSchema = z.object({
   search: searchSchema,
   status: z.enum(['active', 'retired']).default('active'),

@@ -6,11 +6,11 @@ import {
 } from '@gaugewalk/domain/console/assets';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiClose, mdiPlus } from '@mdi/js';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 
-import { sendRequest } from '../../api/client';
+import { hasErrorCode, sendRequest } from '../../api/client';
 import { omitFieldError, setFieldError } from '../../api/field-errors';
 import { Banner } from '../../components/banner';
 import { Button, IconButton } from '../../components/button';
@@ -28,6 +28,9 @@ interface AssetDialogProps {
 
 export function AssetDialog({ asset, onClose }: AssetDialogProps): ReactNode {
   const showToast = useToast();
+  const queryClient = useQueryClient();
+  // A refetch changes `asset`, but not the form's values.
+  const [previous] = useState(asset);
   const { register, control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(assetFormSchema),
     defaultValues: getAssetFormValues(asset),
@@ -38,13 +41,16 @@ export function AssetDialog({ asset, onClose }: AssetDialogProps): ReactNode {
   const save = useMutation({
     mutationFn: (input: AssetInput) =>
       asset
-        ? sendRequest('PUT', `/assets/${asset.id}`, input)
+        ? sendRequest('PUT', `/assets/${asset.id}`, { ...input, previous })
         : sendRequest('POST', '/assets', input),
     onSuccess: (_response, input) => {
       showToast(`${input.name} ${asset ? 'saved' : 'added'}`);
       onClose();
     },
-    onError: (error) => setFieldError(setError, error, 'tag_code_taken', 'tag_code'),
+    onError: async (error) => {
+      setFieldError(setError, error, 'tag_code_taken', 'tag_code');
+      if (hasErrorCode(error, 'asset_conflict')) await queryClient.invalidateQueries();
+    },
   });
 
   return (

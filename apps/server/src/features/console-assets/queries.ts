@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   type Asset,
   matchesTagCode,
@@ -6,7 +8,7 @@ import {
   textSchema,
   type User,
 } from '@gaugewalk/domain';
-import type { AssetFilter, AssetInput } from '@gaugewalk/domain/console/assets';
+import type { AssetFilter, AssetUpdate } from '@gaugewalk/domain/console/assets';
 import type { Page } from '@gaugewalk/domain/console/paging';
 import { and, eq, type SQL } from 'drizzle-orm';
 
@@ -64,10 +66,13 @@ export async function updateAsset(
   transaction: Queryable,
   actor: User,
   assetId: string,
-  input: AssetInput,
+  { previous, ...input }: AssetUpdate,
   now: Date,
 ): Promise<void> {
   const asset = await lockAsset(transaction, actor.site_id, assetId);
+  if (!isDeepStrictEqual(asset, { ...asset, ...previous })) {
+    throw createApiError('asset_conflict', `Asset ${assetId} no longer equals body.previous`);
+  }
   await transaction
     .update(assets)
     .set({ ...input, normalized_tag_code: normalizeTagCode(input.tag_code) })

@@ -4,6 +4,7 @@ import {
   assetInputSchema,
   assetListQuerySchema,
   assetPageSchema,
+  assetUpdateSchema,
 } from '@gaugewalk/domain/console/assets';
 import { idParamsSchema } from '@gaugewalk/domain/console/paging';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -40,7 +41,7 @@ export const consoleAssetRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.put(
     '/assets/:id',
-    { schema: { params: idParamsSchema, body: assetInputSchema } },
+    { schema: { params: idParamsSchema, body: assetUpdateSchema } },
     async ({ supervisor, params, body }, reply) => {
       await runTransaction(database, (transaction) =>
         updateAsset(transaction, supervisor, params.id, body, clock.now()),

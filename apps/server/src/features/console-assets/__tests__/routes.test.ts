@@ -84,7 +84,11 @@ describe('tags', () => {
     const { client } = await setUpSite();
     const tank = (await client.post('/assets', TANK)).json();
 
-    const response = await client.put(`/assets/${tank.id}`, { ...TANK, tag_code: 'p-12' });
+    const response = await client.put(`/assets/${tank.id}`, {
+      ...TANK,
+      tag_code: 'p-12',
+      previous: tank,
+    });
 
     expect(response.json().code).toBe('tag_code_taken');
   });
@@ -101,9 +105,20 @@ describe('editing an asset', () => {
     const { client, asset, operator } = await setUpSite();
     const changes = { name: 'Booster pump', attributes: { Maker: 'Müller' } };
 
-    await client.put(`/assets/${asset.id}`, { ...asset, ...changes });
+    await client.put(`/assets/${asset.id}`, { ...asset, ...changes, previous: asset });
 
     expect((await operator.get('/assets')).json().items).toMatchObject([changes]);
+  });
+
+  it('is refused when someone else has changed the asset since it was loaded', async () => {
+    const { client, asset } = await setUpSite();
+    const path = `/assets/${asset.id}`;
+    await client.put(path, { ...asset, location: 'Yard', previous: asset });
+
+    const response = await client.put(path, { ...asset, name: 'Booster pump', previous: asset });
+
+    expect(response.json().code).toBe('asset_conflict');
+    expect((await client.get(path)).json()).toMatchObject({ name: asset.name, location: 'Yard' });
   });
 
   it('publishes a version in which nodes follow the new tag, unless they have their own', async () => {
@@ -113,7 +128,7 @@ describe('editing an asset', () => {
       nodes: [...procedure.nodes, { ...buildNode(asset), tag_code: 'M-12' }],
     });
 
-    await client.put(`/assets/${asset.id}`, { ...asset, tag_code: 'P-99' });
+    await client.put(`/assets/${asset.id}`, { ...asset, tag_code: 'P-99', previous: asset });
 
     expect(await downloadProcedures()).toMatchObject([
       { version: 3, nodes: [{ tag_code: 'P-99' }, { tag_code: 'M-12' }] },
@@ -123,7 +138,7 @@ describe('editing an asset', () => {
   it('publishes nothing when the tag changes only in case', async () => {
     const { client, asset, downloadProcedures } = await setUpSite();
 
-    await client.put(`/assets/${asset.id}`, { ...asset, tag_code: 'p-12' });
+    await client.put(`/assets/${asset.id}`, { ...asset, tag_code: 'p-12', previous: asset });
 
     expect(await downloadProcedures()).toMatchObject([{ version: 1 }]);
   });

@@ -35,7 +35,7 @@ async function setUpSite() {
 
 it('lists an edit first, with its author and the content before and after', async () => {
   const { client, asset, listEntries } = await setUpSite();
-  await client.put(`/assets/${asset.id}`, { ...asset, location: 'Yard' });
+  await client.put(`/assets/${asset.id}`, { ...asset, location: 'Yard', previous: asset });
 
   const [entry] = await listEntries();
 
