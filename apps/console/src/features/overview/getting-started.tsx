@@ -1,6 +1,10 @@
-import { mdiAccountPlusOutline, mdiClipboardTextOutline, mdiPump } from '@mdi/js';
+import { assetPageSchema } from '@gaugewalk/domain/console/assets';
+import { userPageSchema } from '@gaugewalk/domain/console/users';
+import { mdiAccountPlusOutline, mdiCheck, mdiClipboardTextOutline, mdiPump } from '@mdi/js';
 import type { ReactNode } from 'react';
 
+import { usePagedList } from '../../api/use-paged-list';
+import { Badge } from '../../components/badge';
 import { ButtonLink } from '../../components/button';
 import { Card } from '../../components/card';
 import { IconTile } from '../../components/icon';
@@ -24,15 +28,25 @@ const STEPS = [
   {
     icon: mdiAccountPlusOutline,
     title: 'Add your operators',
-    description: 'They sign in on the phone app. What they record appears here as they sync.',
+    description:
+      'They sign in on the phone app with this server’s address. What they record appears here as they sync.',
     to: '/users',
     action: 'Add operators',
   },
-];
+] as const;
 
-export function GettingStarted(): ReactNode {
+export function GettingStarted({ hasProcedures }: { hasProcedures: boolean }): ReactNode {
+  const assets = usePagedList(assetPageSchema, '/assets').items;
+  const users = usePagedList(userPageSchema, '/users').items;
+  const isDoneByPath = {
+    '/assets': assets.length > 0,
+    '/procedures': hasProcedures,
+    '/users': users.some((user) => user.role === 'operator'),
+  };
+  const nextStep = STEPS.find((step) => !isDoneByPath[step.to]);
+
   return (
-    <Card title="Three steps to your first round">
+    <Card title={nextStep ? 'Three steps to your first round' : 'Ready for the first round'}>
       <ol className="divide-muted grid max-lg:divide-y lg:grid-cols-3 lg:divide-x">
         {STEPS.map(({ icon, title, description, to, action }, index) => (
           <li key={to} className="flex flex-col items-start p-6">
@@ -41,9 +55,15 @@ export function GettingStarted(): ReactNode {
               {index + 1}. {title}
             </h3>
             <p className="text-muted-foreground mt-1 mb-5 grow">{description}</p>
-            <ButtonLink to={to} variant={index === 0 ? 'primary' : 'secondary'}>
-              {action}
-            </ButtonLink>
+            {isDoneByPath[to] ? (
+              <Badge tone="success" icon={mdiCheck}>
+                Done
+              </Badge>
+            ) : (
+              <ButtonLink to={to} variant={to === nextStep?.to ? 'primary' : 'secondary'}>
+                {action}
+              </ButtonLink>
+            )}
           </li>
         ))}
       </ol>

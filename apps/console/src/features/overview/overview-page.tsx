@@ -56,7 +56,7 @@ export function OverviewPage(): ReactNode {
   if (overview?.has_procedures === false) {
     return (
       <Page title="Overview" subtitle="Welcome to Gaugewalk">
-        <GettingStarted />
+        <GettingStarted hasProcedures={false} />
       </Page>
     );
   }
@@ -71,6 +71,7 @@ export function OverviewPage(): ReactNode {
       actions={<PeriodControl value={period} onChange={(period) => setFilters({ period })} />}
     >
       <StaleDataBanner query={overviewQuery} />
+      {overview?.last_sync_at === null && <GettingStarted hasProcedures />}
       <OverviewStats period={period} overview={overview} openCounts={openCounts} />
       <SplitView
         isLoading={selection.isPending}
