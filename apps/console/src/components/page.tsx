@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 
 import { Icon } from './icon';
 
-interface PageProps {
+export interface PageProps {
   title: string;
   subtitle?: ReactNode;
   badge?: ReactNode;

@@ -22,7 +22,7 @@ export function EmptyState({ icon, tone, title, description, action }: EmptyStat
     <div className="mx-auto flex max-w-md flex-col items-center px-6 py-12 text-center">
       <IconTile path={icon} tone={tone} />
       <p className="font-display mt-3 text-base font-semibold wrap-anywhere">{title}</p>
-      {description && <p className="text-muted-foreground mt-1">{description}</p>}
+      {description && <p className="text-muted-foreground mt-1 text-balance">{description}</p>}
       {action && <div className="mt-5 flex flex-wrap justify-center gap-2">{action}</div>}
     </div>
   );

@@ -19,7 +19,9 @@ export function ConsoleLayout(): ReactNode {
         Skip to content
       </a>
       <div className="flex min-h-dvh print:block">
-        <Sidebar />
+        <div className="bg-card shrink-0 print:hidden">
+          <Sidebar />
+        </div>
         <main id="content" className="min-w-0 flex-1 p-4 lg:px-7 lg:py-6 print:p-0">
           <div className="mx-auto flex max-w-360 flex-col gap-4">
             {!isOnline && (

@@ -25,7 +25,7 @@ export function Sidebar(): ReactNode {
   });
 
   return (
-    <aside className="bg-card sticky top-0 flex h-dvh w-22 shrink-0 flex-col gap-4 overflow-y-auto px-2 pt-5 pb-3 lg:w-58 lg:px-3 print:hidden">
+    <aside className="sticky top-0 flex h-dvh w-22 flex-col gap-4 overflow-y-auto px-2 pt-5 pb-3 lg:w-58 lg:px-3">
       <div className="flex items-center justify-center gap-2.5 lg:justify-start lg:px-2">
         <Logo className="size-9" />
         <div className="min-w-0 max-lg:sr-only">

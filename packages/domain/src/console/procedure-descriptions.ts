@@ -1,3 +1,4 @@
+import { formatSchedule } from '../display/schedules';
 import { formatResultValue } from '../display/values';
 import type { DraftSchedule, DraftTask } from './procedure-draft';
 
@@ -33,15 +34,12 @@ export function describeCondition(task: DraftTask, nodeTasks: readonly DraftTask
   return `“${source.prompt}” is ${outcome || '…'}`;
 }
 
-/** Returns `Every day at 08:00, 20:00` or `Mon, Thu at 08:00`. */
+/** Unlike `formatSchedule`, accepts an unfinished schedule and lists every time. */
 export function describeSchedule(schedule: Pick<DraftSchedule, 'times' | 'weekdays'>): string {
-  const days =
-    schedule.weekdays.length === WEEKDAY_NAMES.length
-      ? 'Every day'
-      : WEEKDAY_NAMES.filter((_, index) => schedule.weekdays.includes(index + 1))
-          .map((name) => name.slice(0, 3))
-          .join(', ');
-  return `${days || 'No day'} at ${schedule.times.join(', ')}`;
+  const { weekdays } = schedule;
+  const times = schedule.times.filter((time) => time !== '');
+  if (times.length === 0 || weekdays.length === 0) return 'Unfinished schedule';
+  return formatSchedule({ times, weekdays }, times.length);
 }
 
 export function describeScheduleWindow(schedule: DraftSchedule): string {

@@ -39,13 +39,16 @@ export function formatDueLabel(site: SiteTimeZone, dueAt: Date, now: Date): stri
 }
 
 /** Returns `Daily at 06:00, 14:00 and 22:00` or `Mon and Thu, 12 times from 00:00 to 22:00`. */
-export function formatSchedule(schedule: Pick<Schedule, 'times' | 'weekdays'>): string {
+export function formatSchedule(
+  schedule: Pick<Schedule, 'times' | 'weekdays'>,
+  maxListedTimeCount = MAX_LISTED_TIME_COUNT,
+): string {
   const weekdays = [...new Set(schedule.weekdays)].sort();
   const times = [...new Set(schedule.times)].sort();
   const days =
     WEEKDAY_SET_NAMES[weekdays.join('')] ??
     formatList(WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)));
-  return times.length > MAX_LISTED_TIME_COUNT
+  return times.length > maxListedTimeCount
     ? `${days}, ${times.length} times from ${times[0]} to ${times[times.length - 1]}`
     : `${days} at ${formatList(times)}`;
 }

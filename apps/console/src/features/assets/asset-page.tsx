@@ -20,7 +20,8 @@ import { Card } from '../../components/card';
 import { DescriptionList } from '../../components/description-list';
 import { Menu } from '../../components/menu';
 import { Page } from '../../components/page';
-import { EmptyState, QueryState } from '../../components/states';
+import { RecordPage } from '../../components/record-page';
+import { EmptyState } from '../../components/states';
 import { CellText, RowLink } from '../../components/table';
 import { useToast } from '../../components/toast';
 import { AssetTrends } from '../trends/asset-trends';
@@ -28,10 +29,16 @@ import { AssetDialog } from './asset-dialog';
 import { RetireAssetDialog } from './retire-asset-dialog';
 import { TagCode } from './tag-code';
 
+const PARENT = { to: '/assets', label: 'Assets' };
+
 export function AssetPage(): ReactNode {
   const { assetId } = useParams();
   const query = useApiQuery(assetDetailSchema, `/assets/${assetId}`);
-  return <QueryState query={query}>{(asset) => <AssetContent asset={asset} />}</QueryState>;
+  return (
+    <RecordPage title="Asset" parent={PARENT} query={query}>
+      {(asset) => <AssetContent asset={asset} />}
+    </RecordPage>
+  );
 }
 
 function AssetContent({ asset }: { asset: AssetDetail }): ReactNode {
@@ -44,7 +51,7 @@ function AssetContent({ asset }: { asset: AssetDetail }): ReactNode {
       title={asset.name}
       subtitle={[asset.tag_code, asset.type, asset.location].filter(Boolean).join(' · ')}
       badge={asset.retired && <Badge icon={mdiArchiveOutline}>Retired</Badge>}
-      parent={{ to: '/assets', label: 'Assets' }}
+      parent={PARENT}
       actions={
         <>
           <DownloadLink href={buildApiUrl('/labels', { asset_id: asset.id })} icon={mdiQrcode}>

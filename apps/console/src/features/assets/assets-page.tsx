@@ -63,7 +63,14 @@ export function AssetsPage(): ReactNode {
         icon={mdiPump}
         title="No assets yet"
         description="Add the equipment that your rounds visit, or import it from a spreadsheet."
-        action={<Button onClick={() => setIsAdding(true)}>Add the first asset</Button>}
+        action={
+          <>
+            <ButtonLink to="/assets/import">Use a spreadsheet</ButtonLink>
+            <Button variant="primary" onClick={() => setIsAdding(true)}>
+              Add the first asset
+            </Button>
+          </>
+        }
       />
     );
   }

@@ -1,12 +1,12 @@
-import { formatCount } from '@gaugewalk/domain';
-import { describeSchedule } from '@gaugewalk/domain/console/procedure-descriptions';
+import { formatCount, formatSchedule } from '@gaugewalk/domain';
 import { procedurePageSchema, type ProcedureSummary } from '@gaugewalk/domain/console/procedures';
-import { mdiClipboardTextOutline, mdiMagnify, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
+import { mdiClipboardTextOutline, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { Badge } from '../../components/badge';
 import { Button, ButtonLink } from '../../components/button';
+import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import { SearchField } from '../../components/search-field';
@@ -19,6 +19,8 @@ import { useUrlFilters } from '../../hooks/use-url-filters';
 import { NewProcedureDialog } from './components/new-procedure-dialog';
 import { VersionBadge } from './components/version-badge';
 
+const DEFAULT_FILTERS = { search: '', status: 'active' };
+
 const STATUS_OPTIONS = [
   { value: 'active', label: 'Active' },
   { value: 'draft', label: 'Drafts' },
@@ -26,7 +28,7 @@ const STATUS_OPTIONS = [
 ];
 
 export function ProceduresPage(): ReactNode {
-  const [filters, setFilters] = useUrlFilters({ search: '', status: 'active' });
+  const [filters, setFilters] = useUrlFilters(DEFAULT_FILTERS);
   const list = usePagedList(procedurePageSchema, '/procedures', filters);
   const [isCreating, setIsCreating] = useState(false);
   const { formatTime } = useSiteTime();
@@ -36,7 +38,7 @@ export function ProceduresPage(): ReactNode {
     {
       header: 'Schedule',
       render: ({ schedule }) =>
-        schedule ? describeSchedule(schedule) : <span className="text-muted-foreground">None</span>,
+        schedule ? formatSchedule(schedule) : <span className="text-muted-foreground">None</span>,
     },
     {
       header: 'Size',
@@ -69,7 +71,7 @@ export function ProceduresPage(): ReactNode {
     >
       <Toolbar>
         <SearchField
-          label="Search by code or title"
+          label="Search code or title"
           value={filters.search}
           onChange={(search) => setFilters({ search })}
         />
@@ -85,7 +87,13 @@ export function ProceduresPage(): ReactNode {
         list={list}
         columns={columns}
         getRowKey={(procedure) => procedure.id}
-        empty={<NoProcedures {...filters} onCreate={() => setIsCreating(true)} />}
+        empty={
+          <NoProcedures
+            {...filters}
+            onClear={() => setFilters(DEFAULT_FILTERS)}
+            onCreate={() => setIsCreating(true)}
+          />
+        }
       />
       {isCreating && <NewProcedureDialog onClose={() => setIsCreating(false)} />}
     </Page>
@@ -109,18 +117,13 @@ function renderStatus({ version, retired, has_draft }: ProcedureSummary): ReactN
 interface NoProceduresProps {
   search: string;
   status: string;
+  onClear: () => void;
   onCreate: () => void;
 }
 
-function NoProcedures({ search, status, onCreate }: NoProceduresProps): ReactNode {
+function NoProcedures({ search, status, onClear, onCreate }: NoProceduresProps): ReactNode {
   if (search !== '') {
-    return (
-      <EmptyState
-        icon={mdiMagnify}
-        title={`Nothing matches “${search}”`}
-        description="Try another code or title, or another status."
-      />
-    );
+    return <NoMatchesState title="No procedures match" onClear={onClear} />;
   }
   if (status !== 'active') {
     return (

@@ -7,7 +7,7 @@ import { useParams } from 'react-router';
 import { useApiQuery } from '../../api/use-api-query';
 import { Banner } from '../../components/banner';
 import { Page } from '../../components/page';
-import { QueryState } from '../../components/states';
+import { RecordPage } from '../../components/record-page';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { joinDetails } from '../review/format';
 import { ExportLink, PrintButton } from '../review/page-actions';
@@ -21,13 +21,15 @@ import { buildRunReport, type RunReport } from './run-report';
 import { RunStatusBadge } from './run-status-badge';
 import { useRunTime } from './use-run-time';
 
+const PARENT = { to: '/runs', label: 'Runs' };
+
 export function RunPage(): ReactNode {
   const { runId } = useParams();
   const query = useApiQuery(runDetailSchema, `/runs/${runId}`, undefined, AUTO_REFRESH);
   return (
-    <QueryState query={query}>
+    <RecordPage title="Run" parent={PARENT} query={query}>
       {(run) => <RunContent run={run} loadedAtMs={query.dataUpdatedAt} />}
-    </QueryState>
+    </RecordPage>
   );
 }
 
@@ -47,7 +49,7 @@ function RunContent({ run, loadedAtMs }: { run: RunDetail; loadedAtMs: number })
         `${formatDateTime(run.started_at)}${endedAt ? ` to ${formatRunTime(endedAt)}` : ''}`,
         formatRunDuration(run),
       )}
-      parent={{ to: '/runs', label: 'Runs' }}
+      parent={PARENT}
       actions={
         <>
           <ExportLink path={`/runs/${run.id}`} />

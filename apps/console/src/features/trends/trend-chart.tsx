@@ -38,8 +38,8 @@ export function TrendChart({ task, points, highlightedId, height }: TrendChartPr
   const { toSiteDate, formatTime } = useSiteTime();
   const values = points.map((point) => Number(point.value));
   const domain = getChartDomain(values, task);
-  const limits = [task.min, task.max].filter((limit) => limit !== null);
-  const ticks = limits.length > 0 ? limits : [Math.min(...values), Math.max(...values)];
+  const hasLimits = task.min !== null || task.max !== null;
+  const ticks = [task.min ?? Math.min(...values), task.max ?? Math.max(...values)];
   const formatDay = (point: TrendPoint | undefined): string =>
     point ? formatRelativeDay(toSiteDate(point.recorded_at), toSiteDate(new Date())) : '';
   const description = points.map((point) => formatResultValue(task, { ...point, skipped: false }));
@@ -71,10 +71,10 @@ export function TrendChart({ task, points, highlightedId, height }: TrendChartPr
             {...AXIS_STYLE}
             width="auto"
             domain={[domain.min, domain.max]}
-            ticks={[...new Set(ticks)]}
+            ticks={[...new Set(ticks)].sort((left, right) => left - right)}
             tickFormatter={(tick: number) => formatDecimal(tick)}
           />
-          {limits.length > 0 && (
+          {hasLimits && (
             <ReferenceArea
               y1={task.min ?? domain.min}
               y2={task.max ?? domain.max}

@@ -70,7 +70,11 @@ function AssetSearch({ onPick }: Pick<AssetPickerProps, 'onPick'>): ReactNode {
   return (
     <>
       <div className="flex *:max-w-none">
-        <SearchField label="Search by name, tag or location" value={search} onChange={setSearch} />
+        <SearchField
+          label="Search name, tag, type or location"
+          value={search}
+          onChange={setSearch}
+        />
       </div>
       <div className="-mx-2 h-96 overflow-y-auto">
         <PagedList list={list} empty={emptyState}>

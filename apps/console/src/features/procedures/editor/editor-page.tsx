@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { QueryState } from '../../../components/states';
+import { RecordPage } from '../../../components/record-page';
 import { Editor } from './editor';
 import { fetchProcedureState } from './use-draft';
 
@@ -17,6 +17,8 @@ export function EditorPage(): ReactNode {
   });
 
   return (
-    <QueryState query={query}>{(state) => <Editor key={id} initialState={state} />}</QueryState>
+    <RecordPage title="Procedure" parent={{ to: '/procedures', label: 'Procedures' }} query={query}>
+      {(state) => <Editor key={id} initialState={state} />}
+    </RecordPage>
   );
 }
