@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
+import { selectPageAction } from './support/console';
 
 async function fillNewAsset(page: Page, name: string, tagCode: string): Promise<void> {
   await page.getByRole('button', { name: 'Add asset' }).click();
@@ -29,11 +30,6 @@ async function openAsset(page: Page, name: string): Promise<void> {
   await page.getByRole('searchbox').fill(name);
   await page.waitForURL(/search=/);
   await page.getByRole('link', { name }).click();
-}
-
-async function chooseRetire(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('menuitem', { name: 'Retire' }).click();
 }
 
 test.beforeEach(({ consolePage }) => consolePage.goto('/console/assets'));
@@ -111,10 +107,26 @@ test('changing a tag names the procedures that will be published again', async (
   await expect(page.getByRole('dialog')).toContainText(/publishes a new version of .*PR-101/);
 });
 
+test('saving an asset that someone else has changed is refused, and shows their change', async ({
+  page,
+  runSql,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 409/);
+  await openAsset(page, 'Feed pump 12');
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await runSql(`update assets set location = 'North yard' where tag_code = 'P-12'`);
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('Someone else has just changed this asset');
+  await expect(page.getByText('North yard').first()).toBeVisible();
+});
+
 test('retiring an asset that a procedure visits says what to do first', async ({ page }) => {
   await openAsset(page, 'Feed pump 12');
 
-  await chooseRetire(page);
+  await selectPageAction(page, 'Retire');
 
   await expect(page.getByRole('dialog', { name: 'still in use' })).toContainText('PR-101');
 });
@@ -123,7 +135,7 @@ test('an unused asset can be retired and restored', async ({ page }) => {
   await fillNewAsset(page, 'Spare pump', 'SP-1');
   await submitNewAsset(page);
   await openAsset(page, 'Spare pump');
-  await chooseRetire(page);
+  await selectPageAction(page, 'Retire');
   await page.getByRole('button', { name: 'Retire asset' }).click();
 
   await page.getByRole('button', { name: 'Restore' }).click();

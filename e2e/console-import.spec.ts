@@ -3,25 +3,20 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
+import { selectSpreadsheet } from './support/console';
 
 const PROCEDURE_CSV =
   'Procedure code;Procedure title;Asset tag;Asset name;Task;Min\nCOOLER-1;Cooler round;0012;Kühler;Pressure;-0,8';
 
-function chooseFile(page: Page, content: string | Buffer): Promise<void> {
-  return page
-    .getByLabel('Spreadsheet')
-    .setInputFiles({ name: 'spreadsheet', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
-
 async function importProcedure(page: Page, content: string | Buffer): Promise<void> {
-  await chooseFile(page, content);
+  await selectSpreadsheet(page, content);
   await page.getByRole('button', { name: 'Import as draft' }).click();
   await expect(page.getByText('Draft saved')).toBeVisible();
 }
 
 test('previewed assets appear in the list after the import', async ({ consolePage: page }) => {
   await page.goto('/console/assets/import');
-  await chooseFile(page, '\uFEFFtag;NAME\n0012;Kühler');
+  await selectSpreadsheet(page, '\uFEFFtag;NAME\n0012;Kühler');
   await expect(page.getByText('1 new · 0 changed · 0 unchanged')).toBeVisible();
 
   await page.getByRole('button', { name: 'Import 1 asset' }).click();
@@ -35,7 +30,7 @@ test('a file with errors lists them by row and column and cannot be imported', a
 }) => {
   await page.goto('/console/assets/import');
 
-  await chooseFile(page, 'Tag,Name\nX-1,Fan\nX-2,');
+  await selectSpreadsheet(page, 'Tag,Name\nX-1,Fan\nX-2,');
 
   await expect(page.getByRole('cell')).toHaveText(['3', 'Name', 'Enter a name.']);
   await expect(page.getByRole('button', { name: /^Import/ })).toBeHidden();
@@ -44,7 +39,7 @@ test('a file with errors lists them by row and column and cannot be imported', a
 test('a file over 5 MB is refused', async ({ consolePage: page }) => {
   await page.goto('/console/assets/import');
 
-  await chooseFile(page, Buffer.alloc(5 * 1024 * 1024 + 1, 'a'));
+  await selectSpreadsheet(page, Buffer.alloc(5 * 1024 * 1024 + 1, 'a'));
 
   await expect(page.getByRole('alert')).toContainText('larger than 5 MB');
 });
@@ -68,7 +63,7 @@ test('a file for a procedure that has a draft says that it replaces the draft', 
   await importProcedure(page, PROCEDURE_CSV);
   await page.goto('/console/procedures/import');
 
-  await chooseFile(page, PROCEDURE_CSV.replace('-0,8', '-0,9'));
+  await selectSpreadsheet(page, PROCEDURE_CSV.replace('-0,8', '-0,9'));
 
   await expect(page.getByText('has an unpublished draft of COOLER-1')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Replace the draft' })).toBeVisible();
@@ -77,7 +72,7 @@ test('a file for a procedure that has a draft says that it replaces the draft', 
 test('the preview has no serious accessibility violations', async ({ consolePage: page }) => {
   await page.goto('/console/procedures/import');
 
-  await chooseFile(page, PROCEDURE_CSV);
+  await selectSpreadsheet(page, PROCEDURE_CSV);
   await expect(page.getByText('min −0.8')).toBeVisible();
 
   await expectNoSeriousViolations(page);

@@ -1,83 +1,41 @@
-import type { Locator, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
-
-function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, label: string): Locator {
-  return page.getByLabel(label, { exact: true });
-}
-
-async function waitUntilSaved(page: Page): Promise<void> {
-  await expect(page.getByText('Draft saved')).toBeVisible();
-}
-
-/** Leaves the editor open on a saved draft with one node and a reading from 10 to 50 psi. */
-async function createDraft(page: Page): Promise<void> {
-  await page.goto('/console/procedures');
-  await getButton(page, 'New procedure').click();
-  await getField(page, 'Code').fill('NIGHT-1');
-  await getField(page, 'Title').fill('Night round');
-  await getButton(page, 'Create draft').click();
-  await getButton(page, 'Add node').click();
-  await getField(page, 'Asset').click();
-  await page.getByRole('searchbox').fill('P-12');
-  await getButton(page.getByRole('dialog'), /P-12 /).first().click();
-  await getButton(page, 'Add task').click();
-  await getField(page, 'Prompt').fill('Suction pressure');
-  await getField(page, 'Unit').fill('psi');
-  await getField(page, 'Minimum').fill('10');
-  await getField(page, 'Maximum').fill('50');
-  await waitUntilSaved(page);
-}
-
-async function publishVersion(page: Page, version: number): Promise<void> {
-  await getButton(page, 'Publish').click();
-  await getButton(page, `Publish version ${version}`).click();
-  await expect(page.getByRole('heading', { name: 'Versions' })).toBeVisible();
-}
-
-async function openReading(page: Page): Promise<void> {
-  await getButton(page, /^Suction pressure/).click();
-}
+import {
+  addDependentTask,
+  addReading,
+  createNightRound,
+  openSecondEditor,
+  openSuctionPressure,
+  publishVersion,
+  setDailySchedule,
+  SUCTION_PRESSURE,
+  waitUntilSaved,
+} from './support/authoring';
+import { clickDialogButton, getButton, getField, selectPageAction } from './support/console';
 
 async function editPublishedReading(page: Page): Promise<void> {
   await publishVersion(page, 1);
   await page.getByRole('link', { name: 'Edit' }).click();
-  await openReading(page);
+  await openSuctionPressure(page);
 }
 
-async function openSecondEditor(page: Page): Promise<Page> {
-  const secondPage = await page.context().newPage();
-  await secondPage.goto(page.url());
-  await openReading(secondPage);
-  return secondPage;
-}
-
-async function addDependentTask(page: Page): Promise<void> {
-  await getButton(page, 'Add task').click();
-  await getField(page, 'Prompt').fill('Strainer');
-  await page.getByRole('radio', { name: 'Pick-list' }).click();
-  await getField(page, 'Choice 1').fill('Clean');
-  await getField(page, 'Choice 2').fill('Blocked');
-  await getButton(page, 'Blocked').click();
-  await getField(page, 'Show this task').selectOption('When “Suction pressure” is out of limit');
-}
-
-test.beforeEach(({ consolePage }) => createDraft(consolePage));
+test.beforeEach(async ({ consolePage }) => {
+  await createNightRound(consolePage);
+  await addReading(consolePage, SUCTION_PRESSURE);
+  await waitUntilSaved(consolePage);
+});
 
 test('a procedure with a schedule and a condition is published as written', async ({ page }) => {
   await addDependentTask(page);
-  await getButton(page, /^Details and schedule/).click();
-  await getField(page, 'This round is due at set times').check();
-  await getField(page, 'Time 1').fill('22:00');
+  await setDailySchedule(page, '22:00');
   await getButton(page, 'Sun').click();
 
   await publishVersion(page, 1);
 
-  await expect(page.getByText('Mon, Tue, Wed, Thu, Fri, Sat at 22:00')).toBeVisible();
+  await expect(page.getByText('Mon, Tue, Wed, Thu, Fri and Sat at 22:00')).toBeVisible();
   await expect(page.getByText('Clean / Blocked · abnormal: Blocked')).toBeVisible();
   await expect(page.getByText('shown when “Suction pressure” is out of limit')).toBeVisible();
 });
@@ -221,14 +179,24 @@ test('a changed unit is warned about, and can start a new history', async ({ pag
   expect(taskIds).toHaveLength(2);
 });
 
+test('"QR labels" of a published procedure downloads a PDF', async ({ page }) => {
+  await publishVersion(page, 1);
+  const downloadEvent = page.waitForEvent('download');
+
+  await page.getByRole('link', { name: 'QR labels' }).click();
+
+  const download = await downloadEvent;
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+});
+
 test('retiring and restoring each add a version', async ({ page }) => {
   await publishVersion(page, 1);
 
-  for (const action of ['Retire', 'Restore']) {
-    await getButton(page, action).click();
-    await getButton(page.getByRole('dialog'), action).click();
-    await expect(page.getByRole('dialog')).toBeHidden();
-  }
+  await selectPageAction(page, 'Retire');
+  await clickDialogButton(page, 'Retire');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'Restore').click();
+  await clickDialogButton(page, 'Restore');
 
   await expect(page.getByRole('link', { name: /^Version \d/ })).toHaveCount(3);
 });

@@ -1,43 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Procedure } from '@gaugewalk/domain';
-import { buildNote, buildResult, buildRun } from '@gaugewalk/server/test/builders';
-import type { APIRequestContext, Page } from '@playwright/test';
+import { buildNote, buildRun } from '@gaugewalk/server/test/builders';
+import type { Page } from '@playwright/test';
 
-import { expect, expectNoSeriousViolations, OPERATOR, test } from './support';
+import { expect, expectNoSeriousViolations, test } from './support';
+import { clickDialogButton, getDetails } from './support/console';
+import { connectOperator } from './support/operator-client';
 
 const OPEN_REQUEST_TITLE = 'Seal leaking on feed pump 11';
-
-/** Signs in to the sync API as the operator, and uploads to the eyewash station's reading. */
-async function connectOperator(request: APIRequestContext) {
-  const { email, password } = OPERATOR;
-  const { token } = await (await request.post('/auth/login', { data: { email, password } })).json();
-  const headers = { authorization: `Bearer ${token}` };
-  const { items } = await (await request.get('/procedures', { headers })).json();
-  const procedure = (items as Procedure[]).find(({ code }) => code === 'PR-900')!;
-  const task = procedure.nodes[0]!.tasks[0]!;
-
-  async function upload<Upload extends { id: string }>(collection: string, data: Upload) {
-    await expect(await request.put(`/${collection}/${data.id}`, { data, headers })).toBeOK();
-    return data;
-  }
-  function uploadReading(overrides: Parameters<typeof buildResult>[1]) {
-    const defaults = {
-      procedure_version: procedure.version,
-      recorded_at: new Date().toISOString(),
-    };
-    return upload('results', buildResult(task, { ...defaults, ...overrides }));
-  }
-  return { procedure, upload, uploadReading };
-}
-
-function getDetails(page: Page) {
-  return page.getByRole('region', { name: 'Details' });
-}
-
-function clickDialogButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
+const EYEWASH_CODE = 'PR-900';
 
 async function openAcknowledgement(page: Page, resultId: string, comment: string) {
   await page.goto(`/console/exceptions?id=${resultId}`);
@@ -59,7 +30,7 @@ test('the overview shows a new exception by itself and keeps the one being read'
   await page.reload();
   const heading = getDetails(page).getByRole('heading');
   const headingBefore = await heading.innerText();
-  const operator = await connectOperator(request);
+  const operator = await connectOperator(request, EYEWASH_CODE);
 
   await operator.uploadReading({ value: '55' });
   await page.clock.fastForward('00:20');
@@ -72,7 +43,9 @@ test('an acknowledged exception leaves the list and keeps its comment', async ({
   consolePage: page,
   request,
 }) => {
-  const result = await (await connectOperator(request)).uploadReading({ value: '55' });
+  const result = await (
+    await connectOperator(request, EYEWASH_CODE)
+  ).uploadReading({ value: '55' });
   await openAcknowledgement(page, result.id, 'Mixing valve adjusted.');
 
   await clickDialogButton(page, 'Acknowledge');
@@ -89,7 +62,7 @@ test('a reading edited during its acknowledgement must be seen first, and the co
   browserMonitor,
 }) => {
   browserMonitor.allowMessage(/status of 409/);
-  const operator = await connectOperator(request);
+  const operator = await connectOperator(request, EYEWASH_CODE);
   const result = await operator.uploadReading({ value: '55' });
   await openAcknowledgement(page, result.id, 'Fitter called.');
   await operator.uploadReading({ ...result, revision: 2, value: '85' });
@@ -131,7 +104,7 @@ test('rejecting a request without a comment asks for one', async ({ consolePage:
 });
 
 test('a run’s report says what is still to arrive', async ({ consolePage: page, request }) => {
-  const { procedure, upload, uploadReading } = await connectOperator(request);
+  const { procedure, upload, uploadReading } = await connectOperator(request, EYEWASH_CODE);
   const run = await upload('runs', buildRun(procedure, { result_count: 2 }));
   const result = await uploadReading({ run_id: run.id, value: '55' });
   await upload('notes', buildNote(result, { photo_count: 2 }));
@@ -146,7 +119,7 @@ test('results whose run has not arrived are found from the list of runs', async 
   consolePage: page,
   request,
 }) => {
-  await (await connectOperator(request)).uploadReading({ value: '21.5' });
+  await (await connectOperator(request, EYEWASH_CODE)).uploadReading({ value: '21.5' });
   await page.goto('/console/runs');
 
   await page.getByRole('link', { name: 'Show', exact: true }).click();

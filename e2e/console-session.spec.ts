@@ -1,17 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { expect, expectNoSeriousViolations, OPERATOR, SUPERVISOR, test } from './support';
-
-async function signIn(page: Page, { email, password }: typeof SUPERVISOR): Promise<void> {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
+import { submitSignIn } from './support/console';
 
 test('signing in at a link opens the linked page with its filters', async ({ page }) => {
   await page.goto('/console/assets?search=boiler');
 
-  await signIn(page, SUPERVISOR);
+  await submitSignIn(page, SUPERVISOR);
 
   await expect(page.getByRole('searchbox')).toHaveValue('boiler');
 });
@@ -23,7 +16,7 @@ test('an operator is told that the console is for supervisors', async ({
   browserMonitor.allowMessage(/status of 403/);
   await page.goto('/console/');
 
-  await signIn(page, OPERATOR);
+  await submitSignIn(page, OPERATOR);
 
   await expect(page.getByRole('alert')).toContainText('The console is for supervisors');
   await expectNoSeriousViolations(page);
@@ -49,7 +42,7 @@ test('a form keeps its input through an expired session', async ({
   await runSql('delete from sessions');
   await dialog.getByRole('button', { name: 'Add asset' }).click();
 
-  await signIn(page, SUPERVISOR);
+  await submitSignIn(page, SUPERVISOR);
   await dialog.getByRole('button', { name: 'Add asset' }).click();
 
   await expect(page.getByRole('link', { name: 'Spare pump' })).toBeVisible();

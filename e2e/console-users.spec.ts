@@ -1,24 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, OPERATOR, SUPERVISOR, test } from './support';
+import { addOperator, clickDialogButton, selectUserAction } from './support/console';
 
 const NEW_PASSWORD = 'another-test-passphrase';
 
-async function chooseAction(page: Page, displayName: string, action: string): Promise<void> {
-  await page.getByRole('button', { name: `Actions for ${displayName}` }).click();
-  await page.getByRole('menuitem', { name: action }).click();
-}
-
-async function submitDialog(page: Page, buttonName: string): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: buttonName }).click();
-}
-
-async function addUser(page: Page, email: string): Promise<void> {
-  await page.getByRole('button', { name: 'Add user' }).click();
-  await page.getByLabel('Name', { exact: true }).fill('Relief operator');
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password').fill(NEW_PASSWORD);
-  await submitDialog(page, 'Add user');
+function addUser(page: Page, email: string): Promise<void> {
+  return addOperator(page, 'Relief operator', { email, password: NEW_PASSWORD });
 }
 
 async function getLoginStatus(page: Page, email: string, password: string): Promise<number> {
@@ -46,9 +34,9 @@ test('an email that is in use is reported beside its field', async ({ page, brow
 });
 
 test('a change of role shows in the audit log with before and after', async ({ page }) => {
-  await chooseAction(page, OPERATOR.display_name, 'Edit');
+  await selectUserAction(page, OPERATOR.display_name, 'Edit');
   await page.getByLabel('Role').selectOption('Supervisor');
-  await submitDialog(page, 'Save');
+  await clickDialogButton(page, 'Save');
 
   await page.getByRole('link', { name: 'Audit log' }).click();
 
@@ -59,42 +47,42 @@ test('a change of role shows in the audit log with before and after', async ({ p
 
 test('the only supervisor cannot become an operator', async ({ page, browserMonitor }) => {
   browserMonitor.allowMessage(/status of 409/);
-  await chooseAction(page, SUPERVISOR.display_name, 'Edit');
+  await selectUserAction(page, SUPERVISOR.display_name, 'Edit');
   await page.getByLabel('Role').selectOption('Operator');
 
-  await submitDialog(page, 'Save');
+  await clickDialogButton(page, 'Save');
 
   await expect(page.getByRole('alert')).toContainText('The site needs an active supervisor');
 });
 
 test('a reset password works for sign-in', async ({ page }) => {
-  await chooseAction(page, OPERATOR.display_name, 'Reset password');
+  await selectUserAction(page, OPERATOR.display_name, 'Reset password');
   await page.getByLabel('New password').fill(NEW_PASSWORD);
 
-  await submitDialog(page, 'Reset password');
+  await clickDialogButton(page, 'Reset password');
 
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await getLoginStatus(page, OPERATOR.email, NEW_PASSWORD)).toBe(200);
 });
 
 test('deactivating first warns about unsynced work', async ({ page }) => {
-  await chooseAction(page, OPERATOR.display_name, 'Deactivate');
+  await selectUserAction(page, OPERATOR.display_name, 'Deactivate');
 
   await expect(page.getByRole('dialog')).toContainText('unsynced work will stay on their phone');
 });
 
 test('a deactivated user can be reactivated from the deactivated list', async ({ page }) => {
-  await chooseAction(page, OPERATOR.display_name, 'Deactivate');
-  await submitDialog(page, 'Deactivate');
+  await selectUserAction(page, OPERATOR.display_name, 'Deactivate');
+  await clickDialogButton(page, 'Deactivate');
   await page.getByRole('radio', { name: 'Deactivated' }).click();
 
-  await chooseAction(page, OPERATOR.display_name, 'Reactivate');
+  await selectUserAction(page, OPERATOR.display_name, 'Reactivate');
 
   await expect(page.getByText('No deactivated users')).toBeVisible();
 });
 
 test('closing a dialog returns focus to the menu that opened it', async ({ page }) => {
-  await chooseAction(page, OPERATOR.display_name, 'Edit');
+  await selectUserAction(page, OPERATOR.display_name, 'Edit');
   await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
 
   await page.keyboard.press('Escape');

@@ -56,8 +56,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 }
 
-/** Saves the whole console page in both themes, and checks its accessibility. */
+/** Saves the whole console page in both themes once it has loaded, and checks its accessibility. */
 export async function captureConsolePage(page: Page, name: string): Promise<void> {
+  await expect(page.locator('main')).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `console/${name}-${colorScheme}`, true);

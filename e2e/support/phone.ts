@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { SimulatedDevice } from '../../dev/preview/src/simulated-device';
-import { type DemoAccount, OPERATOR } from './accounts';
+import { type Credentials, OPERATOR } from './accounts';
 
 type TabName = 'Procedures' | 'Requests' | 'Logs' | 'Sync' | 'Settings';
 
@@ -27,7 +27,7 @@ export class Phone {
 
   /** Fills and submits the open Sign-in screen without waiting for the outcome. */
   async submitSignIn(
-    { email, password }: Pick<DemoAccount, 'email' | 'password'>,
+    { email, password }: Credentials,
     serverAddress = this.serverUrl,
   ): Promise<void> {
     await this.getField('Server address').fill(serverAddress);
@@ -36,7 +36,7 @@ export class Phone {
     await this.tap('Sign in');
   }
 
-  async signIn(account: DemoAccount = OPERATOR): Promise<void> {
+  async signIn(account: Credentials = OPERATOR): Promise<void> {
     await this.submitSignIn(account);
     await expect(this.getTab('Procedures')).toBeVisible();
   }

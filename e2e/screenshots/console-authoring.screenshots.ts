@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support';
+import {
+  addDependentTask,
+  addReading,
+  createNightRound,
+  openSecondEditor,
+  setDailySchedule,
+  SUCTION_PRESSURE,
+  waitUntilSaved,
+} from '../support/authoring';
+import {
+  getButton,
+  getField,
+  openSection,
+  selectPageAction,
+  selectSpreadsheet,
+} from '../support/console';
+import { captureConsolePage } from './capture';
+
+const PROCEDURE_CSV = `Procedure code,Procedure title,Schedule times,Asset tag,Asset name,Task,Type,Unit,Min,Max,Show when task,Show when answer,Owner
+PR-700,Chiller round,06:00 | 18:00,CH-7,Chiller 7,Is the chiller running?,Yes/no,,,,,,Utilities
+,,,,,Read the supply temperature,Number,°C,5,9,Is the chiller running?,Yes,`;
+
+async function openPumpRound(page: Page): Promise<void> {
+  await openSection(page, 'Procedures');
+  await page.getByRole('link', { name: 'Pump round' }).click();
+  await page.getByRole('heading', { name: 'Versions' }).waitFor();
+}
+
+test('procedures and their versions', async ({ consolePage: page }) => {
+  await openSection(page, 'Procedures');
+  await captureConsolePage(page, 'procedures');
+  await openPumpRound(page);
+  await captureConsolePage(page, 'procedure');
+  await selectPageAction(page, 'Retire');
+  await captureConsolePage(page, 'procedure-retire');
+  await page.keyboard.press('Escape');
+  await page.getByRole('link', { name: /^Version 2/ }).click();
+  await page.getByText('You are reading version 2').waitFor();
+  await captureConsolePage(page, 'procedure-earlier-version');
+});
+
+test('editing and publishing', async ({ consolePage: page }) => {
+  await openPumpRound(page);
+  await page.getByRole('link', { name: 'Edit' }).click();
+  await getButton(page, /P-12 inlet/).click();
+  await captureConsolePage(page, 'editor-node');
+  await getButton(page, /^Read the suction pressure/).click();
+  await getField(page, 'Unit').fill('bar');
+  await getField(page, 'Maximum').fill('3.5');
+  await captureConsolePage(page, 'editor-invalid-task');
+  await getButton(page, 'Publish').click();
+  await captureConsolePage(page, 'editor-problems');
+  await page.keyboard.press('Escape');
+  await getField(page, 'Minimum').fill('0.7');
+  await waitUntilSaved(page);
+  await getButton(page, 'Publish').click();
+  await captureConsolePage(page, 'editor-publish');
+  await page.keyboard.press('Escape');
+  await getButton(page, /^Details and schedule/).click();
+  await captureConsolePage(page, 'editor-schedule');
+});
+
+test('a new procedure', async ({ consolePage: page }) => {
+  await createNightRound(page);
+  await captureConsolePage(page, 'editor-empty-node');
+  await getField(page, 'Asset').click();
+  await captureConsolePage(page, 'editor-asset-picker');
+  await page.keyboard.press('Escape');
+  await addReading(page, SUCTION_PRESSURE);
+  await addDependentTask(page);
+  await captureConsolePage(page, 'editor-condition');
+  await setDailySchedule(page, '22:00');
+  await getButton(page, 'Publish').click();
+  await captureConsolePage(page, 'editor-first-publish');
+});
+
+test('two editors of one draft', async ({ consolePage: page, browserMonitor }) => {
+  browserMonitor.allowMessage(/status of 409/);
+  await createNightRound(page);
+  await addReading(page, SUCTION_PRESSURE);
+  await waitUntilSaved(page);
+  const secondPage = await openSecondEditor(page);
+  await getField(page, 'Minimum').fill('15');
+  await waitUntilSaved(page);
+  await getField(secondPage, 'Maximum').fill('45');
+  await getButton(secondPage, 'Keep both').waitFor();
+  await captureConsolePage(secondPage, 'editor-conflict');
+});
+
+test('importing assets', async ({ consolePage: page }) => {
+  await page.goto('/console/assets/import');
+  await captureConsolePage(page, 'import-assets');
+  await selectSpreadsheet(page, 'Tag,Name\nX-1,Fan\nX-2,\nx-1,Second fan');
+  await expect(page.getByText('Enter a name.')).toBeVisible();
+  await captureConsolePage(page, 'import-errors');
+  await selectSpreadsheet(page, 'Tag,Name,Maker\nCH-7,Chiller 7,Acme\nP-12,Main feed pump,Acme');
+  await expect(page.getByText('Ready to import')).toBeVisible();
+  await captureConsolePage(page, 'import-assets-preview');
+});
+
+test('importing a procedure', async ({ consolePage: page }) => {
+  await page.goto('/console/procedures/import');
+  await captureConsolePage(page, 'import-procedure');
+  await selectSpreadsheet(page, PROCEDURE_CSV);
+  await getButton(page, 'Import as draft').waitFor();
+  await captureConsolePage(page, 'import-procedure-preview');
+});
