@@ -144,7 +144,7 @@ function diffTables(
 
 // Rows are bound as one JSON parameter, because each statement crosses to the native thread.
 const UPSERT_ROWS = `
-  INSERT INTO records SELECT ?, value ->> 0, value ->> 1 FROM json_each(?) WHERE true
+  INSERT INTO records SELECT ?, key, value FROM json_each(?) WHERE true
   ON CONFLICT DO UPDATE SET json = excluded.json`;
 
 const DELETE_ROWS =
@@ -160,7 +160,10 @@ async function writeChanges(
       const upserts = changes.filter(([, record]) => record !== null);
       const deletedKeys = changes.filter(([, record]) => record === null).map(([key]) => key);
       if (upserts.length > 0) {
-        await database.runAsync(UPSERT_ROWS, [tableName, JSON.stringify(upserts)]);
+        await database.runAsync(UPSERT_ROWS, [
+          tableName,
+          JSON.stringify(Object.fromEntries(upserts)),
+        ]);
       }
       if (deletedKeys.length > 0) {
         await database.runAsync(DELETE_ROWS, [tableName, JSON.stringify(deletedKeys)]);

@@ -107,6 +107,10 @@ async function downloadResource(
       return page;
     }
 
+    // With no change since `since`, keeping it asks the same question and saves a write.
+    const isUnchanged = since !== null && nextPage === null && page.items.length === 0;
+    if (isUnchanged && page.next_cursor === null) return null;
+
     const invalidCount = await storePage(context, resource, page.items);
     const has_invalid_item = invalidCount > 0 || nextPage?.has_invalid_item === true;
     const next_since = nextPage?.next_since ?? page.next_since;

@@ -40,7 +40,7 @@ export async function runPass(context: PassContext, plan: PassPlan): Promise<Syn
 }
 
 async function executePass(context: PassContext, plan: PassPlan): Promise<Conclusion> {
-  const { transact, trigger, counts } = context;
+  const { trigger, counts } = context;
   const isAutomatic = trigger === 'automatic';
   if (!plan.hasToken) throw createSessionExpiredInterruption();
   if (!isAutomatic) reportProgress(context, { phase: 'connecting' });
@@ -53,14 +53,7 @@ async function executePass(context: PassContext, plan: PassPlan): Promise<Conclu
     throw new PassInterruption('no_connection', probeError.message);
   }
 
-  if (upload) {
-    await upload.sendQueue();
-    if (counts.uploadedCount > 0) {
-      await transact((transaction) =>
-        updateSyncMetadata(transaction, { last_upload_at: transaction.now }),
-      );
-    }
-  }
+  await upload?.sendQueue();
 
   const downloadErrorMessage = plan.downloads ? await download(context, upload !== null) : null;
   const message =

@@ -1,6 +1,7 @@
 import { MAX_RESULTS_PER_BATCH } from '@gaugewalk/domain';
 
 import { SyncApiError, type RecordType } from '../api/sync-api';
+import { updateSyncMetadata } from '../state/commands/sync-metadata';
 import { isUnsynced, type Deletion } from '../state/records';
 import type { RootState } from '../state/reducer';
 import { listUnsyncedRecords } from '../state/selectors/indexes';
@@ -117,6 +118,7 @@ export class Upload {
         context.counts.failedCount += 1;
       } else {
         markSynced(transaction, type, record, response);
+        updateSyncMetadata(transaction, { last_upload_at: transaction.now });
         context.counts.uploadedCount += 1;
       }
     });
@@ -148,6 +150,9 @@ export class Upload {
           markSynced(transaction, 'result', result);
           context.counts.uploadedCount += 1;
         }
+      }
+      if ([...answersById.values()].some((answer) => !('error' in answer))) {
+        updateSyncMetadata(transaction, { last_upload_at: transaction.now });
       }
     });
     await this.finishAttempt(results, response);

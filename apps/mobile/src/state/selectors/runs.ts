@@ -1,4 +1,9 @@
-import { getRunProgress, indexEffectiveResults, type Procedure } from '@gaugewalk/domain';
+import {
+  getRunProgress,
+  indexEffectiveResults,
+  type Procedure,
+  type User,
+} from '@gaugewalk/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
@@ -71,16 +76,30 @@ export const selectRuns = createSelector(
       .sort(compareNewestFirst),
 );
 
+// Separate, because this phone's runs change with every save and the downloaded ones rarely do.
+const selectRemoteRunViews = createSelector(
+  [(state: RootState) => state.remoteRuns],
+  (remoteRuns) =>
+    Object.values(remoteRuns)
+      .map((run): SiteRunView => ({ ...run, is_local: false }))
+      .sort(compareNewestFirst),
+);
+
+const createLocalSiteRunView = weakMapMemoize(
+  (run: Run, { id: user_id, display_name }: User): SiteRunView => ({
+    ...run,
+    user_id,
+    display_name,
+    is_local: true,
+  }),
+);
+
 export const selectSiteRuns = createSelector(
-  [
-    (state: RootState) => state.runs,
-    (state: RootState) => state.remoteRuns,
-    (state: RootState) => state.user,
-  ],
-  (runs, remoteRuns, { id: user_id, display_name }) =>
-    mergeById<SiteRunView>(
-      Object.values(remoteRuns).map((run) => ({ ...run, is_local: false })),
-      Object.values(runs).map((run) => ({ ...run, user_id, display_name, is_local: true })),
+  [(state: RootState) => state.runs, selectRemoteRunViews, (state: RootState) => state.user],
+  (runs, remoteRuns, user) =>
+    mergeById(
+      remoteRuns,
+      listRows(runs).map((run) => createLocalSiteRunView(run, user)),
       {},
     ).sort(compareNewestFirst),
 );

@@ -145,3 +145,13 @@ test("a proxy's 401 for /health counts as no connection, not as an expired sessi
 
   expect(outcome.status).toBe('no_connection');
 });
+
+test('a pass with nothing new writes only its own time', async () => {
+  const app = await createSignedInApp({ procedures: [buildPumpRound()] });
+  app.services.clock.advance(1000);
+  app.services.databaseFiles.writtenRowCount = 0;
+
+  await app.account.sync.syncNow();
+
+  expect(app.services.databaseFiles.writtenRowCount).toBe(1);
+});

@@ -212,3 +212,12 @@ test('progress counts the records as they upload', async () => {
 
   expect(progress).toMatchObject({ phase: 'upload', completedCount: 1, totalCount: 2 });
 });
+
+test('a pass that is interrupted after an acknowledgement records the time of that upload', async () => {
+  const app = await createAppWithReadings(1);
+  app.services.server.failNextRequest('unauthorized', 'putRun');
+
+  await app.account.sync.syncNow();
+
+  expect(app.getState().metadata.sync?.last_upload_at).toBe(app.services.clock.now().toISOString());
+});
