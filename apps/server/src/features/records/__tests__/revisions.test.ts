@@ -16,7 +16,7 @@ import { RECORD_TABLES } from '../tables';
 const testServer = await setUpTestServer();
 const { database } = testServer;
 const { operator, supervisor: colleague, asset, procedure, task } = await seedSite(testServer);
-const { operator: outsider } = await seedSite(testServer);
+const { operator: otherSiteUser } = await seedSite(testServer);
 
 describe.each([
   {
@@ -139,12 +139,19 @@ describe.each([
     expect(await getRows(record.id)).toHaveLength(1);
   });
 
-  test.each([
+  const otherUsers = [
     { name: 'a colleague', user: colleague, statusCode: 403 },
-    { name: 'another site', user: outsider, statusCode: 404 },
-  ])('$name can neither replace nor delete the record', async ({ user, statusCode }) => {
+    { name: 'another site', user: otherSiteUser, statusCode: 404 },
+  ];
+
+  test.each(otherUsers)('$name cannot replace the record', async ({ user, statusCode }) => {
     const record = await uploadRecord();
     expect((await user.upload(collection, buildEdit(record))).statusCode).toBe(statusCode);
+    expect(await getRows(record.id)).toMatchObject([record]);
+  });
+
+  test.each(otherUsers)('$name cannot delete the record', async ({ user, statusCode }) => {
+    const record = await uploadRecord();
     expect((await user.delete(`/${collection}/${record.id}`)).statusCode).toBe(statusCode);
     expect(await getRows(record.id)).toMatchObject([record]);
   });
