@@ -77,6 +77,16 @@ test('offline on a fresh install, Sign in says that a connection is needed', asy
   expect(screen.getByText('Connection needed for first sign-in')).toBeOnTheScreen();
 });
 
+test('with a network and an unreachable server, Sign in says to check the address', async () => {
+  const app = await renderApp();
+  app.services.server.isReachable = false;
+  await fillSignIn(app);
+
+  await app.tap('Sign in');
+
+  expect(screen.getByText('The server did not answer. Check its address.')).toBeOnTheScreen();
+});
+
 test('with a plain HTTP address, Sign in sends no request', async () => {
   const app = await renderApp();
   await fillSignIn(app, { serverAddress: `http://${SERVER_HOST}` });

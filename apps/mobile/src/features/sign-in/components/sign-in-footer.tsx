@@ -1,7 +1,7 @@
 import { Banner, Button, type IconName, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../../shell';
+import { useIsConnected, useNow } from '../../../shell';
 import { formatLastSync } from '../../sync-status/queue-labels';
 import type { SignInForm } from '../use-sign-in';
 
@@ -19,6 +19,8 @@ interface SignInFooterProps {
 export function SignInFooter({ form, lastSyncAt }: SignInFooterProps): ReactNode {
   const { formError, isSubmitting, submit } = form;
   const now = useNow();
+  const isConnected = useIsConnected();
+  const isServerUnreachable = isConnected && formError?.code === 'no_connection';
   const warningIcon = formError ? WARNING_ICONS[formError.code] : undefined;
 
   return (
@@ -28,6 +30,9 @@ export function SignInFooter({ form, lastSyncAt }: SignInFooterProps): ReactNode
           tone={warningIcon ? 'warning' : 'danger'}
           icon={warningIcon}
           title={formError.message}
+          message={
+            isServerUnreachable ? 'The server did not answer. Check its address.' : undefined
+          }
         />
       )}
       <Button label="Sign in" loading={isSubmitting} onPress={submit} />
