@@ -1,11 +1,11 @@
-import type { Asset } from '@gaugewalk/domain';
+import { type Asset, joinDetails } from '@gaugewalk/domain';
 
 /** Returns `Feed pump 12 · Pump house`. */
 export function formatAssetName({ name, location }: Asset): string {
-  return location ? `${name} · ${location}` : name;
+  return joinDetails(name, location);
 }
 
 /** Returns `P-12 · Pump house`. */
 export function formatAssetTag({ tag_code, location }: Asset): string {
-  return location ? `${tag_code} · ${location}` : tag_code;
+  return joinDetails(tag_code, location);
 }

@@ -1,4 +1,10 @@
-import { formatCount, type NodeProgress, type Procedure } from '@gaugewalk/domain';
+import {
+  formatCount,
+  indexById,
+  joinDetails,
+  type NodeProgress,
+  type Procedure,
+} from '@gaugewalk/domain';
 import type { IconName, Tone } from '@gaugewalk/ui';
 
 import type { Section } from '../../components/section-list';
@@ -31,7 +37,7 @@ function describeNode(progress: NodeProgress<TaskResult>): string {
   if (skippedCount === taskCount) return `${formatCount(taskCount, 'task')} skipped`;
 
   const missingNoteCount = countMissingNotes(progress);
-  return [
+  return joinDetails(
     recordedCount === taskCount
       ? `${formatCount(doneCount, 'task')} done`
       : formatTaskProgress(progress),
@@ -39,9 +45,7 @@ function describeNode(progress: NodeProgress<TaskResult>): string {
     missingNoteCount > 0
       ? formatCount(missingNoteCount, 'needs a note', 'need a note')
       : outOfLimitCount > 0 && `${outOfLimitCount} out of limit`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 function getAppearance(
@@ -70,7 +74,7 @@ export function buildNodeSections(route: {
   run: Run | undefined;
   nextNodeId: string | undefined;
 }): Section<NodeRow>[] {
-  const assetsById = new Map(route.procedure.assets.map((asset) => [asset.id, asset]));
+  const assetsById = indexById(route.procedure.assets);
   const unlockedNodeIds = new Set(route.run?.node_unlocks.map((unlock) => unlock.node_id));
   const sections: (Section<NodeRow> & { assetId: string })[] = [];
 

@@ -1,4 +1,4 @@
-import { formatCount, formatLimits, formatRelativeTime } from '@gaugewalk/domain';
+import { formatCount, formatLimits, formatRelativeTime, joinDetails } from '@gaugewalk/domain';
 import type { ReactNode } from 'react';
 
 import { ExpandableGroup } from '../../../components/expandable-group';
@@ -31,7 +31,7 @@ export function HandoverSections({ handover }: { handover: SiteHandover }): Reac
             value={formatHistoryValue(task, result)}
             details={[
               task.prompt,
-              [node.title, formatLimits(task)].filter(Boolean).join(' · '),
+              joinDetails(node.title, formatLimits(task)),
               formatByline(result, result.recorded_at),
             ]}
             comment={result.notes[0]?.text}

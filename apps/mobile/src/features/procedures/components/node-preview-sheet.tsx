@@ -1,18 +1,22 @@
-import { formatLimits, INPUT_TYPE_LABELS, type ProcedureNode, type Task } from '@gaugewalk/domain';
+import {
+  formatLimits,
+  INPUT_TYPE_LABELS,
+  joinDetails,
+  type ProcedureNode,
+  type Task,
+} from '@gaugewalk/domain';
 import { Button, ListRow, Sheet } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { ExpandableGroup } from '../../../components/expandable-group';
 
 function describeTask(task: Task): string {
-  return [
+  return joinDetails(
     INPUT_TYPE_LABELS[task.input_type],
     formatLimits(task) ?? task.unit,
     !task.required && 'optional',
     task.visibility_condition && 'depends on an earlier answer',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 interface NodePreviewSheetProps {

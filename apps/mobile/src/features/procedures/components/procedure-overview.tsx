@@ -1,4 +1,4 @@
-import { formatCount, formatSchedule } from '@gaugewalk/domain';
+import { formatCount, formatSchedule, joinDetails } from '@gaugewalk/domain';
 import { Badge, Banner, Icon, ProgressBar, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,7 +20,7 @@ export function ProcedureOverview({ detail }: { detail: ProcedureDetail }): Reac
           {procedure.title}
         </Text>
         <Text variant="secondary">
-          {[`Version ${procedure.version}`, procedure.description].filter(Boolean).join(' · ')}
+          {joinDetails(`Version ${procedure.version}`, procedure.description)}
         </Text>
       </View>
       {retired && (

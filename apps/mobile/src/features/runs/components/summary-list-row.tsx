@@ -1,3 +1,4 @@
+import { joinDetails } from '@gaugewalk/domain';
 import { Icon, IconTile, Text, TONE_STYLES } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -24,7 +25,7 @@ export function SummaryListRow({ runId, row }: { runId: string; row: SummaryRow 
   const { nodeId, taskId, resultId, icon, tone, value } = row;
   const { openRunTarget } = useRunNavigation();
   const followUp = useAppSelector((state) => resultId && selectFollowUp(state, resultId));
-  const details = [...row.details, followUp].filter(Boolean).join(' · ');
+  const details = joinDetails(...row.details, followUp);
 
   const content = (
     <View className="min-h-12 flex-row items-center gap-3 px-4 py-3">

@@ -1,4 +1,4 @@
-import { formatRelativeTime, formatWorkOrderNumber } from '@gaugewalk/domain';
+import { formatRelativeTime, formatWorkOrderNumber, joinDetails } from '@gaugewalk/domain';
 import { Badge, Card, Text } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -40,7 +40,7 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
           <Text variant="heading" numberOfLines={3}>
             {workOrder.title}
           </Text>
-          <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+          <Text variant="secondary">{joinDetails(...details)}</Text>
           {!isOwn && <Text variant="secondary">{`${workOrder.display_name} · ${time}`}</Text>}
           <View className="flex-row flex-wrap gap-1.5 pt-2">
             <Badge {...getWorkOrderBadge(workOrder)} />
