@@ -65,7 +65,7 @@ type NodeOverrides = Partial<Omit<ProcedureNode, 'tasks'>> & {
   asset?: Partial<Asset>;
   tasks?: Partial<Task>[];
 };
-export type ProcedureOverrides = Partial<Omit<Procedure, 'nodes'>> & { nodes?: NodeOverrides[] };
+type ProcedureOverrides = Partial<Omit<Procedure, 'nodes'>> & { nodes?: NodeOverrides[] };
 
 function buildTask(nodeId: string, order: number, overrides: Partial<Task>): Task {
   const prompt = overrides.prompt ?? `Reading ${order + 1}`;

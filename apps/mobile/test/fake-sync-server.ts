@@ -23,7 +23,7 @@ const SESSION_DURATION_MS = 14 * 24 * 60 * 60 * 1000;
 export type FakeFault =
   'drop_request' | 'drop_response' | 'timeout' | 'proxy_page' | 'server_error' | 'unauthorized';
 
-export interface FakeRequest {
+interface FakeRequest {
   method: keyof SyncApi;
   /** The record id or the download resource. */
   target?: string;

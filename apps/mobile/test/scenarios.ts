@@ -19,7 +19,7 @@ import { buildAsset, buildProcedure, buildPumpRound } from './builders';
 import type { FakeServices } from './fake-services';
 import { createSignedInApp, type SignedInApp } from './signed-in-app';
 
-export interface StartedRun {
+interface StartedRun {
   runId: string;
   /** The tasks of all nodes, in order. */
   tasks: TaskReference[];

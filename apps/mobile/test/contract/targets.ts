@@ -23,7 +23,7 @@ export interface ContractSite {
   now: string;
 }
 
-export type CreateContractSite = () => Promise<ContractSite>;
+type CreateContractSite = () => Promise<ContractSite>;
 
 export const createFakeSite: CreateContractSite = async () => {
   const { server, clock, createSyncApi } = createFakeServices();

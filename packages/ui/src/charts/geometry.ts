@@ -4,12 +4,12 @@ import { getChartDomain, type ChartDomain, type Limits } from '@gaugewalk/domain
 const MIN_POSITION = 0.2;
 const MAX_POSITION = 0.8;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

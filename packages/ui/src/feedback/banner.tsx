@@ -14,7 +14,7 @@ const BANNER_STYLES = {
   danger: { ...TONE_STYLES.danger, icon: 'alert-circle-outline', role: 'alert' },
 } as const;
 
-export interface BannerProps {
+interface BannerProps {
   tone?: keyof typeof BANNER_STYLES;
   title: string;
   message?: string;

@@ -8,7 +8,7 @@ import { cn } from '../theme/class-names';
 import { useThemeColor, type ThemeColor } from '../theme/colors';
 import { Field, FieldOutline, type FieldProps } from './field';
 
-export interface SelectOption<Value extends string = string> {
+interface SelectOption<Value extends string = string> {
   value: Value;
   label: string;
   description?: string;

@@ -4,7 +4,7 @@ import { ListRow } from '../layout/list-row';
 import type { IconName } from '../primitives/icon';
 import { Sheet, type SheetProps } from './sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   description?: string;
   icon: IconName;

@@ -10,7 +10,7 @@ interface SearchEntry {
   assets: { name: string; searchText: string }[];
 }
 
-export type SearchIndex = ReadonlyMap<string, SearchEntry>;
+type SearchIndex = ReadonlyMap<string, SearchEntry>;
 
 export interface SearchMatch<Item> {
   item: Item;

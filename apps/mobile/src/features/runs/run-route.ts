@@ -19,7 +19,7 @@ export interface RunTarget {
   afterNodeId?: string;
 }
 
-export interface RunRoute {
+interface RunRoute {
   pathname: '/runs/[runId]/scan' | '/runs/[runId]/nodes/[nodeId]' | '/runs/[runId]/summary';
   params: Omit<RunTarget, 'afterNodeId'>;
 }

@@ -14,7 +14,7 @@ import {
   selectUnsyncedCount,
 } from '../../state';
 
-export interface SyncSummary {
+interface SyncSummary {
   label: string;
   icon: IconName;
   tone: Tone;

@@ -2,7 +2,7 @@ import { OPEN_REVIEW_STATUSES } from '@gaugewalk/domain';
 
 import type { WorkOrderItem } from './work-order-items';
 
-export type WorkOrderRow =
+type WorkOrderRow =
   | { type: 'title'; key: string; title: string }
   | { type: 'card'; key: string; item: WorkOrderItem };
 
