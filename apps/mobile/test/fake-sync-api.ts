@@ -84,10 +84,10 @@ export class FakeSyncApi implements SyncApi {
     });
 
   putNote: SyncApi['putNote'] = (id, note) =>
-    this.send('putNote', id, () => acknowledge(this.store('note', id, note)));
+    this.send('putNote', id, () => createAcknowledgement(this.store('note', id, note)));
 
   putResult: SyncApi['putResult'] = (id, result) =>
-    this.send('putResult', id, () => acknowledge(this.store('result', id, result)));
+    this.send('putResult', id, () => createAcknowledgement(this.store('result', id, result)));
 
   putResults: SyncApi['putResults'] = (items) =>
     this.send('putResults', undefined, () => {
@@ -96,20 +96,20 @@ export class FakeSyncApi implements SyncApi {
     });
 
   putLog: SyncApi['putLog'] = (id, log) =>
-    this.send('putLog', id, () => acknowledge(this.store('log', id, log)));
+    this.send('putLog', id, () => createAcknowledgement(this.store('log', id, log)));
 
   putWorkOrder: SyncApi['putWorkOrder'] = (id, workOrder) =>
     this.send('putWorkOrder', id, () => {
       const record = this.store('work_order', id, workOrder);
       const number = record.work_order_number;
       return {
-        ...acknowledge(record),
+        ...createAcknowledgement(record),
         work_order_number: typeof number === 'number' ? number : null,
       };
     });
 
   putRun: SyncApi['putRun'] = (id, run) =>
-    this.send('putRun', id, () => acknowledge(this.store('run', id, run)));
+    this.send('putRun', id, () => createAcknowledgement(this.store('run', id, run)));
 
   deleteRecord: SyncApi['deleteRecord'] = (type, id) =>
     this.send('deleteRecord', id, () =>
@@ -130,7 +130,7 @@ export class FakeSyncApi implements SyncApi {
 
   private storeBatchItem(item: ResultBatchItem): BatchAcknowledgement['items'][number] {
     try {
-      return acknowledge(this.store('result', item.id, item));
+      return createAcknowledgement(this.store('result', item.id, item));
     } catch (error) {
       if (!(error instanceof SyncApiError)) throw error;
       return { id: item.id, error: { code: 'rejected', message: error.message } };
@@ -159,6 +159,6 @@ export class FakeSyncApi implements SyncApi {
   }
 }
 
-function acknowledge({ id, revision }: ServerRecord): Acknowledgement {
+function createAcknowledgement({ id, revision }: ServerRecord): Acknowledgement {
   return { id, revision };
 }

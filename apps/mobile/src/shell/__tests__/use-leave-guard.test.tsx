@@ -11,7 +11,7 @@ function GuardedForm(): ReactNode {
   const [text, setText] = useState('');
   const guard = useLeaveGuard(text !== '');
 
-  function save(): void {
+  function saveAndLeave(): void {
     guard.allowLeave();
     goBack();
   }
@@ -19,7 +19,7 @@ function GuardedForm(): ReactNode {
   return (
     <>
       <TextField label="Form text" value={text} onChangeText={setText} />
-      <Button label="Save" onPress={save} />
+      <Button label="Save" onPress={saveAndLeave} />
       <ConfirmDialog
         visible={guard.isAsking}
         title="Discard the text?"

@@ -33,16 +33,25 @@ test('Retake deletes the reviewed file and returns to the viewfinder', async () 
   expect(app.services.photoFiles.listFiles()).toEqual([]);
 });
 
-test('a failed capture is reported, and the next shot is stored', async () => {
+test('a failed capture is reported', async () => {
   const app = await renderNoteEditor();
   await app.tap('Take photo');
   app.services.camera.fault = 'capture';
 
   await app.tap('Shutter');
-  expect(screen.getByText('The photo was not taken. Try again.')).toBeOnTheScreen();
 
-  app.services.camera.fault = 'none';
+  expect(screen.getByText('The photo was not taken. Try again.')).toBeOnTheScreen();
+});
+
+test('after a failed capture, the next shot is stored', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  app.services.camera.fault = 'capture';
   await app.tap('Shutter');
+  app.services.camera.fault = 'none';
+
+  await app.tap('Shutter');
+
   expect(screen.getByText('1 of 5 photos')).toBeOnTheScreen();
 });
 

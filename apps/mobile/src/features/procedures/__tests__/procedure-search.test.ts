@@ -14,7 +14,7 @@ const PROCEDURES = [
   }),
 ];
 
-function search(query: string): [code: string, matchedAssetName?: string][] {
+function findMatches(query: string): [code: string, matchedAssetName?: string][] {
   const items = PROCEDURES.map((procedure) => ({ procedure }));
   return searchProcedures(buildSearchIndex(PROCEDURES), items, query).map(
     ({ item, matchedAssetName }) => [item.procedure.code, matchedAssetName],
@@ -22,28 +22,28 @@ function search(query: string): [code: string, matchedAssetName?: string][] {
 }
 
 test('a blank query returns every procedure in order', () => {
-  expect(search('  ').map(([code]) => code)).toEqual(['PR-101', 'PR-310']);
+  expect(findMatches('  ').map(([code]) => code)).toEqual(['PR-101', 'PR-310']);
 });
 
 test('a part of a code matches in any case', () => {
-  expect(search('pr-3')).toEqual([['PR-310', undefined]]);
+  expect(findMatches('pr-3')).toEqual([['PR-310', undefined]]);
 });
 
 test('a query without accents matches an accented asset name', () => {
-  expect(search('KUHLER')).toEqual([['PR-310', 'Kühler 2']]);
+  expect(findMatches('KUHLER')).toEqual([['PR-310', 'Kühler 2']]);
 });
 
 test('the asset is named only when the title and code do not match', () => {
-  expect(search('pump')).toEqual([
+  expect(findMatches('pump')).toEqual([
     ['PR-101', undefined],
     ['PR-310', 'Circulation pump'],
   ]);
 });
 
 test('a query does not match across two asset names', () => {
-  expect(search('2 circulation')).toEqual([]);
+  expect(findMatches('2 circulation')).toEqual([]);
 });
 
 test('regular expression characters are searched as text', () => {
-  expect(search('.*')).toEqual([]);
+  expect(findMatches('.*')).toEqual([]);
 });

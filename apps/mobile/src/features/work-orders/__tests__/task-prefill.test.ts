@@ -6,7 +6,10 @@ import { buildTaskPrefill } from '../task-prefill';
 
 const PRESSURE_TASK = { prompt: 'Read the suction pressure', unit: 'psi', min: 10, max: 50 };
 
-function prefill(overrides: Partial<Task>, value?: string): ReturnType<typeof buildTaskPrefill> {
+function buildPrefill(
+  overrides: Partial<Task>,
+  value?: string,
+): ReturnType<typeof buildTaskPrefill> {
   const [node] = buildProcedure({ nodes: [{ tasks: [overrides] }] }).nodes;
   const task = node?.tasks[0];
   if (!node || !task) throw new Error('buildProcedure returned no task.');
@@ -23,13 +26,13 @@ test.each<[Partial<Task>, string | undefined, string]>([
   [{ prompt: 'Is the guard secure?', input_type: 'boolean' }, 'false', 'Is the guard secure? No'],
   [{ prompt: 'Check the oil level.', input_type: 'choice' }, 'Low', 'Oil level: Low'],
 ])('task %j with value %j suggests the title %j', (task, value, expectedTitle) => {
-  expect(prefill(task, value).title).toBe(expectedTitle);
+  expect(buildPrefill(task, value).title).toBe(expectedTitle);
 });
 
 test('a long prompt gives a title of 120 characters', () => {
-  expect(prefill({ prompt: 'x'.repeat(300) }, '5').title).toHaveLength(120);
+  expect(buildPrefill({ prompt: 'x'.repeat(300) }, '5').title).toHaveLength(120);
 });
 
 test('the description of a reading states its value and limits', () => {
-  expect(prefill(PRESSURE_TASK, '62').description).toBe('Reads 62 psi (limits 10–50 psi).');
+  expect(buildPrefill(PRESSURE_TASK, '62').description).toBe('Reads 62 psi (limits 10–50 psi).');
 });
