@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../shell';
-import { formatServerAddress } from '../sign-in/use-sign-in';
+import { formatServerAddress } from '../sign-in/format-server-address';
 import { AccountSection } from './components/account-section';
 import { AppearanceSection } from './components/appearance-section';
 

@@ -6,7 +6,8 @@ import { useSession } from '../../shell';
 import { CredentialFields } from './components/credential-fields';
 import { SignInFooter } from './components/sign-in-footer';
 import { WaitingQueueNotice } from './components/waiting-queue-notice';
-import { formatServerAddress, useSignIn } from './use-sign-in';
+import { formatServerAddress } from './format-server-address';
+import { useSignIn } from './use-sign-in';
 
 export function SignInScreen(): ReactNode {
   const { storedAccounts } = useSession();

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import type { SignInForm as SignInFields } from '../../session/session-state';
 import { useCommand, useSession, useSessionController } from '../../shell';
 import type { CommandError } from '../../state';
-
-interface SignInFields {
-  serverAddress: string;
-  email: string;
-  password: string;
-}
+import { formatServerAddress } from './format-server-address';
 
 export interface SignInForm {
   fields: SignInFields;
@@ -18,11 +14,6 @@ export interface SignInForm {
   isSubmitting: boolean;
   changeFields(changes: Partial<SignInFields>): void;
   submit(): void;
-}
-
-/** HTTPS is assumed when the scheme is omitted, so the field does not show it. */
-export function formatServerAddress(serverUrl: string): string {
-  return serverUrl.replace(/^https:\/\//, '');
 }
 
 export function useSignIn(onSignedIn?: () => void): SignInForm {
