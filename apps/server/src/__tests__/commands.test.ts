@@ -71,20 +71,28 @@ function logIn(serverUrl: string, email: string, protocol: string) {
   });
 }
 
-test('the first supervisor signs in, and the log holds neither password nor token', async () => {
-  await createSite('first@example.com', TEST_PASSWORD).exitCode;
+/** Creates a site, signs in as its supervisor, requests /site and stops the server. */
+async function runFirstSession(email: string) {
+  await createSite(email, TEST_PASSWORD).exitCode;
   const server = await startServer();
-  const { token } = (await (await logIn(server.url, 'first@example.com', 'https')).json()) as {
-    token: string;
-  };
+  const { token } = (await (await logIn(server.url, email, 'https')).json()) as { token: string };
   const response = await fetch(`${server.url}/site`, {
     headers: { authorization: `Bearer ${token}`, 'x-forwarded-proto': 'https' },
   });
+  const site = await response.json();
   server.child.kill('SIGTERM');
   await server.exitCode;
+  return { site, token, log: server.getOutput() };
+}
 
-  expect(await response.json()).toMatchObject({ name: 'Plant' });
-  expect(server.getOutput()).not.toMatch(new RegExp(`${token}|${TEST_PASSWORD}`));
+test('the supervisor from create-site signs in and reads the site', async () => {
+  const { site } = await runFirstSession('first@example.com');
+  expect(site).toMatchObject({ name: 'Plant' });
+}, 120_000);
+
+test('the server log holds neither password nor token', async () => {
+  const { token, log } = await runFirstSession('logged@example.com');
+  expect(log).not.toMatch(new RegExp(`${token}|${TEST_PASSWORD}`));
 }, 120_000);
 
 test('create-site refuses a short password', async () => {
