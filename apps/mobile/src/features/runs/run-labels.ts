@@ -7,7 +7,7 @@ import {
 } from '@gaugewalk/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { Run } from '../../state';
+import type { Run, UnsavedInput } from '../../state';
 
 export function countRecordedTasks({ doneCount, skippedCount }: ProgressCounts): number {
   return doneCount + skippedCount;
@@ -32,4 +32,8 @@ export function formatRunPeriod(run: Run, now: Date): string {
   if (endedAt === null) return `started ${formatStartTime(run, now)}`;
   const duration = formatDuration(Date.parse(endedAt) - Date.parse(run.started_at));
   return `${formatStartTime(run, now)}–${formatTimeOfDay(new Date(endedAt))} · ${duration}`;
+}
+
+export function formatDiscardWarning({ task }: UnsavedInput): string {
+  return `What you typed for “${task.prompt}” will be lost. To keep it, tap Next on that task first.`;
 }

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProcedure, buildPumpRound, createStableId } from '../../../../test/builders';
 import { type RenderedApp, renderSignedInApp, runAndSettle } from '../../../../test/render-app';
-import { PUMP_ROUND_VALUES, seedRun } from '../../../../test/run-seeds';
-import { selectRuns } from '../../../state';
+import { findTask, PUMP_ROUND_VALUES, seedRun } from '../../../../test/run-seeds';
+import { selectRuns, setTaskInput } from '../../../state';
 
 const PUMP_ROUND = buildPumpRound();
 
@@ -103,6 +103,23 @@ test('an abandoned run can be reopened, with its reason and readings', async () 
 
   expect(screen.getByText('Fire alarm')).toBeOnTheScreen();
   expect(screen.getByText('42 psi')).toBeOnTheScreen();
+});
+
+test('with a value that is typed and not saved, Abandon run warns that it will be lost', async () => {
+  const taskId = findTask(PUMP_ROUND, 'Remarks').id;
+  const app = await renderSignedInApp({
+    procedures: [PUMP_ROUND],
+    url: `/procedures/${PUMP_ROUND.id}`,
+    async seed(signedInApp) {
+      const runId = await seedRun(signedInApp, PUMP_ROUND, PUMP_ROUND_VALUES);
+      await signedInApp.execute(setTaskInput({ runId, taskId, text: 'Rattles' }));
+    },
+  });
+
+  await app.tap('More');
+  await app.tap(/^Abandon run/);
+
+  expect(screen.getByText(/What you typed for “Remarks” will be lost/)).toBeOnTheScreen();
 });
 
 test('abandoning on a full disk keeps the typed reason', async () => {

@@ -2,8 +2,9 @@ import { ActionSheet, IconButton, ReasonSheet } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useAppDispatch, useCommand } from '../../../shell';
-import { abandonRun } from '../../../state';
+import { useAppDispatch, useCommand, useFocusedSelector } from '../../../shell';
+import { abandonRun, selectUnsavedInputs } from '../../../state';
+import { formatDiscardWarning } from '../run-labels';
 import { getSummaryRoute } from '../run-route';
 
 const ABANDON_REASONS = ['Called away', 'End of shift', 'Plant shut down', 'Started by mistake'];
@@ -14,6 +15,11 @@ export function RunMenu({ openRunId }: { openRunId: string | undefined }): React
   const command = useCommand();
   const [openSheet, setOpenSheet] = useState<'menu' | 'abandon' | null>(null);
   const [runId, setRunId] = useState('');
+  const unsavedInputs = useFocusedSelector((state) => selectUnsavedInputs(state, runId));
+  const messageLines = [
+    'The readings you saved are kept and uploaded. The run can’t be resumed.',
+    ...unsavedInputs.map(formatDiscardWarning),
+  ];
 
   function openMenu(menuRunId: string): void {
     setRunId(menuRunId);
@@ -54,7 +60,7 @@ export function RunMenu({ openRunId }: { openRunId: string | undefined }): React
         destructive
         visible={openSheet === 'abandon'}
         title="Abandon this run?"
-        message="The readings you saved are kept and uploaded. The run can’t be resumed."
+        message={messageLines.join('\n\n')}
         reasons={ABANDON_REASONS}
         submitLabel="Abandon run"
         loading={command.isRunning}

@@ -3,18 +3,10 @@ import { ReasonSheet } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, useCommand } from '../../../shell';
-import {
-  selectRunProgress,
-  selectUnsavedInputs,
-  skipNode,
-  type UnsavedInput,
-} from '../../../state';
+import { selectRunProgress, selectUnsavedInputs, skipNode } from '../../../state';
+import { formatDiscardWarning } from '../run-labels';
 
 const SKIP_REASONS = ['Out of service', 'Can’t reach it', 'No safe access', 'Locked out'];
-
-function formatDiscardWarning({ task }: UnsavedInput): string {
-  return `What you typed for “${task.prompt}” will be lost. To keep it, tap Next on that task first.`;
-}
 
 interface SkipNodeSheetProps {
   runId: string;
