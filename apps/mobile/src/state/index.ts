@@ -1,4 +1,4 @@
-export type { CommandError, CommandErrorCode, CommandResult } from './command-result';
+export { CommandError, type CommandResult } from './command-result';
 export { deleteLog, deleteNote, deleteWorkOrder, dismissMissingPhoto } from './commands/deletions';
 export * from './commands/draft-photos';
 export {
@@ -17,6 +17,7 @@ export * from './records';
 export type { RootState } from './reducer';
 export * from './selectors/entries';
 export * from './selectors/history';
+export { indexTasksById } from './selectors/indexes';
 export * from './selectors/procedures';
 export * from './selectors/queue';
 export * from './selectors/runs';
@@ -24,4 +25,5 @@ export * from './selectors/status';
 export * from './selectors/unsaved-inputs';
 export type { AppDispatch, AppStore, Command } from './store';
 export type * from './sync-status';
+export { getRecord, RECORD_TYPES } from './tables';
 export type * from './views';

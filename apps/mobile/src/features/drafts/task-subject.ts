@@ -1,13 +1,13 @@
 import type { ProcedureNode, Task } from '@gaugewalk/domain';
 
 import {
+  indexTasksById,
   type RootState,
   selectResult,
   selectRunProcedure,
   type TaskReference,
   type TaskResult,
 } from '../../state';
-import { indexTasksById } from '../../state/selectors/indexes';
 
 /** The task that a note or request is about. Select it with `shallowEqual`. */
 export interface TaskSubject {

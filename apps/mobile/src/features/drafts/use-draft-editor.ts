@@ -15,11 +15,11 @@ import {
   type Draft,
   type DraftFieldsByType,
   type DraftType,
+  getRecord,
   saveDraft,
   selectDraft,
   updateDraft,
 } from '../../state';
-import { getRecord } from '../../state/tables';
 import { useLastDefined } from './use-last-defined';
 
 export function useDraft<Type extends DraftType>(type: Type, id: string): Draft<Type> | undefined {

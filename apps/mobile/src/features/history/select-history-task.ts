@@ -1,7 +1,6 @@
 import type { ProcedureNode, Task } from '@gaugewalk/domain';
 
-import { type RootState, selectRunProcedure } from '../../state';
-import { indexTasksById } from '../../state/selectors/indexes';
+import { indexTasksById, type RootState, selectRunProcedure } from '../../state';
 
 /** Finds the task in the version that the run uses, or else in the latest version that has it. */
 export function selectHistoryTask(

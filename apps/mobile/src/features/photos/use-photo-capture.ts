@@ -2,8 +2,7 @@ import type { RefObject } from 'react';
 
 import type { PhotoViewfinderHandle } from '../../device/camera';
 import { useAppDispatch, useCommand, useServices } from '../../shell';
-import { addDraftPhoto } from '../../state';
-import { CommandError, type CommandResult } from '../../state/command-result';
+import { addDraftPhoto, CommandError, type CommandResult } from '../../state';
 
 interface PhotoCapture {
   isCapturing: boolean;

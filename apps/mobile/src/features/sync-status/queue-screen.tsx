@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { VirtualList } from '../../components/virtual-list';
 import { goBack, useFocusedSelector } from '../../shell';
-import { selectQueueItems } from '../../state';
-import { RECORD_TYPES } from '../../state/tables';
+import { RECORD_TYPES, selectQueueItems } from '../../state';
 import { FailedItemCard } from './components/failed-item-card';
 import { QueuedItemRow } from './components/queued-item-row';
 import { RECORD_TYPE_LABELS } from './queue-labels';

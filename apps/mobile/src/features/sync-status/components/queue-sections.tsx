@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useFocusedSelector } from '../../../shell';
-import { selectFailedItems, selectQueueByType } from '../../../state';
-import { RECORD_TYPES } from '../../../state/tables';
+import { RECORD_TYPES, selectFailedItems, selectQueueByType } from '../../../state';
 import { RECORD_TYPE_LABELS } from '../queue-labels';
 import { selectDeletionCount } from '../sync-summary';
 import { FailedItemCard } from './failed-item-card';
