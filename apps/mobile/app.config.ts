@@ -83,6 +83,7 @@ export default function createConfig(): ExpoConfig {
           dark: { backgroundColor: DARK_BACKGROUND_COLOR },
         },
       ],
+      './plugins/with-scanner-config-changes',
       './plugins/with-user-certificate-authorities',
     ],
     experiments: { reactCompiler: true },

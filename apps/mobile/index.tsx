@@ -2,9 +2,7 @@ import './global.css';
 
 import { registerRootComponent } from 'expo';
 
-import { App } from './src/app';
+import { createApp } from './src/app';
 import { createDeviceServices } from './src/device/expo/create-device-services';
 
-const services = createDeviceServices();
-
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(createDeviceServices()));

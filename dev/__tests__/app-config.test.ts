@@ -68,6 +68,14 @@ test('Android backup is off', async () => {
   expect(await readGeneratedFile(ANDROID_MANIFEST_PATH)).toContain('android:allowBackup="false"');
 });
 
+test('Android keeps the activity when a scanner connects', async () => {
+  const manifest = await readGeneratedFile(ANDROID_MANIFEST_PATH);
+
+  const configChanges = /android:configChanges="([^"]+)"/.exec(manifest)?.[1]?.split('|');
+
+  expect(configChanges).toEqual(expect.arrayContaining(['keyboard', 'navigation']));
+});
+
 test('the Android manifest refers to the network security config', async () => {
   expect(await readGeneratedFile(ANDROID_MANIFEST_PATH)).toContain(
     'android:networkSecurityConfig="@xml/network_security_config"',

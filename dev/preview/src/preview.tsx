@@ -1,6 +1,6 @@
 import '../global.css';
 
-import { App } from '@gaugewalk/mobile/src/app';
+import { createApp } from '@gaugewalk/mobile/src/app';
 import { UiProvider } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
@@ -10,10 +10,10 @@ import { DesktopFrame } from './desktop-frame';
 const MAX_PHONE_WIDTH_PIXELS = 600;
 
 const isPhoneSized = window.innerWidth <= MAX_PHONE_WIDTH_PIXELS;
-const services = createPreviewServices();
+const App = createApp(createPreviewServices());
 
 export function Preview(): ReactNode {
-  if (isPhoneSized) return <App services={services} />;
+  if (isPhoneSized) return <App />;
   return (
     <UiProvider>
       <DesktopFrame />
