@@ -62,7 +62,18 @@ export async function runAndSettle<Value>(action: () => Value): Promise<Awaited<
   return value as Awaited<Value>;
 }
 
-/** Does what `App` does, with the routes read from disk because Jest has no `require.context`. */
+/** Calls `onChange` and `onChangeText`, as React Native does for a native change event. */
+export function fireTextChange(
+  field: ReturnType<typeof screen.getByLabelText>,
+  text: string,
+  timeStamp = 0,
+): void {
+  // `fireEvent` would fall back to the `onChange` prop of an enclosing component.
+  act(() => field.props.onChange?.({ nativeEvent: { text }, timeStamp }));
+  fireEvent.changeText(field, text);
+}
+
+/** Does what `createApp` does, with the routes read from disk because Jest has no `require.context`. */
 export async function launchApp(
   services: Services,
   initialUrl = '/',
@@ -108,7 +119,7 @@ export async function renderApp({
     },
     async fill(label, text) {
       const field = await screen.findByLabelText(label);
-      await runAndSettle(() => fireEvent.changeText(field, text));
+      await runAndSettle(() => fireTextChange(field, text));
     },
     async scanWithCamera(code) {
       const viewfinder = await screen.findByTestId('scan-viewfinder');

@@ -53,8 +53,9 @@ export function useScannerInput({
     showSoftInputOnFocus: false,
     spellCheck: false,
     submitBehavior: 'submit',
-    onChangeText: (text) => decoderRef.current?.receiveText(text),
-    onSubmitEditing: (event) => decoderRef.current?.submitText(event.nativeEvent.text),
+    onChange: (event) => decoderRef.current?.receiveText(event.nativeEvent.text, event.timeStamp),
+    onSubmitEditing: (event) =>
+      decoderRef.current?.submitText(event.nativeEvent.text, event.timeStamp),
     onBlur() {
       if (decoderRef.current?.flushScan()) inputRef.current?.focus();
     },

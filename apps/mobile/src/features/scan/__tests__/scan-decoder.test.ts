@@ -25,10 +25,10 @@ function createField({ dropsClear = false } = {}) {
       for (const key of keys) {
         clock.advance(intervalMs);
         text += key;
-        decoder.receiveText(text);
+        decoder.receiveText(text, clock.now().getTime());
       }
     },
-    pressEnter: () => decoder.submitText(text),
+    pressEnter: () => decoder.submitText(text, clock.now().getTime()),
   };
 }
 
@@ -94,17 +94,17 @@ test.each([false, true])('two scans 20 ms apart stay separate (dropsClear: %s)',
 test('two scans delivered in one change are reported in order', () => {
   const field = createField();
 
-  field.decoder.receiveText('P-13\rP-12\r');
+  field.decoder.receiveText('P-13\rP-12\r', 0);
 
   expect(field.scans.map(({ code }) => code)).toEqual(['P-13', 'P-12']);
 });
 
 test('a later scan that starts with the previous code is reported whole', () => {
   const field = createField();
-  field.decoder.submitText('P-12');
+  field.decoder.submitText('P-12', 0);
   field.clock.advance(SCAN_IDLE_TIMEOUT_MS);
 
-  field.decoder.submitText('P-120');
+  field.decoder.submitText('P-120', SCAN_IDLE_TIMEOUT_MS);
 
   expect(field.scans.map(({ code }) => code)).toEqual(['P-12', 'P-120']);
 });
@@ -126,6 +126,61 @@ test('a code typed by hand is reported as manual', () => {
 
   expect(field.scans).toEqual([{ code: 'P-12', method: 'manual' }]);
 });
+
+test('a typed code with some quick key pairs is reported as manual', () => {
+  const field = createField();
+
+  field.sendKeys('P-1', TYPING_INTERVAL_MS);
+  field.sendKeys('2');
+  field.pressEnter();
+
+  expect(field.scans).toEqual([{ code: 'P-12', method: 'manual' }]);
+});
+
+test('one key and Enter pressed together are reported as manual', () => {
+  const field = createField();
+
+  field.sendKeys('7');
+  field.pressEnter();
+
+  expect(field.scans).toEqual([{ code: '7', method: 'manual' }]);
+});
+
+test('a stray key before a scan is no part of the code', () => {
+  const field = createField();
+  field.sendKeys('1');
+  field.clock.advance(SCAN_IDLE_TIMEOUT_MS);
+
+  field.sendKeys('44.5');
+  field.pressEnter();
+
+  expect(field.scans).toEqual([{ code: '44.5', method: 'peripheral' }]);
+});
+
+test('a code typed with a long pause is reported whole', () => {
+  const field = createField();
+
+  field.sendKeys('P-', TYPING_INTERVAL_MS);
+  field.clock.advance(SCAN_IDLE_TIMEOUT_MS);
+  field.sendKeys('12', TYPING_INTERVAL_MS);
+  field.pressEnter();
+
+  expect(field.scans).toEqual([{ code: 'P-12', method: 'manual' }]);
+});
+
+test.each([false, true])(
+  'a scan of 45 straight after a scan of 4 keeps its first digit (dropsClear: %s)',
+  (dropsClear) => {
+    const field = createField({ dropsClear });
+
+    field.sendKeys('4');
+    field.pressEnter();
+    field.sendKeys('45');
+    field.pressEnter();
+
+    expect(field.scans.map(({ code }) => code)).toEqual(['4', '45']);
+  },
+);
 
 test('a reset discards an unfinished scan', () => {
   const field = createField();

@@ -58,6 +58,14 @@ describe('Unlock node', () => {
     expect(getUnlocks(app)).toMatchObject([{ method: 'peripheral' }]);
   });
 
+  test('keys typed slowly but delivered together unlock the node as manual', async () => {
+    const app = await renderScan();
+
+    await sendScannerInput('P-12', 'Handheld scanner', 250);
+
+    expect(getUnlocks(app)).toMatchObject([{ method: 'manual' }]);
+  });
+
   test('a scanner’s P-120 without a suffix is an unknown tag and unlocks nothing', async () => {
     const app = await renderScan();
 

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { runAndSettle } from '../../../../test/render-app';
+import { fireTextChange, runAndSettle } from '../../../../test/render-app';
 import {
   GUARD_TASK,
   REMARKS_TASK,
@@ -12,7 +12,7 @@ import { sendScannerInput } from '../../../../test/send-scanner-input';
 import { SCAN_IDLE_TIMEOUT_MS } from '../../scan/scan-decoder';
 
 async function sendFieldText(label: string, text: string): Promise<void> {
-  await runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  await runAndSettle(() => fireTextChange(screen.getByLabelText(label), text));
 }
 
 describe('a peripheral on a number task', () => {
