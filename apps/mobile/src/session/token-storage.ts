@@ -12,10 +12,13 @@ const storedTokenSchema = z.object({
 });
 export type StoredToken = z.infer<typeof storedTokenSchema>;
 
-/** Resolves to null when there is no token, or when what is stored is not one. */
+/**
+ * Resolves to null when the token is missing, malformed or unreadable. Android's keystore can fail
+ * to decrypt it on every launch, which must not keep the operator from the stored work.
+ */
 export async function readToken(secureStorage: SecureStorage): Promise<StoredToken | null> {
-  const json = await secureStorage.getItem(TOKEN_KEY);
   try {
+    const json = await secureStorage.getItem(TOKEN_KEY);
     return storedTokenSchema.parse(JSON.parse(json ?? ''));
   } catch {
     return null;

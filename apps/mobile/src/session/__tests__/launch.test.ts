@@ -57,6 +57,13 @@ test('a lost token keeps the data', async () => {
   expect(selectLogs(app.getState())).toHaveLength(1);
 });
 
+test('a token that cannot be decrypted opens the account with an expired session', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.secureStorage.getItem = () => Promise.reject(new Error('DecryptException'));
+  const app = await getSignedInApp(services, await launchSession(services));
+  expect(selectIsSessionExpired(app.getState())).toBe(true);
+});
+
 test('a slow read overwrites nothing', async () => {
   const { services } = await createKilledAppWithLog();
   const resumeReads = services.databaseFiles.pauseReads();
