@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '../primitives/icon';
-import { Text } from '../primitives/text';
+import { MAX_FONT_SCALE, Text } from '../primitives/text';
 import { cn } from '../theme/class-names';
 import { Field, FieldOutline, type FieldProps } from './field';
 
@@ -42,6 +42,7 @@ export function TextField({
             accessibilityHint={error ?? hint}
             placeholderTextColorClassName="accent-muted-foreground"
             cursorColorClassName="accent-primary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             textAlignVertical={multiline ? 'top' : 'center'}
             // A line height would shift the text of a single-line input on iOS.
             className={cn(

@@ -20,12 +20,17 @@ const VARIANT_CLASSES = {
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
+/** Android's largest setting. iOS goes to 3.57, at which a header and a footer fill the screen. */
+export const MAX_FONT_SCALE = 2;
+
 /** Variants that are large already stop scaling earlier, so that a word still fits on a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   reading: 1.2,
   display: 1.3,
   title: 1.3,
   prompt: 1.5,
+  value: 1.5,
+  heading: 1.5,
 };
 
 interface TextProps extends NativeTextProps {
@@ -36,7 +41,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color, className, ...props }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={cn(VARIANT_CLASSES[variant], color && TEXT_COLOR_CLASSES[color], className)}
       {...props}
     />
