@@ -27,6 +27,22 @@ test('no requests', async ({ phone }) => {
   await captureRequest(phone, 'form-errors');
 });
 
+test('choosing the asset and the priority', async ({ phone }) => {
+  await signInAndDownload(phone);
+  await phone.openTab('Requests');
+  await phone.tap('New request');
+  await phone.tap('Scan asset tag');
+  await phone.scanWithCamera('P-12');
+  await phone.getText('Added to the form').waitFor();
+  await captureRequest(phone, 'form-scanned-asset');
+  await phone.tap('Done');
+
+  await phone.tap(/^Priority: /);
+  // react-native-element-dropdown has no prop that labels its modal. The list inside has a label.
+  const expectedViolations = [expect.stringMatching(/^aria-dialog-name:/)];
+  await captureScreen(phone.page, 'request-form-priorities', { expectedViolations });
+});
+
 test('a request from a task', async ({ phone }) => {
   await signInAndDownload(phone);
   await phone.goOffline();

@@ -92,7 +92,7 @@ export function TaskView({ target, progress, navigation }: TaskViewProps): React
         footer={
           <>
             {failureMessage ? (
-              <Banner tone="danger" title={failureMessage} className="py-1" />
+              <Banner tone="danger" title={failureMessage} className="py-2" />
             ) : null}
             <TaskControl
               target={target}
