@@ -4,7 +4,7 @@ import type { PhotoViewfinderHandle } from '../../device/camera';
 import { useAppDispatch, useCommand, useServices } from '../../shell';
 import { addDraftPhoto, CommandError, type CommandResult } from '../../state';
 
-interface PhotoCapture {
+export interface PhotoCapture {
   isCapturing: boolean;
   error: CommandError | null;
   capturePhoto(): void;

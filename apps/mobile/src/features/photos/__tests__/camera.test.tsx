@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderNoteEditor, takePhotos } from '../../../../test/form-actions';
+import { runAndSettle } from '../../../../test/render-app';
 
 test('the torch button turns the torch of the viewfinder on', async () => {
   const app = await renderNoteEditor();
@@ -31,6 +32,22 @@ test('Retake deletes the reviewed file and returns to the viewfinder', async () 
 
   expect(screen.getByTestId('photo-viewfinder')).toBeOnTheScreen();
   expect(app.services.photoFiles.listFiles()).toEqual([]);
+});
+
+test('while a shot is being stored, Close leaves the camera open', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  jest
+    .spyOn(app.services.imageProcessor, 'encodeJpeg')
+    .mockReturnValue(new Promise(() => undefined));
+  await app.tap('Shutter');
+
+  const closeButton = within(screen.getByLabelText('Camera')).getByRole('button', {
+    name: 'Close',
+  });
+  await runAndSettle(() => fireEvent.press(closeButton));
+
+  expect(screen.getByTestId('photo-viewfinder')).toBeOnTheScreen();
 });
 
 test('a failed capture is reported', async () => {

@@ -1,6 +1,6 @@
 import { MAX_PHOTOS_PER_PARENT } from '@gaugewalk/domain';
 import { Banner, Button, cn, Screen, Spinner, StackHeader } from '@gaugewalk/ui';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { PhotoViewfinderHandle } from '../../../device/camera';
@@ -8,11 +8,12 @@ import { useServices } from '../../../shell';
 import { CameraPermissionGate } from '../../scan/components/camera-permission-gate';
 import { TorchButton } from '../../scan/components/torch-button';
 import { useCameraAccess } from '../../scan/use-camera-access';
-import { usePhotoCapture } from '../use-photo-capture';
+import type { PhotoCapture } from '../use-photo-capture';
 import { PhotoThumbnail } from './photo-thumbnail';
 
 interface CaptureViewProps {
-  draftId: string;
+  capture: PhotoCapture;
+  viewfinderRef: RefObject<PhotoViewfinderHandle | null>;
   photoIds: readonly string[];
   isTorchOn: boolean;
   onToggleTorch(): void;
@@ -21,7 +22,8 @@ interface CaptureViewProps {
 }
 
 export function CaptureView({
-  draftId,
+  capture: { isCapturing, error, capturePhoto },
+  viewfinderRef,
   photoIds,
   isTorchOn,
   onToggleTorch,
@@ -30,9 +32,7 @@ export function CaptureView({
 }: CaptureViewProps): ReactNode {
   const { PhotoViewfinder } = useServices().camera;
   const access = useCameraAccess();
-  const viewfinderRef = useRef<PhotoViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
-  const { isCapturing, error, capturePhoto } = usePhotoCapture(draftId, viewfinderRef);
 
   const hasCamera = access.status === 'granted';
   const isFull = photoIds.length >= MAX_PHOTOS_PER_PARENT;

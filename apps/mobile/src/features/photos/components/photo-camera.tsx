@@ -1,9 +1,11 @@
 import { Banner, Button } from '@gaugewalk/ui';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import type { PhotoViewfinderHandle } from '../../../device/camera';
 import { useAppDispatch, useCommand } from '../../../shell';
 import { removeDraftPhoto } from '../../../state';
+import { usePhotoCapture } from '../use-photo-capture';
 import { CaptureView } from './capture-view';
 import { PhotoGallery } from './photo-gallery';
 import { PhotoModal } from './photo-modal';
@@ -17,8 +19,20 @@ interface PhotoCameraProps {
 export function PhotoCamera({ draftId, photoIds, onClose }: PhotoCameraProps): ReactNode {
   const dispatch = useAppDispatch();
   const removal = useCommand();
+  const viewfinderRef = useRef<PhotoViewfinderHandle>(null);
+  const capture = usePhotoCapture(draftId, viewfinderRef);
   const [isReviewing, setIsReviewing] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function closeCamera(): void {
+    // The editor could otherwise save its draft before the photo has been added to it.
+    if (!capture.isCapturing) onClose();
+  }
+
+  function startReview(): void {
+    // The review unmounts the viewfinder, which would abort the capture.
+    if (!capture.isCapturing) setIsReviewing(true);
+  }
 
   function endReview(): void {
     setIsReviewing(false);
@@ -29,7 +43,7 @@ export function PhotoCamera({ draftId, photoIds, onClose }: PhotoCameraProps): R
   }
 
   return (
-    <PhotoModal label="Camera" onClose={isReviewing ? endReview : onClose}>
+    <PhotoModal label="Camera" onClose={isReviewing ? endReview : closeCamera}>
       {isReviewing ? (
         <PhotoGallery
           photoIds={photoIds}
@@ -53,12 +67,13 @@ export function PhotoCamera({ draftId, photoIds, onClose }: PhotoCameraProps): R
         />
       ) : (
         <CaptureView
-          draftId={draftId}
+          capture={capture}
+          viewfinderRef={viewfinderRef}
           photoIds={photoIds}
           isTorchOn={isTorchOn}
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-          onReview={() => setIsReviewing(true)}
-          onClose={onClose}
+          onReview={startReview}
+          onClose={closeCamera}
         />
       )}
     </PhotoModal>
