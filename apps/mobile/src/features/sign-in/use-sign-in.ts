@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { SignInForm as SignInFields } from '../../session/session-state';
+import type { SignInForm } from '../../session/session-state';
 import { useCommand, useSession, useSessionController } from '../../shell';
 import type { CommandError } from '../../state';
 import { formatServerAddress } from './format-server-address';
 
-export interface SignInForm {
-  fields: SignInFields;
-  fieldErrors: Partial<Record<keyof SignInFields, string>>;
+export interface SignInState {
+  fields: SignInForm;
+  fieldErrors: Partial<Record<keyof SignInForm, string>>;
   /** A failure that belongs to no single field. */
   formError: CommandError | null;
   isSubmitting: boolean;
-  changeFields(changes: Partial<SignInFields>): void;
+  changeFields(changes: Partial<SignInForm>): void;
   submit(): void;
 }
 
-export function useSignIn(onSignedIn?: () => void): SignInForm {
+export function useSignIn(onSignedIn?: () => void): SignInState {
   const sessionController = useSessionController();
   const { account, serverAddress } = useSession();
   const { run, isRunning, error, reset } = useCommand();
-  const [fields, setFields] = useState<SignInFields>({
+  const [fields, setFields] = useState<SignInForm>({
     serverAddress: formatServerAddress(serverAddress),
     email: account?.user.email ?? '',
     password: '',

@@ -2,9 +2,9 @@ import { IconButton, TextField } from '@gaugewalk/ui';
 import { type ReactNode, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
-import type { SignInForm } from '../use-sign-in';
+import type { SignInState } from '../use-sign-in';
 
-export function CredentialFields({ form }: { form: SignInForm }): ReactNode {
+export function CredentialFields({ form }: { form: SignInState }): ReactNode {
   const { fields, fieldErrors, changeFields, submit } = form;
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);

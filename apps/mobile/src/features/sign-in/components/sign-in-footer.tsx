@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useIsConnected, useNow } from '../../../shell';
 import { formatLastSync } from '../../sync-status/queue-labels';
-import type { SignInForm } from '../use-sign-in';
+import type { SignInState } from '../use-sign-in';
 
 /** The icons of transient errors by code. These errors are shown in the warning tone. */
 const WARNING_ICONS: Partial<Record<string, IconName>> = {
@@ -12,7 +12,7 @@ const WARNING_ICONS: Partial<Record<string, IconName>> = {
 };
 
 interface SignInFooterProps {
-  form: SignInForm;
+  form: SignInState;
   lastSyncAt: string | null;
 }
 
