@@ -11,6 +11,7 @@ import {
   waitUntilSaved,
 } from '../support/authoring';
 import {
+  clickDialogButton,
   getButton,
   getField,
   openSection,
@@ -36,7 +37,9 @@ test('procedures and their versions', async ({ consolePage: page }) => {
   await captureConsolePage(page, 'procedure');
   await selectPageAction(page, 'Retire');
   await captureConsolePage(page, 'procedure-retire');
-  await page.keyboard.press('Escape');
+  await clickDialogButton(page, 'Retire');
+  await page.getByText('This procedure is retired').waitFor();
+  await captureConsolePage(page, 'procedure-retired');
   await page.getByRole('link', { name: /^Version 2/ }).click();
   await page.getByText('You are reading version 2').waitFor();
   await captureConsolePage(page, 'procedure-earlier-version');

@@ -54,7 +54,11 @@ export function RunsPage(): ReactNode {
       ),
     },
     { header: 'Status', render: (run) => <RunStatusBadge status={run.status} /> },
-    { header: 'Done', className: 'text-right tabular-nums', render: (run) => run.done_count },
+    {
+      header: 'Tasks done',
+      className: 'tabular-nums whitespace-nowrap',
+      render: (run) => run.done_count,
+    },
     { header: 'Findings', className: 'w-[30%]', render: (run) => <RunFindings run={run} /> },
   ];
 
@@ -139,6 +143,7 @@ function RunFindings({ run }: { run: RunListItem }): ReactNode {
         <Badge icon={mdiCloudClockOutline}>{awaitedCount} still to arrive</Badge>
       )}
       {run.clock_wrong && <WrongClockBadge />}
+      <span className="text-muted-foreground hidden only:inline">None</span>
     </div>
   );
 }

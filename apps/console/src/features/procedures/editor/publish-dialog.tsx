@@ -46,7 +46,9 @@ export function PublishDialog({ draft, editNodes, onClose }: PublishDialogProps)
   const before = published
     ? convertToDraftWithAssets(published)
     : { content: EMPTY_DRAFT, assets: [] };
-  const changes = diffDrafts(before, draft);
+  const changes = diffDrafts(before, draft).map((change) =>
+    published ? change : { ...change, kind: 'added' as const },
+  );
   const warnings = findHistoryWarnings(before.content, draft.content);
   const version = (published?.version ?? 0) + 1;
 
