@@ -1,4 +1,4 @@
-import { formatCount, matchesTagCode } from '@gaugewalk/domain';
+import { formatCount, joinDetails, matchesTagCode } from '@gaugewalk/domain';
 import { assetDetailSchema, type AssetDetail } from '@gaugewalk/domain/console/assets';
 import {
   mdiArchiveOutline,
@@ -49,7 +49,7 @@ function AssetContent({ asset }: { asset: AssetDetail }): ReactNode {
   return (
     <Page
       title={asset.name}
-      subtitle={[asset.tag_code, asset.type, asset.location].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(asset.tag_code, asset.type, asset.location)}
       badge={asset.retired && <Badge icon={mdiArchiveOutline}>Retired</Badge>}
       parent={PARENT}
       actions={

@@ -1,3 +1,4 @@
+import { joinDetails } from '@gaugewalk/domain';
 import { exceptionPageSchema } from '@gaugewalk/domain/console/exceptions';
 import type { Overview } from '@gaugewalk/domain/console/rounds';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
@@ -17,7 +18,7 @@ import { AssetIcon } from '../assets/asset-icon';
 import { ExceptionPanel } from '../exceptions/exception-panel';
 import { ExceptionRows } from '../exceptions/exception-rows';
 import { NoExceptionsState } from '../exceptions/no-exceptions-state';
-import { formatLastSync, formatOpenCount, joinDetails } from '../review/format';
+import { formatLastSync, formatOpenCount } from '../review/format';
 import { AUTO_REFRESH } from '../review/refresh';
 import { EmptyRow, LinkRow, RowList } from '../review/row-list';
 import { SplitView } from '../review/split-view';

@@ -20,5 +20,3 @@ export function formatLastSync(lastSyncAt: string | null, nowMs: number): string
     ageMs < millisecondsInDay ? formatDuration(ageMs) : formatDistanceStrict(lastSyncAt, nowMs);
   return `last phone sync ${age} ago`;
 }
-
-export { joinDetails } from '@gaugewalk/domain';

@@ -1,4 +1,4 @@
-import { formatCount } from '@gaugewalk/domain';
+import { formatCount, joinDetails } from '@gaugewalk/domain';
 import { runDetailSchema, type RunDetail } from '@gaugewalk/domain/console/runs';
 import { mdiCloudClockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -9,7 +9,6 @@ import { Banner } from '../../components/banner';
 import { Page } from '../../components/page';
 import { RecordPage } from '../../components/record-page';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { joinDetails } from '../review/format';
 import { ExportLink, PrintButton } from '../review/page-actions';
 import { PrintFooter } from '../review/print-footer';
 import { AUTO_REFRESH } from '../review/refresh';

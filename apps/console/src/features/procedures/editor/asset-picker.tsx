@@ -1,4 +1,4 @@
-import type { Asset } from '@gaugewalk/domain';
+import { type Asset, joinDetails } from '@gaugewalk/domain';
 import { assetPageSchema } from '@gaugewalk/domain/console/assets';
 import { mdiMagnify } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
@@ -89,7 +89,7 @@ function AssetSearch({ onPick }: Pick<AssetPickerProps, 'onPick'>): ReactNode {
                   >
                     <span className="block truncate font-semibold">{asset.name}</span>
                     <span className="text-muted-foreground block truncate text-sm">
-                      {[asset.tag_code, asset.location].filter(Boolean).join(' · ')}
+                      {joinDetails(asset.tag_code, asset.location)}
                     </span>
                   </button>
                 </li>
