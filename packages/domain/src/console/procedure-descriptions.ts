@@ -2,17 +2,6 @@ import { formatSchedule } from '../display/schedules';
 import { formatResultValue } from '../display/values';
 import type { DraftSchedule, DraftTask } from './procedure-draft';
 
-/** In ISO order: index 0 is weekday 1. */
-export const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
-
 /** Returns `Yes` or `No` for a yes/no task, and otherwise the choice itself. */
 export function describeAnswer(task: DraftTask, value: string): string {
   return formatResultValue({ input_type: task.input_type, unit: null }, { value, skipped: false });

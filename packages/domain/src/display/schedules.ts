@@ -4,7 +4,17 @@ import type { RoundStatus } from '../rules/round-outcomes';
 import { convertToWallClockMs, type SiteTimeZone } from '../rules/site-time';
 import type { Schedule } from '../schemas/procedure';
 
-const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+/** In ISO order: index 0 is weekday 1. */
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+export const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
 const MAX_LISTED_TIME_COUNT = 4;
 const SHIFT_DURATION_MS = 12 * millisecondsInHour;
 
@@ -35,7 +45,7 @@ export function formatDueLabel(site: SiteTimeZone, dueAt: Date, now: Date): stri
   if (isToday || dueAt.getTime() - now.getTime() < SHIFT_DURATION_MS) {
     return `Due ${wallClock.toISOString().slice(11, 16)}`;
   }
-  return `Due ${WEEKDAY_NAMES[(wallClock.getUTCDay() + 6) % 7]} ${wallClock.getUTCDate()}`;
+  return `Due ${SHORT_WEEKDAY_NAMES[(wallClock.getUTCDay() + 6) % 7]} ${wallClock.getUTCDate()}`;
 }
 
 /** Returns `Daily at 06:00, 14:00 and 22:00` or `Mon and Thu, 12 times from 00:00 to 22:00`. */
@@ -47,7 +57,7 @@ export function formatSchedule(
   const times = [...new Set(schedule.times)].sort();
   const days =
     WEEKDAY_SET_NAMES[weekdays.join('')] ??
-    formatList(WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)));
+    formatList(SHORT_WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)));
   return times.length > maxListedTimeCount
     ? `${days}, ${times.length} times from ${times[0]} to ${times[times.length - 1]}`
     : `${days} at ${formatList(times)}`;

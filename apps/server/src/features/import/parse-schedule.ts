@@ -1,4 +1,4 @@
-import { WEEKDAY_NAMES } from '@gaugewalk/domain/console/procedure-descriptions';
+import { WEEKDAY_NAMES } from '@gaugewalk/domain';
 import { DEFAULT_SCHEDULE, type DraftSchedule } from '@gaugewalk/domain/console/procedure-draft';
 
 import { splitList, type ProcedureCells, type ReportError } from './procedure-columns';

@@ -1,4 +1,4 @@
-import { WEEKDAY_NAMES } from '@gaugewalk/domain/console/procedure-descriptions';
+import { SHORT_WEEKDAY_NAMES } from '@gaugewalk/domain';
 import {
   DEFAULT_SCHEDULE,
   MAX_LIST_LENGTH,
@@ -15,9 +15,9 @@ import { useSession } from '../../../session/session-context';
 import { DraftTextArea, DraftTextField, FieldGroup, ToggleGroup } from './draft-fields';
 import type { FieldErrors } from './selection';
 
-const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, index) => ({
+const WEEKDAY_OPTIONS = SHORT_WEEKDAY_NAMES.map((name, index) => ({
   value: index + 1,
-  label: name.slice(0, 3),
+  label: name,
 }));
 
 interface DetailsFormProps {
