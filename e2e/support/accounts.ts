@@ -1,6 +1,6 @@
 import accounts from '../../dev/accounts.json' with { type: 'json' };
 
-export type DemoAccount = (typeof accounts)[number];
+type DemoAccount = (typeof accounts)[number];
 export type Credentials = Pick<DemoAccount, 'email' | 'password'>;
 
 export const [OPERATOR, SECOND_OPERATOR, SUPERVISOR, OTHER_SITE_OPERATOR] = accounts as [

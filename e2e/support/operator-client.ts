@@ -6,7 +6,7 @@ import { OPERATOR } from './accounts';
 
 type ResultUpload = ReturnType<typeof buildResult>;
 
-export interface OperatorClient {
+interface OperatorClient {
   procedure: Procedure;
   upload<Upload extends { id: string }>(collection: string, data: Upload): Promise<Upload>;
   /** Uploads a result of the procedure's first task. */

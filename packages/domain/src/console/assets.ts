@@ -8,7 +8,7 @@ import { createPageSchema, pageQuerySchema, searchSchema } from './paging';
 export const MAX_ATTRIBUTE_COUNT = 50;
 const MAX_ATTRIBUTE_VALUE_LENGTH = 500;
 
-export const tagCodeSchema = nameSchema
+const tagCodeSchema = nameSchema
   .min(1, 'Enter a tag.')
   .refine((code) => cleanScannedCode(code) === code, 'Remove the tabs and line breaks.');
 
@@ -41,7 +41,7 @@ export const assetUpdateSchema = assetInputSchema.extend({
 });
 export type AssetUpdate = z.infer<typeof assetUpdateSchema>;
 
-export const assetFilterSchema = z.object({
+const assetFilterSchema = z.object({
   search: searchSchema,
   status: z.enum(['active', 'retired']).default('active'),
 });
@@ -51,7 +51,7 @@ export const assetListQuerySchema = pageQuerySchema.extend(assetFilterSchema.sha
 export const assetPageSchema = createPageSchema(assetSchema);
 
 /** A node of the current version of a procedure that is not retired. */
-export const linkedNodeSchema = z.object({
+const linkedNodeSchema = z.object({
   id: idSchema,
   title: z.string(),
   tag_code: z.string(),
