@@ -5,13 +5,7 @@ import { and, gte, sql } from 'drizzle-orm';
 
 import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
-import {
-  IS_OPEN_WORK_ORDER,
-  logs,
-  procedureVersions,
-  results,
-  workOrders,
-} from '../../database/schema';
+import { IS_OPEN_WORK_ORDER, logs, procedureVersions, results } from '../../database/schema';
 import { getLogs } from '../console-logs/queries';
 import {
   getDescribedResults,
