@@ -51,8 +51,8 @@ export function TaskDetails({
   return (
     <>
       {isCompact ? (
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">{previousValue}</View>
+        <View className="flex-row items-start gap-2">
+          <View className="min-h-12 flex-1 justify-center">{previousValue}</View>
           {actions}
         </View>
       ) : (

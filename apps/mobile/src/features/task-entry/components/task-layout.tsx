@@ -1,6 +1,9 @@
 import { cn, Screen } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+/** Above this font scale a pinned value would cut off even a short prompt. */
+const MAX_PINNED_FONT_SCALE = 1.3;
 
 interface TaskLayoutProps {
   header: ReactNode;
@@ -10,7 +13,7 @@ interface TaskLayoutProps {
   footer: ReactNode;
   isCompact: boolean;
   /** Keeps `value` in view above the keypad: `prompt` and `details` then scroll separately. */
-  isValuePinned: boolean;
+  hasKeypad: boolean;
 }
 
 export function TaskLayout({
@@ -20,8 +23,10 @@ export function TaskLayout({
   details,
   footer,
   isCompact,
-  isValuePinned,
+  hasKeypad,
 }: TaskLayoutProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isValuePinned = hasKeypad && fontScale <= MAX_PINNED_FONT_SCALE;
   const gapClassName = isCompact ? 'gap-2' : 'gap-3';
 
   return (

@@ -54,7 +54,7 @@ export function TaskView({ target, progress, navigation }: TaskViewProps): React
     <>
       <TaskLayout
         isCompact={isCompact}
-        isValuePinned={isNumber && isEditable}
+        hasKeypad={isNumber && isEditable}
         header={
           <TaskHeader
             target={target}
