@@ -18,9 +18,11 @@ type PastResult = Pick<
 export function getCountedResults<Result extends PastResult>(results: readonly Result[]): Result[] {
   const resultsById = indexById(results);
 
-  function getObservationTime(result: Result): string {
+  // `visitedIds` ends the recursion when uploaded results name each other as their original.
+  function getObservationTime(result: Result, visitedIds = new Set<string>()): string {
     const original = resultsById.get(result.corrected_result_id ?? '');
-    return original ? getObservationTime(original) : result.recorded_at;
+    if (!original || visitedIds.has(original.id)) return result.recorded_at;
+    return getObservationTime(original, visitedIds.add(result.id));
   }
 
   const countedResults = excludeCorrectedResults(results)

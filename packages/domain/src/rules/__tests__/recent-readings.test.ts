@@ -16,6 +16,15 @@ describe('getCountedResults', () => {
     ];
     expect(getCountedResults(results).map(({ id }) => id)).toEqual(['later', 'correction']);
   });
+
+  it('counts a correction whose originals form a cycle', () => {
+    const results = [
+      buildResult({ id: 'first', corrected_result_id: 'second' }),
+      buildResult({ id: 'second', corrected_result_id: 'first' }),
+      buildResult({ id: 'correction', corrected_result_id: 'first' }),
+    ];
+    expect(getCountedResults(results).map(({ id }) => id)).toEqual(['correction']);
+  });
 });
 
 describe('getComparableResults', () => {
