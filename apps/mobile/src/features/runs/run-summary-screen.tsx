@@ -48,8 +48,8 @@ export function RunSummaryScreen(): ReactNode {
       footer={<SummaryFooter run={run} firstBlockingRow={blockingRows[0]} />}
     >
       <SectionList
-        // Completing the run returns to the top, where its upload state is.
-        key={isRunOpen(run) ? 'open' : 'finished'}
+        // The list returns to its top when the run ends or stops being blocked.
+        key={`${isRunOpen(run)}:${blockingRows.length > 0}`}
         header={header}
         sections={buildSummarySections(progress.nodes, blockingRows)}
         renderRow={(row) => <SummaryListRow runId={runId} row={row} />}
