@@ -92,10 +92,13 @@ export class Phone {
     await this.getField('Tag in view').selectOption({ value: tagCode });
   }
 
-  /** Types into the focused field at full speed, as a keyboard-wedge scanner does. */
+  /**
+   * Inserts the whole code, as a built-in scanner does. Single keys would arrive at typing speed
+   * on a slow machine.
+   */
   async scanWithScanner(code: string, suffixKey: 'Enter' | 'Tab' | null = 'Enter'): Promise<void> {
     await expect(this.page.locator('input:focus, textarea:focus')).toBeAttached();
-    await this.page.keyboard.type(code);
+    await this.page.keyboard.insertText(code);
     if (suffixKey) await this.page.keyboard.press(suffixKey);
   }
 
