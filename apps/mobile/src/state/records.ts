@@ -114,6 +114,10 @@ export function isRunOpen(run: Pick<Run, 'completed_at' | 'abandoned_at'>): bool
   return run.completed_at === null && run.abandoned_at === null;
 }
 
+export function isNodeUnlocked(run: Run | undefined, nodeId: string): boolean {
+  return run?.node_unlocks.some((unlock) => unlock.node_id === nodeId) ?? false;
+}
+
 export function getProcedureKey(procedureId: string, version: number): string {
   return `${procedureId}:${version}`;
 }

@@ -6,7 +6,7 @@ import type {
   SyncApi,
 } from '../api/sync-api';
 import type { Services, Unsubscribe } from '../device/services';
-import { selectRunProgress } from '../state/selectors/runs';
+import { selectNodeProgress } from '../state/selectors/runs';
 import type { SyncOutcome, SyncTrigger } from '../state/sync-status';
 import { createTaskQueue } from '../storage/task-queue';
 import { createHolds, needsImmediateUpload } from './holds';
@@ -103,8 +103,7 @@ export function startSyncEngine(
     const releaseHold = holds.holdNode(runId, nodeId);
     return () => {
       releaseHold();
-      const nodes = selectRunProgress(store.getState(), runId)?.nodes;
-      const isFinished = nodes?.find(({ node }) => node.id === nodeId)?.blockingCount === 0;
+      const isFinished = selectNodeProgress(store.getState(), runId, nodeId)?.blockingCount === 0;
       if (isFinished) startAutomaticPass();
     };
   }

@@ -3,7 +3,7 @@ import type { NodeProgress } from '@gaugewalk/domain';
 import {
   type RootState,
   selectIsNodeUnlocked,
-  selectRun,
+  selectIsRunOpen,
   selectRunPosition,
   selectRunProgress,
   selectTaskInput,
@@ -40,7 +40,7 @@ export function selectNextNodeId(
   afterNodeId?: string,
 ): string | undefined {
   const nodes = selectRunProgress(state, runId)?.nodes;
-  if (!nodes || selectRun(state, runId)?.status !== 'in_progress') return undefined;
+  if (!nodes || !selectIsRunOpen(state, runId)) return undefined;
 
   const position = afterNodeId === undefined ? selectRunPosition(state, runId) : undefined;
   if (position && selectTaskInput(state, runId, position.task_id)?.text) return position.node_id;
@@ -68,9 +68,7 @@ export function selectRunRoute(state: RootState, target: RunTarget): RunRoute {
   const position = selectRunPosition(state, runId);
   const isResuming = target.nodeId === undefined && afterNodeId === undefined;
   const taskId = isResuming && position?.node_id === nodeId ? position.task_id : target.taskId;
-  const needsUnlock =
-    selectRun(state, runId)?.status === 'in_progress' &&
-    !selectIsNodeUnlocked(state, runId, nodeId);
+  const needsUnlock = selectIsRunOpen(state, runId) && !selectIsNodeUnlocked(state, runId, nodeId);
   return {
     pathname: needsUnlock ? '/runs/[runId]/scan' : '/runs/[runId]/nodes/[nodeId]',
     params: taskId === undefined ? { runId, nodeId } : { runId, nodeId, taskId },

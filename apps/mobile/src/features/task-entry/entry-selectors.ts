@@ -4,8 +4,8 @@ import {
   isUnsynced,
   type NoteView,
   type RootState,
+  selectIsRunOpen,
   selectNotes,
-  selectRun,
   selectTaskInput,
   selectTaskResult,
 } from '../../state';
@@ -22,10 +22,6 @@ export interface EntryTarget {
 }
 
 export type EntryMode = 'editing' | 'correcting' | 'read_only';
-
-export function selectIsRunOpen(state: RootState, runId: string): boolean {
-  return selectRun(state, runId)?.status === 'in_progress';
-}
 
 export function selectEntryMode(state: RootState, { runId, task }: EntryTarget): EntryMode {
   const input = selectTaskInput(state, runId, task.id);

@@ -5,9 +5,14 @@ import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { goBack, useAppSelector } from '../../shell';
-import { selectIsNodeUnlocked, selectRun, selectRunProgress, type TaskResult } from '../../state';
+import {
+  selectIsNodeUnlocked,
+  selectIsRunOpen,
+  selectNodeProgress,
+  selectRun,
+  type TaskResult,
+} from '../../state';
 import { TaskView } from './components/task-view';
-import { selectIsRunOpen } from './entry-selectors';
 import { useNodeNavigation } from './use-node-navigation';
 
 export function TaskEntryScreen(): ReactNode {
@@ -16,9 +21,7 @@ export function TaskEntryScreen(): ReactNode {
     nodeId: string;
     taskId?: string;
   }>();
-  const progress = useAppSelector((state) =>
-    selectRunProgress(state, runId)?.nodes.find(({ node }) => node.id === nodeId),
-  );
+  const progress = useAppSelector((state) => selectNodeProgress(state, runId, nodeId));
   const isRunStored = useAppSelector((state) => selectRun(state, runId) !== undefined);
   const needsUnlock = useAppSelector(
     (state) => selectIsRunOpen(state, runId) && !selectIsNodeUnlocked(state, runId, nodeId),

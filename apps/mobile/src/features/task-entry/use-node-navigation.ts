@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 
 import { type CommandRunner, useAccount, useAppSelector, useCommand } from '../../shell';
 import {
-  selectRunProgress,
+  selectIsRunOpen,
+  selectNodeProgress,
   selectUnsavedInputs,
   setRunPosition,
   type TaskResult,
 } from '../../state';
 import { useRunNavigation } from '../runs/use-run-navigation';
-import { selectIsRunOpen } from './entry-selectors';
 
 export interface NodeNavigation {
   /** Undefined when the node has no visible task. */
@@ -67,8 +67,7 @@ export function useNodeNavigation(
 
   function openNextTask(): void {
     // The value that has just been saved can reveal or hide later tasks, so `tasks` is out of date.
-    const nodes = selectRunProgress(store.getState(), runId)?.nodes;
-    const next = nodes?.find((progress) => progress.node.id === node.id)?.tasks[currentIndex + 1];
+    const next = selectNodeProgress(store.getState(), runId, node.id)?.tasks[currentIndex + 1];
     if (next) setSelectedTaskId(next.task.id);
     else openNextNode();
   }

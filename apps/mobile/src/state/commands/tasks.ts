@@ -10,7 +10,7 @@ import { createFieldError, requireFound } from '../command-result';
 import { isRunOpen, isUnsynced, type TaskResult } from '../records';
 import { selectDrafts } from '../selectors/entries';
 import { getNotes } from '../selectors/indexes';
-import { selectRunProgress, selectTaskInput } from '../selectors/runs';
+import { selectNodeProgress, selectTaskInput } from '../selectors/runs';
 import { createCommand, createInputCommand, type Command } from '../store';
 import { findResult } from '../tables';
 import type { Transaction } from '../transaction';
@@ -110,11 +110,7 @@ export function skipNode(request: { runId: string; nodeId: string; reason: strin
     const reason = parseReason(request.reason);
     if (reason === '') throw createFieldError('reason', 'Give a reason.', 'note_required');
 
-    const nodes = selectRunProgress(transaction.state, runId)?.nodes;
-    const { tasks } = requireFound(
-      nodes?.find(({ node }) => node.id === nodeId),
-      'node',
-    );
+    const { tasks } = requireFound(selectNodeProgress(transaction.state, runId, nodeId), 'node');
     const openTasks = tasks.filter(({ status }) => status === 'open');
     for (const { task } of openTasks) {
       const context = getTaskContext(transaction.state, { runId, taskId: task.id });

@@ -1,6 +1,7 @@
 import {
   getRunProgress,
   indexEffectiveResults,
+  type NodeProgress,
   type Procedure,
   type User,
 } from '@gaugewalk/domain';
@@ -9,6 +10,8 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   getProcedureKey,
   getTaskInputKey,
+  isNodeUnlocked,
+  isRunOpen,
   isUnsynced,
   type Run,
   type RunPosition,
@@ -139,6 +142,14 @@ export const selectRunProgress = createSelector(
   },
 );
 
+export function selectNodeProgress(
+  state: RootState,
+  runId: string,
+  nodeId: string,
+): NodeProgress<TaskResult> | undefined {
+  return selectRunProgress(state, runId)?.nodes.find(({ node }) => node.id === nodeId);
+}
+
 export const indexRunResultsByTaskId = weakMapMemoize((runResults: readonly TaskResult[]) =>
   indexEffectiveResults(runResults),
 );
@@ -169,5 +180,10 @@ export function selectRunPosition(state: RootState, runId: string): RunPosition 
 }
 
 export function selectIsNodeUnlocked(state: RootState, runId: string, nodeId: string): boolean {
-  return state.runs[runId]?.node_unlocks.some((unlock) => unlock.node_id === nodeId) ?? false;
+  return isNodeUnlocked(state.runs[runId], nodeId);
+}
+
+export function selectIsRunOpen(state: RootState, runId: string): boolean {
+  const run = state.runs[runId];
+  return run !== undefined && isRunOpen(run);
 }

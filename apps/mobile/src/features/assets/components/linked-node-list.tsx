@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ExpandableGroup } from '../../../components/expandable-group';
 import { useAppDispatch, useCommand } from '../../../shell';
-import { type CommandResult, startRun, unlockNode } from '../../../state';
+import { type CommandResult, isNodeUnlocked, startRun, unlockNode } from '../../../state';
 import { useRunNavigation } from '../../runs/use-run-navigation';
 import type { Scan } from '../../scan/scan-decoder';
 import type { LinkedNode } from '../linked-nodes';
@@ -44,7 +44,7 @@ export function LinkedNodeList({ linkedNodes, scan }: LinkedNodeListProps): Reac
 
   function renderRow(linkedNode: LinkedNode): ReactNode {
     const { procedure, node, openRun } = linkedNode;
-    const isUnlocked = openRun?.node_unlocks.some((unlock) => unlock.node_id === node.id);
+    const isUnlocked = isNodeUnlocked(openRun, node.id);
     return (
       <ListRow
         key={node.id}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Run } from '../../../state';
+import { isNodeUnlocked, type Run } from '../../../state';
 import { getSummaryRoute } from '../../runs/run-route';
 import { useRunNavigation } from '../../runs/use-run-navigation';
 
@@ -24,7 +24,7 @@ export function RunActions({ run, nextNodeId }: RunActionsProps): ReactNode {
       <Button icon="clipboard-check-outline" label="Review and complete" onPress={openSummary} />
     );
   }
-  const isUnlocked = run.node_unlocks.some((unlock) => unlock.node_id === nextNodeId);
+  const isUnlocked = isNodeUnlocked(run, nextNodeId);
   return (
     <View className="flex-row gap-3">
       <Button variant="secondary" label="Summary" onPress={openSummary} />

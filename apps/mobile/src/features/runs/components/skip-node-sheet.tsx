@@ -3,7 +3,7 @@ import { ReasonSheet } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, useCommand } from '../../../shell';
-import { selectRunProgress, selectUnsavedInputs, skipNode } from '../../../state';
+import { selectNodeProgress, selectUnsavedInputs, skipNode } from '../../../state';
 import { formatDiscardWarning } from '../run-labels';
 
 const SKIP_REASONS = ['Out of service', 'Can’t reach it', 'No safe access', 'Locked out'];
@@ -24,9 +24,7 @@ export function SkipNodeSheet({
 }: SkipNodeSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const command = useCommand();
-  const progress = useAppSelector((state) =>
-    selectRunProgress(state, runId)?.nodes.find(({ node }) => node.id === nodeId),
-  );
+  const progress = useAppSelector((state) => selectNodeProgress(state, runId, nodeId));
   const unsavedInputs = useAppSelector((state) => selectUnsavedInputs(state, runId));
   if (!progress) return null;
 
