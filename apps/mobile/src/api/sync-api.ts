@@ -64,8 +64,7 @@ export type CreateSyncApi = (connection: ServerConnection) => SyncApi;
  * - `unauthorized`: a 401.
  * - `rejected`: any other status.
  */
-export type SyncApiErrorKind =
-  'network' | 'timeout' | 'malformed_response' | 'unauthorized' | 'rejected';
+type SyncApiErrorKind = 'network' | 'timeout' | 'malformed_response' | 'unauthorized' | 'rejected';
 
 const DEFAULT_MESSAGES: Record<SyncApiErrorKind, string> = {
   network: 'No connection to the server.',

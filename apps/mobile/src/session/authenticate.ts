@@ -6,7 +6,7 @@ import { parseServerAddress } from './server-address';
 import type { CoreServices, SignInForm } from './session-state';
 import type { StoredToken } from './token-storage';
 
-export interface Authentication {
+interface Authentication {
   serverId: string;
   serverUrl: string;
   session: Session;

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-export type CommandErrorCode =
+type CommandErrorCode =
   | 'not_saved'
   | 'not_found'
   | 'invalid'
@@ -39,7 +39,7 @@ export class CommandError extends Error {
 export type CommandResult<Value = void> =
   { isOk: true; value: Value } | { isOk: false; error: CommandError };
 
-export const NOT_SAVED_MESSAGE = 'Not saved. Free up some space on this phone, then try again.';
+const NOT_SAVED_MESSAGE = 'Not saved. Free up some space on this phone, then try again.';
 
 /** Any error other than a `CommandError` comes from storage, and is reported as `not_saved`. */
 export async function toCommandResult<Value>(

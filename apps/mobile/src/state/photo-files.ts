@@ -2,7 +2,7 @@ import type { PhotoDirectory } from '../device/photos';
 import { getPhotoFileName } from './records';
 import type { RowChange, Tables } from './tables';
 
-export function isPhotoReferenced(tables: Tables, photoId: string): boolean {
+function isPhotoReferenced(tables: Tables, photoId: string): boolean {
   return (
     photoId in tables.photos ||
     Object.values(tables.drafts).some((draft) => draft.photos.some(({ id }) => id === photoId))

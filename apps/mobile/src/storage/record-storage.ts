@@ -7,7 +7,7 @@ export type StoredTables = Readonly<Record<string, StoredTable>>;
  * Maps a table's name to the record field that it is partitioned by. In memory such a table is
  * `table[record[field]][key]`. On disk it is like any other.
  */
-export type PartitionFields = Readonly<Record<string, string>>;
+type PartitionFields = Readonly<Record<string, string>>;
 
 type JsonObject = Record<string, unknown>;
 

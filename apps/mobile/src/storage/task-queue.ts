@@ -1,4 +1,4 @@
-export type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
+type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 /** Runs tasks one at a time, in order. A rejected task does not affect the next one. */
 export function createTaskQueue(): EnqueueTask {

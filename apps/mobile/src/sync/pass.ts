@@ -48,14 +48,16 @@ async function executePass(context: PassContext, plan: PassPlan): Promise<Conclu
   const upload = plan.uploadFilter && new Upload(context, plan.uploadFilter);
   const probeError = await probeServer(context);
   if (probeError) {
-    // A dead zone uses up no retries unless the operator asked for this attempt.
+    // An unreachable server increments `retry_count` only in a pass that the operator started.
     if (!isAutomatic) await upload?.failRemaining(probeError);
     throw new PassInterruption('no_connection', probeError.message);
   }
 
   await upload?.sendQueue();
 
-  const downloadErrorMessage = plan.downloads ? await download(context, upload !== null) : null;
+  const downloadErrorMessage = plan.downloads
+    ? await runDownloadPhase(context, upload !== null)
+    : null;
   const message =
     counts.failedCount > 0
       ? `${formatCount(counts.failedCount, 'item')} could not be sent.`
@@ -64,7 +66,10 @@ async function executePass(context: PassContext, plan: PassPlan): Promise<Conclu
 }
 
 /** Resolves to the message of the first download error, or to null. */
-async function download(context: PassContext, hasUploaded: boolean): Promise<string | null> {
+async function runDownloadPhase(
+  context: PassContext,
+  hasUploaded: boolean,
+): Promise<string | null> {
   const { transact, trigger, counts } = context;
   if (trigger !== 'automatic') {
     await transact((transaction) =>

@@ -6,7 +6,7 @@ import type { SyncOutcome } from '../state/sync-status';
 export const PASS_INTERVAL_MS = 5 * 60 * 1000;
 export const FIRST_RETRY_DELAY_MS = 30 * 1000;
 
-export interface Scheduler {
+interface Scheduler {
   /** Replaces the timer of the next automatic pass. */
   scheduleNextPass(previousOutcome: SyncOutcome): void;
   stop(): void;

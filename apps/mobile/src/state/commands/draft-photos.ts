@@ -20,7 +20,7 @@ const JPEG_OPTIONS: JpegOptions = {
   },
 };
 
-function requireDraftWithRoom(state: RootState, draftId: string, photoCount: number): Draft {
+function requireDraftWithCapacity(state: RootState, draftId: string, photoCount: number): Draft {
   const draft = requireFound(state.drafts[draftId], 'draft');
   if (draft.photos.length + photoCount > MAX_PHOTOS_PER_PARENT) {
     throw new CommandError('photo_limit', `You can add up to ${MAX_PHOTOS_PER_PARENT} photos.`);
@@ -37,7 +37,7 @@ async function attachPhotos(
 ): Promise<void> {
   try {
     await context.transact((transaction) => {
-      const draft = requireDraftWithRoom(transaction.state, draftId, photos.length);
+      const draft = requireDraftWithCapacity(transaction.state, draftId, photos.length);
       changeDraft(transaction, draft, { photos: [...draft.photos, ...photos] });
     });
   } catch (error) {
@@ -52,7 +52,7 @@ export function addDraftPhoto(draftId: string, temporaryUri: string): Command<st
   return (_dispatch, getState, context) =>
     toCommandResult(async () => {
       const { services, photoDirectory } = context;
-      requireDraftWithRoom(getState(), draftId, 1);
+      requireDraftWithCapacity(getState(), draftId, 1);
       const { uri, width, height } = await services.imageProcessor
         .encodeJpeg(temporaryUri, JPEG_OPTIONS)
         .catch(() => {
@@ -73,7 +73,7 @@ export function copyPhotosToDraft(draftId: string, photoIds: readonly string[]):
   return (_dispatch, getState, context) =>
     toCommandResult(async () => {
       const { services, photoDirectory } = context;
-      requireDraftWithRoom(getState(), draftId, photoIds.length);
+      requireDraftWithCapacity(getState(), draftId, photoIds.length);
 
       const copies: DraftPhoto[] = [];
       for (const photoId of photoIds) {

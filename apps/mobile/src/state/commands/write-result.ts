@@ -12,7 +12,7 @@ import { getNotes } from '../selectors/indexes';
 import type { Transaction } from '../transaction';
 import { getOrCreateTaskInput, removeTaskInput, type TaskContext } from './task-context';
 
-export interface WrittenResult {
+interface WrittenResult {
   result: TaskResult;
   isNew: boolean;
 }

@@ -10,8 +10,7 @@ import { compareTimestamps, indexTasksById, mergeById, NO_ROWS } from './indexes
 import { indexRunResultsByTaskId, selectRunProcedure, selectRunResults } from './runs';
 
 /** The state that `mergeHistory` reads. */
-export type LocalHistory = NoteTables &
-  Pick<Tables, 'results' | 'runs' | 'procedures'> & { user: User };
+type LocalHistory = NoteTables & Pick<Tables, 'results' | 'runs' | 'procedures'> & { user: User };
 
 export const selectLocalHistory = createSelector(
   [

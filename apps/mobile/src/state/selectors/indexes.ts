@@ -30,11 +30,11 @@ export function mergeById<Row extends { id: string }>(
   return [...rowsById.values()].filter((row) => !(row.id in deletions));
 }
 
-export const indexNotesByParentId = weakMapMemoize((notes: Table<Note>) =>
+const indexNotesByParentId = weakMapMemoize((notes: Table<Note>) =>
   groupByKey(listRows(notes), (note) => note.parent_id),
 );
 
-export const indexPhotosByParentId = weakMapMemoize((photos: Table<Photo>) =>
+const indexPhotosByParentId = weakMapMemoize((photos: Table<Photo>) =>
   groupByKey(
     Object.values(photos).sort((first, second) => first.order - second.order),
     (photo) => photo.parent_id,

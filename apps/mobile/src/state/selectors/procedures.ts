@@ -6,7 +6,7 @@ import type { RootState } from '../reducer';
 
 const collator = new Intl.Collator('en', { numeric: true });
 
-export const selectLatestProceduresById = createSelector(
+const selectLatestProceduresById = createSelector(
   [(state: RootState) => state.procedures],
   (procedures) => {
     const latestById = new Map<string, Procedure>();

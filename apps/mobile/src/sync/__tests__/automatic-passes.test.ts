@@ -41,7 +41,7 @@ test.each([
   expect(selectUnsyncedCount(app.getState())).toBe(0);
 });
 
-test('a dead zone uses up no retries', async () => {
+test('an automatic pass without a connection counts no retry', async () => {
   const app = await createOfflineAppWithRequest();
   await advanceTime(app, PASS_INTERVAL_MS);
   expect(selectQueueItems(app.getState())).toMatchObject([{ retry_count: 0 }]);
@@ -73,11 +73,19 @@ test('the retry delay grows with each failure', async () => {
   expect(countPasses(app)).toBe(1);
 });
 
-test('no pass runs in the background, and one runs on return', async () => {
+test('no pass runs in the background', async () => {
+  const app = await createOfflineAppWithRequest();
+  app.services.appLifecycle.setInForeground(false);
+
+  await advanceTime(app, PASS_INTERVAL_MS);
+
+  expect(countPasses(app)).toBe(0);
+});
+
+test('a return to the foreground runs one pass', async () => {
   const app = await createOfflineAppWithRequest();
   app.services.appLifecycle.setInForeground(false);
   await advanceTime(app, PASS_INTERVAL_MS);
-  expect(countPasses(app)).toBe(0);
 
   app.services.appLifecycle.setInForeground(true);
   await app.account.sync.waitUntilIdle();
