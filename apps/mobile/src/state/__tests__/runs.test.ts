@@ -6,6 +6,7 @@ import { createSignedInApp } from '../../../test/signed-in-app';
 import {
   abandonRun,
   completeRun,
+  openNoteDraft,
   reserveResultId,
   saveResult,
   selectLatestProcedures,
@@ -16,6 +17,7 @@ import {
   setTaskInput,
   startRun,
   unlockNode,
+  updateDraft,
 } from '..';
 
 const PUMP_ROUND = buildPumpRound();
@@ -66,6 +68,21 @@ test('completing a run keeps a note on an optional task by skipping the task', a
   const app = await createAppInRun(buildProcedure({ nodes: [{ tasks: [{ required: false }] }] }));
   const resultId = await app.execute(reserveResultId(app.getTask(0)));
   await addNote(app, resultId);
+
+  await app.execute(completeRun(app.runId));
+
+  expect(selectRunResults(app.getState(), app.runId)).toMatchObject([
+    { id: resultId, skipped: true },
+  ]);
+});
+
+test('completing a run keeps the parent of a note draft by skipping its optional task', async () => {
+  const app = await createAppInRun(buildProcedure({ nodes: [{ tasks: [{ required: false }] }] }));
+  const resultId = await app.execute(reserveResultId(app.getTask(0)));
+  const draftId = await app.execute(
+    openNoteDraft({ parent_type: 'task_result', parent_id: resultId }),
+  );
+  await app.execute(updateDraft(draftId, { text: 'Guard is loose' }));
 
   await app.execute(completeRun(app.runId));
 

@@ -8,7 +8,6 @@ import {
 
 import { createFieldError, requireFound } from '../command-result';
 import { isRunOpen, isUnsynced, type TaskResult } from '../records';
-import { selectDrafts } from '../selectors/entries';
 import { getNotes } from '../selectors/indexes';
 import { selectNodeProgress, selectTaskInput } from '../selectors/runs';
 import { createCommand, createInputCommand, type Command } from '../store';
@@ -32,7 +31,6 @@ import {
 import {
   cancelTaskInput,
   changeResultCount,
-  getInputResult,
   hasNotesWithoutResult,
   writeResult,
 } from './write-result';
@@ -49,13 +47,7 @@ export function discardTaskInput({ runId, taskId }: TaskReference): Command {
   return createCommand((transaction) => {
     const input = selectTaskInput(transaction.state, runId, taskId);
     if (!input) return;
-    const hasNoteDraft = selectDrafts(transaction.state, 'note').some(
-      (draft) => draft.fields.parent_id === input.result_id,
-    );
-    const isIdInUse =
-      !getInputResult(transaction, input) &&
-      (hasNoteDraft || hasNotesWithoutResult(transaction, input));
-    if (input.corrected_result_id === null && isIdInUse) {
+    if (input.corrected_result_id === null && hasNotesWithoutResult(transaction, input)) {
       putTaskInput(transaction, { ...input, text: '' });
     } else {
       cancelTaskInput(transaction, input);

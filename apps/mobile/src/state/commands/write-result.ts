@@ -4,10 +4,12 @@ import {
   createSyncFields,
   isRunOpen,
   reviseRecord,
+  type Draft,
   type Run,
   type TaskInput,
   type TaskResult,
 } from '../records';
+import { selectDrafts } from '../selectors/entries';
 import { getNotes } from '../selectors/indexes';
 import type { Transaction } from '../transaction';
 import { getOrCreateTaskInput, removeTaskInput, type TaskContext } from './task-context';
@@ -65,11 +67,16 @@ export function changeResultCount(transaction: Transaction, run: Run, difference
   );
 }
 
-/** Whether notes refer to the result that `input` has not yet created. */
+function getNoteDrafts({ state }: Transaction, parentId: string): Draft<'note'>[] {
+  return selectDrafts(state, 'note').filter((draft) => draft.fields.parent_id === parentId);
+}
+
+/** Whether notes, saved or in draft, refer to the result that `input` has not yet created. */
 export function hasNotesWithoutResult(transaction: Transaction, input: TaskInput): boolean {
   return (
     !getInputResult(transaction, input) &&
-    getNotes(transaction.state.notes, input.result_id).length > 0
+    (getNotes(transaction.state.notes, input.result_id).length > 0 ||
+      getNoteDrafts(transaction, input.result_id).length > 0)
   );
 }
 
@@ -79,5 +86,9 @@ export function cancelTaskInput(transaction: Transaction, input: TaskInput): voi
   if (input.corrected_result_id === null || !hasNotesWithoutResult(transaction, input)) return;
   for (const note of getNotes(transaction.state.notes, input.result_id)) {
     transaction.put('notes', note.id, reviseRecord(note, { parent_id: input.corrected_result_id }));
+  }
+  for (const draft of getNoteDrafts(transaction, input.result_id)) {
+    const fields = { ...draft.fields, parent_id: input.corrected_result_id };
+    transaction.put('drafts', draft.id, { ...draft, fields });
   }
 }
