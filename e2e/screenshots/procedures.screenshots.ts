@@ -1,4 +1,5 @@
 import { test } from '../support';
+import { publishPumpRoundNodes } from '../support/publish';
 import { downloadProcedures, startRun } from '../support/rounds';
 import { captureScreen } from './capture';
 
@@ -42,6 +43,39 @@ test('Procedure detail', async ({ phone }) => {
   await phone.tap('Abandon run');
   await phone.tap(/^Started today/);
   await captureScreen(phone.page, 'run-summary-abandoned');
+});
+
+test('Procedure detail with a newer version', async ({ phone, server }) => {
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await startRun(phone, 'Pump round');
+  await publishPumpRoundNodes(server.database, (nodes) => nodes.slice(0, -1));
+  await phone.tap('Back');
+  await phone.tap('Download latest');
+  await phone.tap(/^Pump round/);
+  await phone.getText('Newer version available').waitFor();
+  await captureScreen(phone.page, 'procedure-newer-version');
+});
+
+test('Scan of a tag that several nodes share', async ({ phone, server }) => {
+  await publishPumpRoundNodes(server.database, (nodes) =>
+    nodes.map((node) => (node.tag_code === 'M-12' ? { ...node, tag_code: 'P-12' } : node)),
+  );
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await startRun(phone, 'Pump round');
+  await phone.tap('Scan any tag');
+  await phone.scanWithCamera('P-12');
+  await phone.getText('Which node?').waitFor();
+  await captureScreen(phone.page, 'scan-shared-tag');
+});
+
+test('Procedures during the first download', async ({ phone }) => {
+  await phone.signIn();
+  // The request stays unanswered, so the download stays in progress.
+  await phone.page.route(/\/procedures(\?|$)/, () => undefined);
+  await phone.tap('Download latest');
+  await captureScreen(phone.page, 'procedures-downloading');
 });
 
 test('Scan', async ({ phone }) => {

@@ -1,0 +1,20 @@
+import type { ProcedureNode } from '@gaugewalk/domain';
+import { getOnlyRow, type Database } from '@gaugewalk/server/database/database';
+import { procedureVersions } from '@gaugewalk/server/database/schema/index';
+import { publishProcedure } from '@gaugewalk/server/features/procedures/publish';
+
+/** Publishes version 4 of the demo site's PR-101, with the nodes that `changeNodes` returns. */
+export async function publishPumpRoundNodes(
+  database: Database,
+  changeNodes: (nodes: ProcedureNode[]) => ProcedureNode[],
+): Promise<void> {
+  const versions = await database.select().from(procedureVersions);
+  const { document, published_by } = getOnlyRow(
+    versions.filter(({ document }) => document.code === 'PR-101' && document.version === 3),
+  );
+  const author = { id: published_by, site_id: document.site_id };
+  const content = { ...document, nodes: changeNodes(document.nodes) };
+  await database.transaction((transaction) =>
+    publishProcedure(transaction, author, content, new Date()),
+  );
+}
