@@ -13,7 +13,7 @@ export interface FakeCamera extends Camera {
   permission: CameraPermission;
   /** What the user answers when the app requests permission. */
   promptAnswer: CameraPermission;
-  fault: 'none' | 'start' | 'capture';
+  fault: 'none' | 'start' | 'capture' | 'timeout';
   /** The size of the photos that it takes. */
   photoSize: ImageSize;
   openedSettingsCount: number;
@@ -38,6 +38,7 @@ export function createFakeCamera(createTemporaryImage: (size: ImageSize) => stri
     useImperativeHandle(ref, () => ({
       async takePhoto() {
         if (camera.fault === 'capture') throw new Error('FakeCamera.fault is "capture".');
+        if (camera.fault === 'timeout') await new Promise(() => undefined);
         return createTemporaryImage(camera.photoSize);
       },
     }));

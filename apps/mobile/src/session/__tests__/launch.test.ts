@@ -32,13 +32,21 @@ async function executeAccountSql({ services, account }: SignedInApp, sql: string
   await database.execAsync(sql);
 }
 
-test('an expired session opens without a network, and asks for sign-in', async () => {
+test('an expired session opens its data without a network', async () => {
   const { services } = await createKilledAppWithLog();
   services.clock.advance(15 * 24 * 60 * 60 * 1000);
 
   const state = (await getSignedInApp(services, await launchSession(services))).getState();
 
   expect(selectLogs(state)).toHaveLength(1);
+});
+
+test('an expired session asks for sign-in', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.clock.advance(15 * 24 * 60 * 60 * 1000);
+
+  const state = (await getSignedInApp(services, await launchSession(services))).getState();
+
   expect(selectIsSessionExpired(state)).toBe(true);
 });
 

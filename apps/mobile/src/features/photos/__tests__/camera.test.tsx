@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderNoteEditor, takePhotos } from '../../../../test/form-actions';
 import { runAndSettle } from '../../../../test/render-app';
+import { CAPTURE_TIMEOUT_MS } from '../use-photo-capture';
 
 test('the torch button turns the torch of the viewfinder on', async () => {
   const app = await renderNoteEditor();
@@ -56,6 +57,17 @@ test('a failed capture is reported', async () => {
   app.services.camera.fault = 'capture';
 
   await app.tap('Shutter');
+
+  expect(screen.getByText('The photo was not taken. Try again.')).toBeOnTheScreen();
+});
+
+test('a capture that times out is reported', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  app.services.camera.fault = 'timeout';
+  await app.tap('Shutter');
+
+  await runAndSettle(() => app.services.clock.advance(CAPTURE_TIMEOUT_MS));
 
   expect(screen.getByText('The photo was not taken. Try again.')).toBeOnTheScreen();
 });
