@@ -8,8 +8,10 @@ import {
   deleteNote,
   deleteResult,
   discardTaskInput,
+  openNoteDraft,
   reserveResultId,
   saveResult,
+  selectDraft,
   selectIsNodeUnlocked,
   selectNotes,
   selectRun,
@@ -90,6 +92,20 @@ test('a note written before the value belongs to the result, also after clearing
   const result = await app.execute(saveResult({ ...app.getTask(0), value: '30' }));
 
   expect(selectNotes(app.getState(), result.id)).toHaveLength(1);
+});
+
+test('discarding a correction moves its note draft to the original result', async () => {
+  const app = await createAppWithSyncedReading();
+  const originalId = await app.execute(reserveResultId(app.getTask(0)));
+  await app.execute(startCorrection(app.getTask(0)));
+  const correctionId = await app.execute(reserveResultId(app.getTask(0)));
+  const draftId = await app.execute(
+    openNoteDraft({ parent_type: 'task_result', parent_id: correctionId }),
+  );
+
+  await app.execute(discardTaskInput(app.getTask(0)));
+
+  expect(selectDraft(app.getState(), 'note', draftId)?.fields.parent_id).toBe(originalId);
 });
 
 test('a required task is not skipped without a reason', async () => {
