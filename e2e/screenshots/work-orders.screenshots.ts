@@ -38,9 +38,14 @@ test('choosing the asset and the priority', async ({ phone }) => {
   await phone.tap('Done');
 
   await phone.tap(/^Priority: /);
-  // react-native-element-dropdown has no prop that labels its modal. The list inside has a label.
+  // react-native-element-dropdown cannot label its modal. A screen reader gets the sheet below.
   const expectedViolations = [expect.stringMatching(/^aria-dialog-name:/)];
   await captureScreen(phone.page, 'request-form-priorities', { expectedViolations });
+  await phone.page.getByRole('radio', { name: 'High' }).click();
+
+  await phone.setDeviceSetting('screenReader', 'on');
+  await phone.tap('Priority: High');
+  await captureRequest(phone, 'form-priorities-screen-reader');
 });
 
 test('a request from a task', async ({ phone }) => {

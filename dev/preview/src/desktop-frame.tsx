@@ -82,6 +82,11 @@ export function DesktopFrame(): ReactNode {
           label="Camera"
           optionLabels={{ none: 'Works', start: 'Fails to start', capture: 'Fails to take photos' }}
         />
+        <DeviceSetting
+          name="screenReader"
+          label="Screen reader"
+          optionLabels={{ off: 'Off', on: 'On' }}
+        />
       </section>
     </main>
   );

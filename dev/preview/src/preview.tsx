@@ -1,11 +1,12 @@
 import '../global.css';
 
 import { createApp } from '@gaugewalk/mobile/src/app';
-import { UiProvider } from '@gaugewalk/ui';
+import { ScreenReaderContext, UiProvider } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { createPreviewServices } from './create-preview-services';
 import { DesktopFrame } from './desktop-frame';
+import { fakeScreenReader } from './fakes/fake-screen-reader';
 
 const MAX_PHONE_WIDTH_PIXELS = 600;
 
@@ -13,7 +14,13 @@ const isPhoneSized = window.innerWidth <= MAX_PHONE_WIDTH_PIXELS;
 const App = createApp(createPreviewServices());
 
 export function Preview(): ReactNode {
-  if (isPhoneSized) return <App />;
+  if (isPhoneSized) {
+    return (
+      <ScreenReaderContext value={fakeScreenReader}>
+        <App />
+      </ScreenReaderContext>
+    );
+  }
   return (
     <UiProvider>
       <DesktopFrame />

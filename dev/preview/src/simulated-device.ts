@@ -8,6 +8,7 @@ export interface SimulatedDevice {
   /** What the user answers when the app requests camera permission. */
   cameraPromptAnswer: Exclude<CameraPermission, 'undetermined'>;
   cameraFault: 'none' | 'start' | 'capture';
+  screenReader: 'off' | 'on';
 }
 
 const DEFAULTS: SimulatedDevice = {
@@ -15,6 +16,7 @@ const DEFAULTS: SimulatedDevice = {
   cameraPermission: 'granted',
   cameraPromptAnswer: 'granted',
   cameraFault: 'none',
+  screenReader: 'off',
 };
 
 export function getDeviceSetting<Name extends keyof SimulatedDevice>(

@@ -10,6 +10,7 @@ export { Banner } from './feedback/banner';
 export { EmptyState } from './feedback/empty-state';
 export { LoadingState } from './feedback/loading-state';
 export { ProgressBar, ProgressRing } from './feedback/progress';
+export { type ScreenReader, ScreenReaderContext } from './feedback/screen-reader';
 export { Spinner } from './feedback/spinner';
 export { useAnnouncement } from './feedback/use-announcement';
 export { Field } from './forms/field';
