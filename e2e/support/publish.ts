@@ -1,5 +1,5 @@
 import type { ProcedureNode } from '@gaugewalk/domain';
-import { getOnlyRow, type Database } from '@gaugewalk/server/database/database';
+import { getOnlyRow, runTransaction, type Database } from '@gaugewalk/server/database/database';
 import { procedureVersions } from '@gaugewalk/server/database/schema/index';
 import { publishProcedure } from '@gaugewalk/server/features/procedures/publish';
 
@@ -14,7 +14,7 @@ export async function publishPumpRoundNodes(
   );
   const author = { id: published_by, site_id: document.site_id };
   const content = { ...document, nodes: changeNodes(document.nodes) };
-  await database.transaction((transaction) =>
+  await runTransaction(database, (transaction) =>
     publishProcedure(transaction, author, content, new Date()),
   );
 }

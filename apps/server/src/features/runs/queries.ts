@@ -35,7 +35,7 @@ export async function storeRun(
   return acknowledgement;
 }
 
-/** An ended run still takes revisions, because a later correction raises its `result_count`. */
+/** A higher revision may change an ended run, but not how or when it ended. */
 function assertEndingUnchanged(stored: RunEnding, upload: RunEnding): void {
   const endedAt = stored.completed_at ?? stored.abandoned_at;
   const isUnchanged =
