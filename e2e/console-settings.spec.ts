@@ -13,6 +13,48 @@ test('after the time zone changes, times show in the new zone', async ({ page, r
   await expect(page.getByRole('cell', { name: '2 Jan 2020 05:00' }).first()).toBeVisible();
 });
 
+test('renaming the site keeps the time zone that someone else has set meanwhile', async ({
+  page,
+  runSql,
+}) => {
+  await page.getByLabel('Site name').fill('North works');
+  await runSql("update sites set time_zone = 'Asia/Tokyo'");
+
+  await page.getByRole('button', { name: 'Save site' }).click();
+
+  await expect(page.getByText('Site saved', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('Site name')).toHaveValue('North works');
+  await expect(page.getByLabel('Time zone')).toHaveValue('Asia/Tokyo');
+});
+
+test('a refresh that brings another time zone keeps the typed site name', async ({
+  page,
+  runSql,
+}) => {
+  await page.getByLabel('Site name').fill('North works');
+  await runSql("update sites set time_zone = 'Asia/Tokyo'");
+
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByLabel('Time zone')).toHaveValue('Asia/Tokyo');
+  await expect(page.getByLabel('Site name')).toHaveValue('North works');
+});
+
+test('saving the site again does not repeat a change that was already saved', async ({
+  page,
+  runSql,
+}) => {
+  await page.getByLabel('Site name').fill('North works');
+  await page.getByRole('button', { name: 'Save site' }).click();
+  await expect(page.getByText('Site saved', { exact: true })).toBeVisible();
+  await runSql("update sites set name = 'South works'");
+
+  await page.getByLabel('Time zone').selectOption('Asia/Tokyo');
+  await page.getByRole('button', { name: 'Save site' }).click();
+
+  await expect(page.getByLabel('Site name')).toHaveValue('South works');
+});
+
 test('changing the password keeps this browser signed in', async ({ page }) => {
   await page.getByLabel('Current password').fill(SUPERVISOR.password);
   await page.getByLabel('New password').fill('another-test-passphrase');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, OPERATOR, SUPERVISOR, test } from './support';
-import { addOperator, clickDialogButton, selectUserAction } from './support/console';
+import { addOperator, clickDialogButton, getField, selectUserAction } from './support/console';
 
 const NEW_PASSWORD = 'another-test-passphrase';
 
@@ -43,6 +43,19 @@ test('a change of role shows in the audit log with before and after', async ({ p
   const row = page.getByRole('row', { name: `Edited user ${OPERATOR.display_name}` });
   await expect(row).toContainText('Role: Operator changed to Supervisor');
   await expectNoSeriousViolations(page);
+});
+
+test('renaming a user keeps the role that someone else has set meanwhile', async ({
+  page,
+  runSql,
+}) => {
+  await selectUserAction(page, OPERATOR.display_name, 'Edit');
+  await runSql(`update users set role = 'supervisor' where email = $1`, [OPERATOR.email]);
+  await getField(page, 'Name').fill('Shift lead');
+
+  await clickDialogButton(page, 'Save');
+
+  await expect(page.getByRole('row', { name: 'Shift lead' })).toContainText('Supervisor');
 });
 
 test('the only supervisor cannot become an operator', async ({ page, browserMonitor }) => {

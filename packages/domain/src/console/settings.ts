@@ -22,7 +22,10 @@ export const siteInputSchema = z.object({
   name: nameSchema.min(1, 'Enter the site’s name.'),
   time_zone: timeZoneSchema,
 });
-export type SiteInput = z.infer<typeof siteInputSchema>;
+
+/** An omitted field keeps its stored value, so a stale form cannot revert it. */
+export const siteUpdateSchema = siteInputSchema.partial();
+export type SiteUpdate = z.infer<typeof siteUpdateSchema>;
 
 export const passwordChangeSchema = z.object({
   current_password: credentialsSchema.shape.password,

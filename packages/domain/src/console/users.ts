@@ -30,6 +30,10 @@ export const userProfileSchema = z.object({
 });
 export type UserProfile = z.infer<typeof userProfileSchema>;
 
+/** An omitted field keeps its stored value, so a stale form cannot revert it. */
+export const userUpdateSchema = userProfileSchema.partial();
+export type UserUpdate = z.infer<typeof userUpdateSchema>;
+
 export const passwordResetSchema = z.object({ password: newPasswordSchema });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 

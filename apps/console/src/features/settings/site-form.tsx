@@ -1,10 +1,11 @@
-import { siteInputSchema, type SiteInput } from '@gaugewalk/domain/console/settings';
+import { siteInputSchema, type SiteUpdate } from '@gaugewalk/domain/console/settings';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { sendRequest } from '../../api/client';
+import { pickDirtyValues } from '../../api/dirty-values';
 import { Banner, ErrorBanner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { SelectField, TextField, type SelectOption } from '../../components/fields';
@@ -20,23 +21,32 @@ function getTimeZoneOptions(currentTimeZone: string): SelectOption[] {
 export function SiteForm(): ReactNode {
   const { site } = useSession();
   const showToast = useToast();
-  const { register, control, handleSubmit, formState } = useForm({
+  const { register, control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(siteInputSchema),
     values: { name: site.name, time_zone: site.time_zone },
+    resetOptions: { keepDirtyValues: true },
   });
+  const { errors, isDirty, dirtyFields } = formState;
   const timeZone = useWatch({ control, name: 'time_zone' });
   const save = useMutation({
-    mutationFn: (input: SiteInput) => sendRequest('PUT', '/site', input),
-    onSuccess: () => showToast('Site saved'),
+    mutationFn: (changes: SiteUpdate) => sendRequest('PUT', '/site', changes),
+    onSuccess: () => {
+      showToast('Site saved');
+      reset(undefined, { keepDirtyValues: false });
+    },
   });
 
   return (
-    <form noValidate onSubmit={handleSubmit((input) => save.mutate(input))} className="space-y-4">
-      <TextField label="Site name" error={formState.errors.name?.message} {...register('name')} />
+    <form
+      noValidate
+      onSubmit={handleSubmit((values) => save.mutate(pickDirtyValues(values, dirtyFields)))}
+      className="space-y-4"
+    >
+      <TextField label="Site name" error={errors.name?.message} {...register('name')} />
       <SelectField
         label="Time zone"
         options={getTimeZoneOptions(site.time_zone)}
-        error={formState.errors.time_zone?.message}
+        error={errors.time_zone?.message}
         {...register('time_zone')}
       />
       {timeZone !== site.time_zone && (
@@ -46,11 +56,7 @@ export function SiteForm(): ReactNode {
         </Banner>
       )}
       <ErrorBanner error={save.error} />
-      <Button
-        type="submit"
-        variant={formState.isDirty ? 'primary' : 'secondary'}
-        isPending={save.isPending}
-      >
+      <Button type="submit" variant={isDirty ? 'primary' : 'secondary'} isPending={save.isPending}>
         Save site
       </Button>
     </form>

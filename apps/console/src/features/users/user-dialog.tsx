@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { sendRequest } from '../../api/client';
+import { pickDirtyValues } from '../../api/dirty-values';
 import { omitFieldError, setFieldError } from '../../api/field-errors';
 import { Banner } from '../../components/banner';
 import { SelectField, TextField } from '../../components/fields';
@@ -42,12 +43,12 @@ export function UserDialog({ user, onClose }: UserDialogProps): ReactNode {
     resolver: zodResolver(user ? userProfileSchema : userInputSchema),
     defaultValues: user ?? { display_name: '', email: '', role: 'operator', password: '' },
   });
-  const { errors, isDirty } = formState;
+  const { errors, isDirty, dirtyFields } = formState;
   const role = useWatch({ control, name: 'role' });
   const save = useMutation({
     mutationFn: (values: UserFormValues) =>
       user
-        ? sendRequest('PUT', `/users/${user.id}`, values)
+        ? sendRequest('PUT', `/users/${user.id}`, pickDirtyValues(values, dirtyFields))
         : sendRequest('POST', '/users', values),
     onSuccess: (_response, values) => {
       showToast(`${values.display_name} ${user ? 'saved' : 'added'}`);

@@ -1,4 +1,4 @@
-import { passwordChangeSchema, siteInputSchema } from '@gaugewalk/domain/console/settings';
+import { passwordChangeSchema, siteUpdateSchema } from '@gaugewalk/domain/console/settings';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { runTransaction } from '../../database/database';
@@ -13,7 +13,7 @@ export const consoleSettingsRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.put(
     '/site',
-    { schema: { body: siteInputSchema } },
+    { schema: { body: siteUpdateSchema } },
     async ({ supervisor, body }, reply) => {
       await runTransaction(database, (transaction) => updateSite(transaction, supervisor, body));
       return reply.status(204).send();

@@ -1,17 +1,18 @@
 import { idSchema, nameSchema, type User } from '@gaugewalk/domain';
 import type { Page } from '@gaugewalk/domain/console/paging';
-import type { UserListItem, UserListQuery, UserProfile } from '@gaugewalk/domain/console/users';
+import type { UserListItem, UserListQuery, UserUpdate } from '@gaugewalk/domain/console/users';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/database';
 import { isUniqueViolation } from '../../database/database-errors';
-import { sites, users } from '../../database/schema';
+import { users } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { writeAuditEntry } from '../audit/queries';
 import { fetchPage } from '../console-base/paging';
 import { matchSearch } from '../console-base/search';
 import { clearLoginAttempts } from '../sessions/credentials';
 import { revokeUserSessions } from '../sessions/queries';
+import { lockSite } from '../sites/queries';
 import { hashPassword } from '../users/passwords';
 import { userColumns } from '../users/queries';
 
@@ -59,9 +60,10 @@ export async function updateUserProfile(
   transaction: Queryable,
   actor: User,
   userId: string,
-  profile: UserProfile,
+  changes: UserUpdate,
 ): Promise<void> {
   const { display_name, email, role } = await lockSiteUser(transaction, actor.site_id, userId);
+  const profile = { display_name, email, role, ...changes };
   try {
     await transaction.update(users).set(profile).where(eq(users.id, userId));
   } catch (error) {
@@ -126,7 +128,7 @@ async function lockSiteUser(
   siteId: string,
   userId: string,
 ): Promise<UserListItem> {
-  await transaction.select().from(sites).where(eq(sites.id, siteId)).for('no key update');
+  await lockSite(transaction, siteId);
   const [user] = await transaction
     .select(listItemColumns)
     .from(users)

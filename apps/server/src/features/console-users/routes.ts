@@ -5,7 +5,7 @@ import {
   userInputSchema,
   userListQuerySchema,
   userPageSchema,
-  userProfileSchema,
+  userUpdateSchema,
 } from '@gaugewalk/domain/console/users';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
@@ -32,7 +32,7 @@ export const consoleUserRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.put(
     '/users/:id',
-    { schema: { params: idParamsSchema, body: userProfileSchema } },
+    { schema: { params: idParamsSchema, body: userUpdateSchema } },
     async ({ supervisor, params, body }, reply) => {
       await runTransaction(database, (transaction) =>
         updateUserProfile(transaction, supervisor, params.id, body),

@@ -25,3 +25,14 @@ export async function createSite(
 export async function getSite(database: Queryable, siteId: string): Promise<SiteSettings> {
   return getOnlyRow(await database.select(siteColumns).from(sites).where(eq(sites.id, siteId)));
 }
+
+/** Serializes changes to the site's settings and users until `transaction` ends. */
+export async function lockSite(transaction: Queryable, siteId: string): Promise<SiteSettings> {
+  return getOnlyRow(
+    await transaction
+      .select(siteColumns)
+      .from(sites)
+      .where(eq(sites.id, siteId))
+      .for('no key update'),
+  );
+}

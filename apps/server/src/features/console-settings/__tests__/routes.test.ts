@@ -26,6 +26,17 @@ describe('PUT /site', () => {
     expect((await client.get('/session')).json().site).toMatchObject(input);
   });
 
+  it.each([{ name: 'North works' }, {}])('keeps the fields that %o omits', async (changes) => {
+    const { client } = await setUpSite();
+    const stored = { name: 'South works', time_zone: 'America/Chicago' };
+    await client.put('/site', stored);
+
+    const response = await client.put('/site', changes);
+
+    expect(response.statusCode).toBe(204);
+    expect((await client.get('/session')).json().site).toMatchObject({ ...stored, ...changes });
+  });
+
   it.each(['Mars/Olympus', '+02:00', ''])('refuses the time zone "%s"', async (time_zone) => {
     const { client } = await setUpSite();
 

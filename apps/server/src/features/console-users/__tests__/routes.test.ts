@@ -73,6 +73,19 @@ describe('editing a user', () => {
     expect((await createConsoleClient(testServer, operator).get('/users')).statusCode).toBe(200);
   });
 
+  it.each([{ display_name: 'Renamed' }, {}])('keeps the fields that %o omits', async (changes) => {
+    const { client, operator } = await setUpSite();
+    const { id, email, display_name } = operator;
+    await client.put(`/users/${id}`, { email, display_name, role: 'supervisor' });
+
+    const response = await client.put(`/users/${id}`, changes);
+
+    expect(response.statusCode).toBe(204);
+    expect((await client.get('/users')).json().items).toContainEqual(
+      expect.objectContaining({ id, email, display_name, role: 'supervisor', ...changes }),
+    );
+  });
+
   it('refuses another user’s email', async () => {
     const { client, operator, supervisor } = await setUpSite();
 
