@@ -2,6 +2,7 @@ import type { Procedure } from '@gaugewalk/domain';
 
 import {
   addDraftPhoto,
+  deleteLog,
   openEditDraft,
   openLogDraft,
   openNoteDraft,
@@ -119,4 +120,11 @@ export async function editRecord<Type extends DraftType>(
   await app.execute(openEditDraft({ type, id }));
   await app.execute(updateDraft(id, fields));
   await app.execute(saveDraft(id));
+}
+
+/** Leaves the deletion of a log in the queue. The server rejects it, so no pass can send it. */
+export async function addWaitingDeletion(app: SignedInApp): Promise<void> {
+  app.services.server.intercept = ({ method }) =>
+    method === 'deleteRecord' ? 'server_error' : undefined;
+  await app.execute(deleteLog(await addLog(app)));
 }

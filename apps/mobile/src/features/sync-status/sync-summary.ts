@@ -5,6 +5,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   isUnsynced,
   type RootState,
+  selectDeletionCount,
   selectFailedCount,
   selectIsConnected,
   selectIsSessionExpired,
@@ -12,16 +13,13 @@ import {
   selectSyncProgress,
   selectSyncTimes,
   selectUnsyncedCount,
+  selectWaitingCount,
 } from '../../state';
 
 interface SyncSummary {
   label: string;
   icon: IconName;
   tone: Tone;
-}
-
-export function selectDeletionCount(state: RootState): number {
-  return Object.keys(state.deletions).length;
 }
 
 /** The heading of the Sync screen. */
@@ -48,19 +46,19 @@ export const selectIndicatorSummary = createSelector(
     selectIsSessionExpired,
     selectFailedCount,
     (state: RootState) => selectSyncProgress(state) !== null,
-    selectUnsyncedCount,
+    selectWaitingCount,
     selectIsConnected,
     (state: RootState) => selectSyncTimes(state).last_sync_at !== null,
   ],
-  (isExpired, failedCount, isSyncing, unsyncedCount, isConnected, hasSynced): SyncSummary => {
+  (isExpired, failedCount, isSyncing, waitingCount, isConnected, hasSynced): SyncSummary => {
     if (isExpired) return { label: 'Sign in', icon: 'account-clock-outline', tone: 'warning' };
     if (failedCount > 0) {
       return { label: `${failedCount} failed`, icon: 'alert-circle-outline', tone: 'danger' };
     }
     if (isSyncing) return { label: 'Syncing', icon: 'sync', tone: 'primary' };
-    if (unsyncedCount > 0) {
+    if (waitingCount > 0) {
       const icon = isConnected ? 'cloud-upload-outline' : 'cloud-off-outline';
-      return { label: `${unsyncedCount} queued`, icon, tone: 'warning' };
+      return { label: `${waitingCount} queued`, icon, tone: 'warning' };
     }
     if (!isConnected) return { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
     if (!hasSynced) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };

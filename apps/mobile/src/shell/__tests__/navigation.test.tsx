@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { queueLog } from '../../../test/queue-log';
 import { renderApp, renderSignedInApp, runAndSettle } from '../../../test/render-app';
+import { addWaitingDeletion } from '../../../test/scenarios';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,6 +23,12 @@ test('signing out opens Sign-in', async () => {
 
 test('with an unsent item, the Sync tab shows the count', async () => {
   await renderSignedInApp({ seed: queueLog });
+
+  expect(screen.getByLabelText('Sync, 1 not sent')).toBeOnTheScreen();
+});
+
+test('with only a deletion waiting, the Sync tab shows its count', async () => {
+  await renderSignedInApp({ seed: addWaitingDeletion });
 
   expect(screen.getByLabelText('Sync, 1 not sent')).toBeOnTheScreen();
 });

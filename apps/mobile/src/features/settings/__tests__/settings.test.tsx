@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPumpRound, PASSWORD } from '../../../../test/builders';
 import { type RenderedApp, renderSignedInApp, runAndSettle } from '../../../../test/render-app';
-import { addLog } from '../../../../test/scenarios';
+import { addLog, addWaitingDeletion } from '../../../../test/scenarios';
 import { sendScannerInput } from '../../../../test/send-scanner-input';
 import { selectUnsyncedCount, startRun } from '../../../state';
 
@@ -85,6 +85,14 @@ describe('Sign out', () => {
     await app.tap(/Sign out/);
 
     expect(screen.getByText('2 items have not been sent')).toBeOnTheScreen();
+  });
+
+  test('it warns about a deletion that has not been sent', async () => {
+    const app = await renderSignedInApp({ url: '/settings', seed: addWaitingDeletion });
+
+    await app.tap(/Sign out/);
+
+    expect(screen.getByText('1 deletion has not been sent')).toBeOnTheScreen();
   });
 
   test('it warns about an unfinished run, even after the run has synced', async () => {

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useAccount, useAppSelector, useCommand, useSessionController } from '../../../shell';
 import {
   type RootState,
+  selectDeletionCount,
   selectOpenRunsByProcedureId,
   selectQuarantinedCount,
   selectUnsyncedCount,
 } from '../../../state';
-import { selectDeletionCount } from '../../sync-status/sync-summary';
 import { useSyncPass } from '../../sync-status/use-sync-pass';
 
 /** Lists the work that signing out deletes and that a sync cannot save. */
@@ -60,6 +60,13 @@ export function SignOutDialog({ onCancel }: { onCancel(): void }): ReactNode {
           tone="danger"
           title={`${formatCount(unsyncedCount, 'item has', 'items have')} not been sent`}
           message="Signing out now deletes unsent work for good."
+        />
+      )}
+      {unsyncedCount === 0 && deletionCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(deletionCount, 'deletion has', 'deletions have')} not been sent`}
+          message="If you sign out now, what you deleted may stay on the server."
         />
       )}
       {localOnlyWork !== '' && (

@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { failUploads } from '../../../../test/fail-uploads';
 import { renderSignedInApp } from '../../../../test/render-app';
-import { addLog } from '../../../../test/scenarios';
+import { addLog, addWaitingDeletion } from '../../../../test/scenarios';
 import type { SignedInApp } from '../../../../test/signed-in-app';
 
 const CASES: [condition: string, label: string, prepare: (app: SignedInApp) => unknown][] = [
   ['an empty queue', 'Synced', () => undefined],
   ['a queued log', '1 queued', addLog],
+  ['a waiting deletion', '1 queued', addWaitingDeletion],
   ['no signal', 'Offline', (app) => app.services.setOnline(false)],
   ['a failed log', '1 failed', async (app) => failUploads(app, [await addLog(app)])],
   ['an expired session', 'Sign in', (app) => app.services.server.expireSessions()],

@@ -3,9 +3,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useFocusedSelector } from '../../../shell';
-import { RECORD_TYPES, selectFailedItems, selectQueueByType } from '../../../state';
+import {
+  RECORD_TYPES,
+  selectDeletionCount,
+  selectFailedItems,
+  selectQueueByType,
+} from '../../../state';
 import { RECORD_TYPE_LABELS } from '../queue-labels';
-import { selectDeletionCount } from '../sync-summary';
 import { FailedItemCard } from './failed-item-card';
 
 const MAX_FAILED_CARD_COUNT = 3;
