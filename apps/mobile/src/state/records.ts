@@ -80,6 +80,8 @@ export type Draft<Type extends DraftType = DraftType> = {
     type: Key;
     fields: DraftFieldsByType[Key];
     photos: DraftPhoto[];
+    /** The ids of the photos that have been copied into this draft. */
+    copied_photo_ids?: string[];
     /** True once the operator has changed a field or a photo. */
     is_dirty: boolean;
     updated_at: string;

@@ -34,11 +34,15 @@ async function attachPhotos(
   getState: () => RootState,
   draftId: string,
   photos: DraftPhoto[],
+  sourcePhotoIds: readonly string[] = [],
 ): Promise<void> {
   try {
     await context.transact((transaction) => {
       const draft = requireDraftWithCapacity(transaction.state, draftId, photos.length);
-      changeDraft(transaction, draft, { photos: [...draft.photos, ...photos] });
+      changeDraft(transaction, draft, {
+        photos: [...draft.photos, ...photos],
+        copied_photo_ids: [...(draft.copied_photo_ids ?? []), ...sourcePhotoIds],
+      });
     });
   } catch (error) {
     const photoIds = photos.map((photo) => photo.id);
@@ -85,7 +89,7 @@ export function copyPhotosToDraft(draftId: string, photoIds: readonly string[]):
         await photoDirectory.copy(sourceFileName, getPhotoFileName(id));
         copies.push({ id, width, height });
       }
-      await attachPhotos(context, getState, draftId, copies);
+      await attachPhotos(context, getState, draftId, copies, photoIds);
     });
 }
 

@@ -105,7 +105,7 @@ export function openEditDraft({ type, id }: { type: DraftType; id: string }): Co
 export function changeDraft(
   transaction: Transaction,
   draft: Draft,
-  changes: { fields?: object; photos?: DraftPhoto[] },
+  changes: { fields?: object } & Partial<Pick<Draft, 'photos' | 'copied_photo_ids'>>,
 ): void {
   const changedDraft = { ...draft, ...changes, is_dirty: true, updated_at: transaction.now };
   transaction.put('drafts', draft.id, changedDraft as Draft);

@@ -156,6 +156,38 @@ test('accepting the offer copies the text and photos of the note', async () => {
   expect(screen.queryByRole('button', { name: /^Use your/ })).toBeNull();
 });
 
+describe('a draft that has the photos of a note without text', () => {
+  async function renderTaskWithDraft(): Promise<RenderedApp> {
+    const app = await renderNoteEditor('62');
+    await takePhotos(app, 2);
+    await app.tap('Save note');
+    await app.tap('Request');
+    await app.tap('Use your 2 photos');
+    await app.tap('Close');
+    return app;
+  }
+
+  test('when it is reopened, those photos are not offered again', async () => {
+    const app = await renderTaskWithDraft();
+
+    await app.tap('Request');
+
+    expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Use your/ })).toBeNull();
+  });
+
+  test('when it is reopened after another note, only the new photo is offered', async () => {
+    const app = await renderTaskWithDraft();
+    await app.tap('Add note');
+    await takePhotos(app, 1);
+    await app.tap('Save note');
+
+    await app.tap('Request');
+
+    expect(screen.getByRole('button', { name: 'Use your 1 photo' })).toBeOnTheScreen();
+  });
+});
+
 test('back on the task, an unsent urgent request says to call the control room', async () => {
   const app = await renderSavedReading();
   await runAndSettle(() => app.services.setOnline(false));

@@ -27,11 +27,13 @@ export function NoteReuseOffer({
 
   const { description } = draft.fields;
   const noteText = notes.flatMap(({ text }) => text || []).join('\n');
-  const hasNoteText = noteText !== '' && description.includes(noteText);
   const photoIds = notes
     .flatMap((note) => note.photo_ids)
+    .filter((photoId) => !draft.copied_photo_ids?.includes(photoId))
     .slice(0, MAX_PHOTOS_PER_PARENT - draft.photos.length);
-  const extendedDescription = noteText === '' ? null : appendText(description, noteText);
+  const extendedDescription = description.includes(noteText)
+    ? null
+    : appendText(description, noteText);
   const canAppendText = extendedDescription !== null;
 
   function reuseNotes(): void {
@@ -44,8 +46,7 @@ export function NoteReuseOffer({
 
   if (error)
     return <Banner tone="danger" title="The photos weren’t added" message={error.message} />;
-  if (isAccepted || (!isRunning && hasNoteText)) return null;
-  if (!canAppendText && photoIds.length === 0) return null;
+  if (isAccepted || (!canAppendText && photoIds.length === 0)) return null;
 
   const parts = [
     canAppendText && (notes.length === 1 ? 'note' : 'notes'),
