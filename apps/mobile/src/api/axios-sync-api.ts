@@ -77,7 +77,11 @@ export function createAxiosSyncApi(
     if (status !== 204) throw new SyncApiError('malformed_response', { status });
   }
 
-  function put<Body>(schema: z.ZodType<Body>, url: string, data: unknown): Promise<Body> {
+  function putWithDeviceTime<Body>(
+    schema: z.ZodType<Body>,
+    url: string,
+    data: unknown,
+  ): Promise<Body> {
     const headers = { ...authorization, 'X-Device-Time': clock.now().toISOString() };
     return requestJson(schema, { method: 'PUT', url, data, headers });
   }
@@ -88,7 +92,7 @@ export function createAxiosSyncApi(
     id: string,
     data: unknown,
   ): Promise<Body> {
-    const acknowledgement = await put(schema, `${RECORD_PATHS[type]}/${id}`, data);
+    const acknowledgement = await putWithDeviceTime(schema, `${RECORD_PATHS[type]}/${id}`, data);
     if (acknowledgement.id !== id) throw new SyncApiError('malformed_response');
     return acknowledgement;
   }
@@ -115,7 +119,8 @@ export function createAxiosSyncApi(
     },
     putNote: (id, note) => putRecord(acknowledgementSchema, 'note', id, note),
     putResult: (id, result) => putRecord(acknowledgementSchema, 'result', id, result),
-    putResults: (items) => put(batchAcknowledgementSchema, RECORD_PATHS.result, { items }),
+    putResults: (items) =>
+      putWithDeviceTime(batchAcknowledgementSchema, RECORD_PATHS.result, { items }),
     putLog: (id, log) => putRecord(acknowledgementSchema, 'log', id, log),
     putWorkOrder: (id, workOrder) =>
       putRecord(workOrderAcknowledgementSchema, 'work_order', id, workOrder),

@@ -46,7 +46,7 @@ const DELETE_COMMANDS = {
 };
 
 /** Resolves to undefined when the command is refused, as it may be under faults. */
-async function attempt<Value>(
+async function attemptCommand<Value>(
   { app }: Simulation,
   command: Command<Value>,
 ): Promise<{ value: Value } | undefined> {
@@ -68,10 +68,10 @@ function pickUnsyncedId(
 
 async function recordReadings(simulation: Simulation): Promise<void> {
   const { random, savedTexts } = simulation;
-  const runId = (await attempt(simulation, startRun(PROCEDURE.id)))?.value;
+  const runId = (await attemptCommand(simulation, startRun(PROCEDURE.id)))?.value;
   const [node] = PROCEDURE.nodes;
   if (!runId || !node) return;
-  await attempt(
+  await attemptCommand(
     simulation,
     unlockNode({ runId, nodeId: node.id, code: node.tag_code, method: 'camera' }),
   );
@@ -79,7 +79,7 @@ async function recordReadings(simulation: Simulation): Promise<void> {
   const probability = random.isTrue(0.15) ? 1 : 0.15;
   for (const task of node.tasks.filter(() => random.isTrue(probability))) {
     const value = createText(simulation);
-    const saved = await attempt(simulation, saveResult({ runId, taskId: task.id, value }));
+    const saved = await attemptCommand(simulation, saveResult({ runId, taskId: task.id, value }));
     if (saved) savedTexts.set(saved.value.id, value);
   }
 }
@@ -90,7 +90,7 @@ async function correctReading(simulation: Simulation): Promise<void> {
   if (!result) return;
   const value = createText(simulation);
   const reference = { runId: result.run_id, taskId: result.task_id };
-  const saved = await attempt(
+  const saved = await attemptCommand(
     simulation,
     correctResult({ ...reference, value, reason: 'Misread' }),
   );
@@ -104,7 +104,7 @@ async function correctReading(simulation: Simulation): Promise<void> {
 
 async function endRun(simulation: Simulation): Promise<void> {
   const run = simulation.random.pick(Object.values(simulation.app.getState().runs));
-  if (run) await attempt(simulation, abandonRun({ runId: run.id, reason: 'Called away' }));
+  if (run) await attemptCommand(simulation, abandonRun({ runId: run.id, reason: 'Called away' }));
 }
 
 async function createEntry(simulation: Simulation): Promise<void> {
@@ -115,14 +115,14 @@ async function createEntry(simulation: Simulation): Promise<void> {
     openWorkOrderDraft({ asset_id: buildAsset().id }),
     resultId ? openNoteDraft({ parent_type: 'task_result', parent_id: resultId }) : undefined,
   ]);
-  const id = command && (await attempt(simulation, command))?.value;
+  const id = command && (await attemptCommand(simulation, command))?.value;
   if (id) await editDraft(simulation, id);
 }
 
 async function editEntry(simulation: Simulation): Promise<void> {
   const type = simulation.random.pick(['note', 'log', 'work_order'] as const) ?? 'log';
   const id = pickUnsyncedId(simulation, type);
-  if (id && (await attempt(simulation, openEditDraft({ type, id }))))
+  if (id && (await attemptCommand(simulation, openEditDraft({ type, id }))))
     await editDraft(simulation, id);
 }
 
@@ -136,20 +136,25 @@ async function editDraft(simulation: Simulation, id: string): Promise<void> {
   const { app, random, savedTexts } = simulation;
   const draft = app.getState().drafts[id];
   const text = createText(simulation);
-  await attempt(
+  await attemptCommand(
     simulation,
     updateDraft(id, draft?.type === 'work_order' ? { title: text } : { text }),
   );
 
   const photoId = random.pick(draft?.photos ?? [])?.id;
-  if (photoId && random.isTrue(0.5)) await attempt(simulation, removeDraftPhoto(id, photoId));
+  if (photoId && random.isTrue(0.5))
+    await attemptCommand(simulation, removeDraftPhoto(id, photoId));
   if (random.isTrue(0.4)) {
-    await attempt(simulation, addDraftPhoto(id, app.services.photoFiles.createTemporaryImage()));
+    await attemptCommand(
+      simulation,
+      addDraftPhoto(id, app.services.photoFiles.createTemporaryImage()),
+    );
   }
 
   const roll = random.getFraction();
-  if (roll < 0.1) await attempt(simulation, discardDraft(id));
-  else if (roll < 0.8 && (await attempt(simulation, saveDraft(id)))) savedTexts.set(id, text);
+  if (roll < 0.1) await attemptCommand(simulation, discardDraft(id));
+  else if (roll < 0.8 && (await attemptCommand(simulation, saveDraft(id))))
+    savedTexts.set(id, text);
 }
 
 async function deleteEntry(simulation: Simulation): Promise<void> {
@@ -159,7 +164,7 @@ async function deleteEntry(simulation: Simulation): Promise<void> {
   if (!id) return;
 
   const noteIds = selectNotes(app.getState(), id).map((note) => note.id);
-  if (await attempt(simulation, DELETE_COMMANDS[type](id))) {
+  if (await attemptCommand(simulation, DELETE_COMMANDS[type](id))) {
     for (const deletedId of [id, ...noteIds]) savedTexts.delete(deletedId);
   }
 }

@@ -20,7 +20,7 @@ const OPEN_RUN = {
 };
 
 /** The period is 06:00 to 18:00. */
-function build(sources: Partial<Parameters<typeof buildHandover>[0]>) {
+function buildShiftHandover(sources: Partial<Parameters<typeof buildHandover>[0]>) {
   return buildHandover({
     site: UTC_SITE,
     now: new Date('2027-01-11T18:00Z'),
@@ -42,7 +42,7 @@ describe('buildHandover', () => {
         version: 2,
         nodes: [buildNode([buildTask({ max: 40 })])],
       });
-      const handover = build({
+      const handover = buildShiftHandover({
         procedures: [newerVersion, buildProcedure()],
         historyItems: [result],
       });
@@ -52,15 +52,17 @@ describe('buildHandover', () => {
     it.each([{ recorded_at: BEFORE_PERIOD }, { not_applicable: true }, { out_of_limit: false }])(
       'excludes a result with %j',
       (overrides) => {
-        expect(build({ historyItems: [{ ...result, ...overrides }] }).outOfLimitReadings).toEqual(
-          [],
-        );
+        expect(
+          buildShiftHandover({ historyItems: [{ ...result, ...overrides }] }).outOfLimitReadings,
+        ).toEqual([]);
       },
     );
 
     it('excludes a reading that was corrected', () => {
       const correction = buildResult({ id: 'correction', corrected_result_id: result.id });
-      expect(build({ historyItems: [result, correction] }).outOfLimitReadings).toEqual([]);
+      expect(buildShiftHandover({ historyItems: [result, correction] }).outOfLimitReadings).toEqual(
+        [],
+      );
     });
   });
 
@@ -69,7 +71,7 @@ describe('buildHandover', () => {
 
     it('lists the skipped tasks of a node as one entry with the reason', () => {
       const tasks = [buildTask({ id: 'first' }), buildTask({ id: 'second' })];
-      const handover = build({
+      const handover = buildShiftHandover({
         procedures: [buildProcedure({ nodes: [buildNode(tasks)] })],
         historyItems: tasks.map(({ id }) => buildResult({ id, task_id: id, skipped: true, notes })),
       });
@@ -81,7 +83,8 @@ describe('buildHandover', () => {
     it('excludes a node in which only an optional task was passed', () => {
       const procedures = [buildProcedure({ nodes: [buildNode([buildTask({ required: false })])] })];
       expect(
-        build({ procedures, historyItems: [buildResult({ skipped: true })] }).skippedNodes,
+        buildShiftHandover({ procedures, historyItems: [buildResult({ skipped: true })] })
+          .skippedNodes,
       ).toEqual([]);
     });
   });
@@ -92,14 +95,17 @@ describe('buildHandover', () => {
     [{ abandoned_at: BEFORE_PERIOD }, 0],
     [{ completed_at: IN_PERIOD }, 0],
   ])('for a run with %j lists %d unfinished', (overrides, expectedCount) => {
-    expect(build({ runs: [{ ...OPEN_RUN, ...overrides }] }).unfinishedRuns).toHaveLength(
-      expectedCount,
-    );
+    expect(
+      buildShiftHandover({ runs: [{ ...OPEN_RUN, ...overrides }] }).unfinishedRuns,
+    ).toHaveLength(expectedCount);
   });
 
   it('lists the rounds whose window closed in the period without a run', () => {
     const procedures = [buildScheduledProcedure({ times: ['01:00', '05:00', '08:00', '17:00'] })];
-    const handover = build({ procedures, runs: [{ ...OPEN_RUN, completed_at: IN_PERIOD }] });
+    const handover = buildShiftHandover({
+      procedures,
+      runs: [{ ...OPEN_RUN, completed_at: IN_PERIOD }],
+    });
     expect(handover.missedRounds).toMatchObject([{ dueAt: new Date('2027-01-11T05:00Z') }]);
   });
 
@@ -110,7 +116,7 @@ describe('buildHandover', () => {
       review_status: 'accepted',
       created_at: BEFORE_PERIOD,
     } as const;
-    const handover = build({
+    const handover = buildShiftHandover({
       workOrders: [
         high,
         urgent,
@@ -135,12 +141,14 @@ describe('buildHandover', () => {
       [{ category: 'observation' }, 0],
       [{ created_at: BEFORE_PERIOD }, 0],
     ] as const)('for a log with %j lists %d', (overrides, expectedCount) => {
-      expect(build({ logs: [{ ...log, ...overrides }] }).logs).toHaveLength(expectedCount);
+      expect(buildShiftHandover({ logs: [{ ...log, ...overrides }] }).logs).toHaveLength(
+        expectedCount,
+      );
     });
 
     it('lists a correction instead of its original', () => {
       const correction = { ...log, id: 'correction', corrected_log_id: log.id };
-      expect(build({ logs: [log, correction] }).logs).toEqual([correction]);
+      expect(buildShiftHandover({ logs: [log, correction] }).logs).toEqual([correction]);
     });
   });
 });
