@@ -1,7 +1,12 @@
-import { credentialsSchema, type Session } from '@gaugewalk/domain';
+import { type Credentials, credentialsSchema, type Session } from '@gaugewalk/domain';
 
 import { SyncApiError } from '../api/sync-api';
-import { CommandError, createFieldError, parseFields } from '../state/command-result';
+import {
+  CommandError,
+  createFieldError,
+  parseFields,
+  toCommandResult,
+} from '../state/command-result';
 import { parseServerAddress } from './server-address';
 import type { CoreServices, SignInForm } from './session-state';
 import type { StoredToken } from './token-storage';
@@ -12,14 +17,32 @@ interface Authentication {
   session: Session;
 }
 
+/** Throws one error that has the message of every invalid field. */
+async function parseSignInForm(
+  { serverAddressPolicy }: CoreServices,
+  form: SignInForm,
+): Promise<{ serverUrl: string; credentials: Credentials }> {
+  const credentials = await toCommandResult(async () => parseFields(credentialsSchema, form));
+  const address = await toCommandResult(async () =>
+    parseServerAddress(form.serverAddress, serverAddressPolicy),
+  );
+
+  if (!address.isOk) {
+    const { code, message, fieldErrors } = address.error;
+    const credentialErrors = credentials.isOk ? {} : credentials.error.fieldErrors;
+    throw new CommandError(code, message, { ...fieldErrors, ...credentialErrors });
+  }
+  if (!credentials.isOk) throw credentials.error;
+  return { serverUrl: address.value, credentials: credentials.value };
+}
+
 /** The password is sent only after `/health` has shown that the address is a Gaugewalk server. */
 export async function authenticate(
   services: CoreServices,
   form: SignInForm,
   isFirstSignIn: boolean,
 ): Promise<Authentication> {
-  const serverUrl = parseServerAddress(form.serverAddress, services.serverAddressPolicy);
-  const credentials = parseFields(credentialsSchema, form);
+  const { serverUrl, credentials } = await parseSignInForm(services, form);
   const api = services.createSyncApi({ serverUrl, token: null });
 
   const { server_id: serverId } = await api.getHealth().catch((error: SyncApiError) => {

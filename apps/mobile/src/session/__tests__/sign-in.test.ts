@@ -40,6 +40,14 @@ test('empty fields are named', async () => {
   });
 });
 
+test('a blank form has an error for the address, the email and the password', async () => {
+  const blankForm = { serverAddress: '', email: '', password: '' };
+
+  const { error } = await signIn(createFakeServices(), blankForm);
+
+  expect(Object.keys(error?.fieldErrors ?? {})).toEqual(['serverAddress', 'email', 'password']);
+});
+
 test('a wrong password is reported', async () => {
   expect((await signIn(createFakeServices(), { password: 'wrong' })).error?.code).toBe(
     'wrong_credentials',
