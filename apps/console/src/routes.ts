@@ -2,7 +2,7 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 
 import { LaunchScreen } from './components/launch-screen';
 import { ConsoleLayout } from './layout/console-layout';
-import { CrashPage } from './layout/crash-page';
+import { CrashPage, LayoutCrashPage } from './layout/crash-page';
 import { NotFoundPage } from './layout/not-found-page';
 
 const pageRoutes: RouteObject[] = [
@@ -114,7 +114,7 @@ export const router = createBrowserRouter(
   [
     {
       Component: ConsoleLayout,
-      ErrorBoundary: CrashPage,
+      ErrorBoundary: LayoutCrashPage,
       HydrateFallback: LaunchScreen,
       children: [{ ErrorBoundary: CrashPage, children: pageRoutes }],
     },

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 
 import { TextField } from './fields';
@@ -19,7 +20,10 @@ function DateFilter({ label, value, onChange }: DateFilterProps): ReactNode {
       type="date"
       min="2000-01-01"
       max="2999-12-31"
-      className="ml-1 flex-row! items-center gap-2 whitespace-nowrap"
+      className={clsx(
+        'ml-1 flex-row! items-center gap-2 whitespace-nowrap',
+        value === '' && '[&>input]:text-muted-foreground',
+      )}
       value={typedValue ?? value}
       onBlur={() => setTypedValue(null)}
       onChange={({ target }) => {

@@ -1,10 +1,10 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
 import type { PagedListState } from '../api/use-paged-list';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { Card } from './card';
+import { StaleDataBanner } from './stale-data-banner';
 import { ErrorState, LoadingState } from './states';
 import { Table, type TableProps } from './table';
 
@@ -28,15 +28,13 @@ export function PagedList<Item>({ list, empty, children }: PagedListProps<Item>)
 
   return (
     <div aria-busy={query.isPlaceholderData} className="transition-opacity aria-busy:opacity-70">
+      <div className="p-3 empty:hidden">
+        <StaleDataBanner query={query} />
+      </div>
       {children(items)}
-      <div
-        className={clsx(
-          'border-muted flex-col items-center gap-3 border-t p-3 print:hidden',
-          query.hasNextPage || query.isError ? 'flex' : 'hidden',
-        )}
-      >
-        <ErrorBanner error={query.error} />
-        {query.hasNextPage && (
+      {query.hasNextPage && (
+        <div className="border-muted flex flex-col items-center gap-3 border-t p-3 print:hidden">
+          {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
           <Button
             variant="ghost"
             isPending={query.isFetchingNextPage}
@@ -44,8 +42,8 @@ export function PagedList<Item>({ list, empty, children }: PagedListProps<Item>)
           >
             Show more
           </Button>
-        )}
-      </div>
+        </div>
+      )}
     </div>
   );
 }

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Card } from './card';
 import { Page, type PageProps } from './page';
-import { QueryState } from './states';
+import { CardQueryState } from './query-state';
 
 interface RecordPageProps<Data> extends Pick<PageProps, 'title' | 'parent'> {
   query: UseQueryResult<Data>;
@@ -20,9 +19,7 @@ export function RecordPage<Data>({
   if (query.data !== undefined) return children(query.data);
   return (
     <Page {...pageProps}>
-      <Card>
-        <QueryState query={query}>{children}</QueryState>
-      </Card>
+      <CardQueryState query={query}>{children}</CardQueryState>
     </Page>
   );
 }

@@ -27,7 +27,7 @@ export function SegmentedControl<Value extends string>({
         <RadioGroup.Item
           key={option.value}
           value={option.value}
-          className="text-muted-foreground hover:text-foreground aria-checked:bg-card aria-checked:text-foreground h-8 rounded-[0.5625rem] px-4 font-semibold whitespace-nowrap transition-colors"
+          className="text-muted-foreground hover:text-foreground aria-checked:bg-card dark:aria-checked:bg-muted-foreground/25 aria-checked:text-foreground h-8 rounded-[0.5625rem] px-4 font-semibold whitespace-nowrap transition-colors"
         >
           {option.label}
         </RadioGroup.Item>

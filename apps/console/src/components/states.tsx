@@ -1,5 +1,4 @@
 import { mdiAlertCircleOutline, mdiMapMarkerQuestionOutline } from '@mdi/js';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ApiError, getErrorMessage } from '../api/client';
@@ -63,16 +62,4 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       )}
     </div>
   );
-}
-
-interface QueryStateProps<Data> {
-  query: UseQueryResult<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-/** Renders the data of `query`, or its loading or error state. A failed refetch keeps the data. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-  return <LoadingState />;
 }

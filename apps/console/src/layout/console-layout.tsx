@@ -25,7 +25,7 @@ export function ConsoleLayout(): ReactNode {
         <main id="content" className="min-w-0 flex-1 p-4 lg:px-7 lg:py-6 print:p-0">
           <div className="mx-auto flex max-w-360 flex-col gap-4">
             {!isOnline && (
-              <Banner tone="warning" icon={mdiCloudOffOutline}>
+              <Banner tone="neutral" icon={mdiCloudOffOutline}>
                 You are offline. This page updates when the connection returns.
               </Banner>
             )}

@@ -3,10 +3,31 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../components/button';
 import { Card } from '../components/card';
+import { Page } from '../components/page';
+import { StandalonePage } from '../components/standalone-page';
 import { EmptyState } from '../components/states';
+
+const TITLE = 'Something went wrong';
 
 /** Shown when a page throws, or when its code cannot be fetched after an upgrade or offline. */
 export function CrashPage(): ReactNode {
+  return (
+    <Page title={TITLE}>
+      <CrashCard />
+    </Page>
+  );
+}
+
+/** Shown when the layout itself throws. */
+export function LayoutCrashPage(): ReactNode {
+  return (
+    <StandalonePage title={TITLE}>
+      <CrashCard />
+    </StandalonePage>
+  );
+}
+
+function CrashCard(): ReactNode {
   return (
     <Card>
       <div role="alert">

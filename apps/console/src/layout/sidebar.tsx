@@ -30,7 +30,9 @@ export function Sidebar(): ReactNode {
         <Logo className="size-9" />
         <div className="min-w-0 max-lg:sr-only">
           <p className="font-display text-base/5 font-semibold">Gaugewalk</p>
-          <p className="text-muted-foreground truncate text-sm">{site.name}</p>
+          <p title={site.name} className="text-muted-foreground truncate text-sm">
+            {site.name}
+          </p>
         </div>
       </div>
       <nav aria-label="Main" className="divide-muted flex-1 divide-y">
@@ -42,10 +44,12 @@ export function Sidebar(): ReactNode {
           </ul>
         ))}
       </nav>
-      <div className="flex items-center justify-center gap-1 lg:pl-3">
+      <div className="flex items-center justify-center lg:pl-3">
         <div className="min-w-0 flex-1 max-lg:sr-only">
           <p className="truncate font-semibold">{user.display_name}</p>
-          <p className="text-muted-foreground truncate text-sm">{user.email}</p>
+          <p title={user.email} className="text-muted-foreground truncate text-[0.8125rem]">
+            {user.email}
+          </p>
         </div>
         <IconButton icon={mdiLogout} label="Sign out" onClick={() => signOut.mutate()} />
       </div>

@@ -5,8 +5,10 @@ import type { ReactNode } from 'react';
 
 import { requestJson } from '../api/client';
 import { queryClient, SESSION_QUERY_KEY, type SessionState } from '../api/query-client';
+import { Card } from '../components/card';
 import { LaunchScreen } from '../components/launch-screen';
-import { QueryState } from '../components/states';
+import { StandalonePage } from '../components/standalone-page';
+import { ErrorState } from '../components/states';
 import { SessionContext } from './session-context';
 import { SignInPage } from './sign-in-page';
 
@@ -25,20 +27,23 @@ async function fetchSessionState(): Promise<SessionState> {
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const sessionQuery = useQuery({ queryKey: SESSION_QUERY_KEY, queryFn: fetchSessionState });
   if (sessionQuery.isPending) return <LaunchScreen />;
+  if (sessionQuery.isLoadingError) {
+    return (
+      <StandalonePage title="Not available">
+        <Card>
+          <ErrorState error={sessionQuery.error} onRetry={() => sessionQuery.refetch()} />
+        </Card>
+      </StandalonePage>
+    );
+  }
 
+  const state = sessionQuery.data;
+  if (state === null) return <SignInPage />;
   return (
-    <QueryState query={sessionQuery}>
-      {(state) =>
-        state === null ? (
-          <SignInPage />
-        ) : (
-          <SessionContext value={state.session}>
-            {children}
-            {state.isExpired && <ExpiredSessionDialog email={state.session.user.email} />}
-          </SessionContext>
-        )
-      }
-    </QueryState>
+    <SessionContext value={state.session}>
+      {children}
+      {state.isExpired && <ExpiredSessionDialog email={state.session.user.email} />}
+    </SessionContext>
   );
 }
 

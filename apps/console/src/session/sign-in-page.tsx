@@ -8,7 +8,7 @@ import { sendRequest } from '../api/client';
 import { Banner, ErrorBanner } from '../components/banner';
 import { Button } from '../components/button';
 import { TextField } from '../components/fields';
-import { Logo } from '../components/logo';
+import { StandalonePage } from '../components/standalone-page';
 
 /** `expiredEmail` is the email of the session that ended while a page was open. */
 export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNode {
@@ -21,19 +21,11 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
   });
 
   return (
-    <main className="flex min-h-dvh flex-col items-center justify-center gap-6 p-6">
-      <title>Sign in · Gaugewalk</title>
-      <div className="flex items-center gap-3">
-        <Logo className="size-12" />
-        <div>
-          <p className="font-display text-2xl/7 font-bold">Gaugewalk</p>
-          <p className="text-muted-foreground">Supervisor console</p>
-        </div>
-      </div>
+    <StandalonePage title="Sign in">
       <form
         noValidate
         onSubmit={handleSubmit((credentials) => signIn.mutate(credentials))}
-        className="bg-card flex w-full max-w-100 flex-col gap-4 rounded-2xl p-7"
+        className="bg-card flex flex-col gap-4 rounded-2xl p-7"
       >
         <h1 className="font-display text-xl font-bold">Sign in</h1>
         {expiredEmail && !signIn.error && (
@@ -60,9 +52,11 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
           Sign in
         </Button>
       </form>
-      <p className="text-muted-foreground max-w-80 text-center text-sm">
-        Forgot your password? Another supervisor can reset it. Operators sign in on the phone app.
+      <p className="text-muted-foreground text-center text-sm">
+        Forgot your password? Another supervisor can reset it.
+        <br />
+        Operators sign in on the phone app.
       </p>
-    </main>
+    </StandalonePage>
   );
 }

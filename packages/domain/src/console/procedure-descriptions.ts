@@ -1,4 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { formatSchedule } from '../display/schedules';
+import { formatDuration } from '../display/times';
 import { formatResultValue } from '../display/values';
 import type { DraftSchedule, DraftTask } from './procedure-draft';
 
@@ -31,6 +34,14 @@ export function describeSchedule(schedule: Pick<DraftSchedule, 'times' | 'weekda
   return formatSchedule({ times, weekdays }, times.length);
 }
 
+/** Returns `30 min before to 2 h after`. */
 export function describeScheduleWindow(schedule: DraftSchedule): string {
-  return `${schedule.minutes_before} min before to ${schedule.minutes_after} min after`;
+  return `${describeMinutes(schedule.minutes_before)} before to ${describeMinutes(schedule.minutes_after)} after`;
+}
+
+/** `minutes` is typed text, which is shown unchanged unless it is a positive integer. */
+function describeMinutes(minutes: string): string {
+  return /^[1-9]\d*$/.test(minutes)
+    ? formatDuration(Number(minutes) * millisecondsInMinute)
+    : `${minutes} min`;
 }

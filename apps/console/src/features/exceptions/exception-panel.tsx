@@ -11,7 +11,7 @@ import { Link } from 'react-router';
 
 import { useApiQuery } from '../../api/use-api-query';
 import { Button, ButtonLink } from '../../components/button';
-import { QueryState } from '../../components/states';
+import { QueryState } from '../../components/query-state';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { NoteList } from '../review/annotation';
 import { isOpenException } from '../review/open-exception';

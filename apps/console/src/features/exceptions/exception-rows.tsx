@@ -31,17 +31,17 @@ export function ExceptionRows({ exceptions, selection }: ExceptionRowsProps): Re
               detail={joinDetails(exception.asset.name, exception.procedure.code)}
             />
           </div>
-          <ResultValue
-            task={exception.task}
-            result={exception}
-            className="line-clamp-2 max-w-32 text-right"
-          />
           {exception.acknowledged_at && (
             <span title="Acknowledged" className="text-success">
               <Icon path={mdiCheckCircleOutline} />
               <span className="sr-only">Acknowledged</span>
             </span>
           )}
+          <ResultValue
+            task={exception.task}
+            result={exception}
+            className="line-clamp-2 max-w-32 text-right"
+          />
           <ShortTime timestamp={exception.recorded_at} />
         </SelectableRow>
       ))}

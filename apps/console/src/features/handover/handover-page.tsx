@@ -9,7 +9,8 @@ import type { ReactNode } from 'react';
 
 import { useApiQuery } from '../../api/use-api-query';
 import { Page } from '../../components/page';
-import { QueryState } from '../../components/states';
+import { CardQueryState } from '../../components/query-state';
+import { StaleDataBanner } from '../../components/stale-data-banner';
 import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { LogEntry } from '../logs/log-entry';
@@ -19,7 +20,6 @@ import { PrintButton } from '../review/page-actions';
 import { PrintFooter } from '../review/print-footer';
 import { AUTO_REFRESH } from '../review/refresh';
 import { LinkRow } from '../review/row-list';
-import { StaleDataBanner } from '../review/stale-data-banner';
 import { HandoverSection } from './handover-section';
 import { RoundSections } from './round-sections';
 
@@ -38,7 +38,7 @@ export function HandoverPage(): ReactNode {
       actions={<PrintButton />}
     >
       <StaleDataBanner query={query} />
-      <QueryState query={query}>
+      <CardQueryState query={query}>
         {(report) => (
           <>
             <div className="grid items-start gap-4 lg:grid-cols-2 print:grid-cols-1">
@@ -52,7 +52,7 @@ export function HandoverPage(): ReactNode {
             <PrintFooter loadedAtMs={query.dataUpdatedAt} />
           </>
         )}
-      </QueryState>
+      </CardQueryState>
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { formatLimits, joinDetails } from '@gaugewalk/domain';
+import { formatCount, formatLimits, joinDetails } from '@gaugewalk/domain';
 import type { HandoverReport } from '@gaugewalk/domain/console/handover';
 import type { ReactNode } from 'react';
 
@@ -65,7 +65,7 @@ export function RoundSections({ report }: { report: HandoverReport }): ReactNode
                 title={<RowLink to={`/runs/${result.run_id}`}>{result.node.title}</RowLink>}
                 detail={joinDetails(
                   result.procedure.title,
-                  `${skipped_count} of ${task_count} tasks`,
+                  `${skipped_count} of ${formatCount(task_count, 'task')}`,
                   result.display_name,
                 )}
               />

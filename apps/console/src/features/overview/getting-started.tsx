@@ -28,8 +28,7 @@ const STEPS = [
   {
     icon: mdiAccountPlusOutline,
     title: 'Add your operators',
-    description:
-      'They sign in on the phone app with this server’s address. What they record appears here as they sync.',
+    description: `They sign in on the phone app with the server address ${window.location.origin}.`,
     to: '/users',
     action: 'Add operators',
   },
@@ -54,16 +53,18 @@ export function GettingStarted({ hasProcedures }: { hasProcedures: boolean }): R
             <h3 className="font-display mt-4 text-base font-semibold">
               {index + 1}. {title}
             </h3>
-            <p className="text-muted-foreground mt-1 mb-5 grow">{description}</p>
-            {isDoneByPath[to] ? (
-              <Badge tone="success" icon={mdiCheck}>
-                Done
-              </Badge>
-            ) : (
-              <ButtonLink to={to} variant={to === nextStep?.to ? 'primary' : 'secondary'}>
-                {action}
-              </ButtonLink>
-            )}
+            <p className="text-muted-foreground mt-1 mb-5 grow wrap-anywhere">{description}</p>
+            <div className="flex h-10.5 items-center">
+              {isDoneByPath[to] ? (
+                <Badge tone="success" icon={mdiCheck}>
+                  Done
+                </Badge>
+              ) : (
+                <ButtonLink to={to} variant={to === nextStep?.to ? 'primary' : 'secondary'}>
+                  {action}
+                </ButtonLink>
+              )}
+            </div>
           </li>
         ))}
       </ol>

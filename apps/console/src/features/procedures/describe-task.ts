@@ -1,4 +1,4 @@
-import { formatLimits, type InputType, joinDetails } from '@gaugewalk/domain';
+import { formatLimits, INPUT_TYPE_LABELS, joinDetails, type InputType } from '@gaugewalk/domain';
 import { convertToPublishedTask } from '@gaugewalk/domain/console/procedure-conversion';
 import { describeAnswers } from '@gaugewalk/domain/console/procedure-descriptions';
 import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
@@ -19,15 +19,18 @@ export const INPUT_TYPE_ICONS: Record<InputType, string> = {
   scan: mdiBarcodeScan,
 };
 
-/** Returns `10–50 psi` or `Low / Normal · abnormal: Low`; empty if any answer is normal. */
-export function describeTaskLimits(typedTask: DraftTask): string {
+/** Returns `Number · 10–50 psi · optional`. `condition` is the result of `describeCondition`. */
+export function describeTask(typedTask: DraftTask, condition: string): string {
   const task = normalizeTask(typedTask);
   const { min, max, unit } = convertToPublishedTask(task);
   const areLimitsValid = !Number.isNaN(min) && !Number.isNaN(max);
   const abnormalAnswers = describeAnswers(task, task.abnormal_values);
   return joinDetails(
-    (areLimitsValid && formatLimits({ min, max, unit })) || unit,
+    INPUT_TYPE_LABELS[task.input_type],
+    (areLimitsValid && formatLimits({ min, max, unit })) || (unit && `in ${unit}`),
     task.choices.join(' / '),
     abnormalAnswers && `abnormal: ${abnormalAnswers}`,
+    !task.required && 'optional',
+    condition && `shown when ${condition}`,
   );
 }

@@ -18,7 +18,7 @@ import { Link } from 'react-router';
 import { useApiQuery } from '../../api/use-api-query';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
-import { QueryState } from '../../components/states';
+import { QueryState } from '../../components/query-state';
 import { CellText } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { NoteList } from '../review/annotation';

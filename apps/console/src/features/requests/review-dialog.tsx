@@ -44,7 +44,7 @@ export function ReviewDialog({ request, decision, onClose }: ReviewDialogProps):
 
   return (
     <CommentDialog
-      title={`${action}: ${requestNumber}`}
+      title={decision === 'done' ? `Mark ${requestNumber} done` : `${action} ${requestNumber}`}
       submitLabel={action}
       label="Comment"
       hint={`${isRejection ? '' : 'Optional. '}${request.display_name} sees it on the phone after the next sync.`}

@@ -65,7 +65,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
           src={url}
           alt={title}
           onError={() => setFailedUrl(url)}
-          className="bg-muted h-[min(40rem,100dvh-15rem)] w-full rounded-xl object-contain"
+          className="h-[min(40rem,100dvh-15rem)] self-center rounded-xl object-contain"
         />
       )}
     </Dialog>

@@ -12,7 +12,7 @@ export function ShortTime({ timestamp }: { timestamp: string }): ReactNode {
   return (
     <time
       dateTime={timestamp}
-      className="text-muted-foreground min-w-15.5 shrink-0 text-right text-sm/4.5"
+      className="text-muted-foreground w-19 shrink-0 text-right text-sm/4.5"
     >
       {!isSameDay(date, now) && <span className="block">{formatRelativeDay(date, now)} </span>}
       {formatTimeOfDay(date)}

@@ -50,7 +50,7 @@ export function DetailPanel({ title, subtitle, actions, children }: DetailPanelP
         </header>
         {children}
       </div>
-      <div className="bg-card sticky bottom-0 flex flex-wrap justify-end gap-2 rounded-b-2xl p-5">
+      <div className="bg-card bottom-0 flex flex-wrap justify-end gap-2 rounded-b-2xl p-5 lg:sticky">
         {actions}
       </div>
     </>

@@ -27,7 +27,9 @@ export function StatCard({ label, value, detail, isAlarming, to }: StatCardProps
           {value}
         </div>
       )}
-      <div className="text-muted-foreground min-h-5 text-sm">{detail}</div>
+      {(detail || value === undefined) && (
+        <div className="text-muted-foreground min-h-5 text-sm">{detail}</div>
+      )}
     </>
   );
   const className = 'bg-card min-w-0 rounded-2xl px-4 py-3.5 print:border print:py-2';

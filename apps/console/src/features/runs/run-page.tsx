@@ -1,6 +1,7 @@
 import { formatCount, joinDetails } from '@gaugewalk/domain';
 import { runDetailSchema, type RunDetail } from '@gaugewalk/domain/console/runs';
 import { mdiCloudClockOutline } from '@mdi/js';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
@@ -8,6 +9,7 @@ import { useApiQuery } from '../../api/use-api-query';
 import { Banner } from '../../components/banner';
 import { Page } from '../../components/page';
 import { RecordPage } from '../../components/record-page';
+import { StaleDataBanner } from '../../components/stale-data-banner';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { ExportLink, PrintButton } from '../review/page-actions';
 import { PrintFooter } from '../review/print-footer';
@@ -27,12 +29,12 @@ export function RunPage(): ReactNode {
   const query = useApiQuery(runDetailSchema, `/runs/${runId}`, undefined, AUTO_REFRESH);
   return (
     <RecordPage title="Run" parent={PARENT} query={query}>
-      {(run) => <RunContent run={run} loadedAtMs={query.dataUpdatedAt} />}
+      {(run) => <RunContent run={run} query={query} />}
     </RecordPage>
   );
 }
 
-function RunContent({ run, loadedAtMs }: { run: RunDetail; loadedAtMs: number }): ReactNode {
+function RunContent({ run, query }: { run: RunDetail; query: UseQueryResult }): ReactNode {
   const { formatDateTime } = useSiteTime();
   const formatRunTime = useRunTime(run);
   const report = buildRunReport(run);
@@ -56,6 +58,7 @@ function RunContent({ run, loadedAtMs }: { run: RunDetail; loadedAtMs: number })
         </>
       }
     >
+      <StaleDataBanner query={query} />
       {run.status === 'abandoned' && (
         <Banner tone="warning" title={`${run.display_name} abandoned this run`}>
           {run.abandon_reason}
@@ -67,7 +70,7 @@ function RunContent({ run, loadedAtMs }: { run: RunDetail; loadedAtMs: number })
       {report.nodes.map((nodeReport) => (
         <NodeCard key={nodeReport.node.id} run={run} report={nodeReport} />
       ))}
-      <PrintFooter loadedAtMs={loadedAtMs} />
+      <PrintFooter loadedAtMs={query.dataUpdatedAt} />
     </Page>
   );
 }

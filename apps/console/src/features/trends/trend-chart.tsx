@@ -20,6 +20,8 @@ import {
 import { useSiteTime } from '../../hooks/use-site-time';
 import { ResultValue } from '../review/result-value';
 
+const HORIZONTAL_PADDING_RATIO = 0.025;
+
 const AXIS_STYLE = {
   axisLine: false,
   tickLine: false,
@@ -38,6 +40,8 @@ export function TrendChart({ task, points, highlightedId, height }: TrendChartPr
   const { toSiteDate, formatTime } = useSiteTime();
   const values = points.map((point) => Number(point.value));
   const domain = getChartDomain(values, task);
+  const lastIndex = points.length - 1;
+  const indexPadding = Math.max(lastIndex, 1) * HORIZONTAL_PADDING_RATIO;
   const hasLimits = task.min !== null || task.max !== null;
   const ticks = [task.min ?? Math.min(...values), task.max ?? Math.max(...values)];
   const formatDay = (point: TrendPoint | undefined): string =>
@@ -63,10 +67,15 @@ export function TrendChart({ task, points, highlightedId, height }: TrendChartPr
       <ResponsiveContainer height={height} initialDimension={{ width: 400, height }}>
         <LineChart
           accessibilityLayer={false}
-          data={values.map((value) => ({ value }))}
+          data={values.map((value, index) => ({ value, index }))}
           margin={{ top: 8, right: 0, bottom: 0, left: 0 }}
         >
-          <XAxis hide padding={{ left: 10, right: 12 }} />
+          <XAxis
+            hide
+            type="number"
+            dataKey="index"
+            domain={[-indexPadding, lastIndex + indexPadding]}
+          />
           <YAxis
             {...AXIS_STYLE}
             width="auto"

@@ -1,4 +1,4 @@
-import { formatCount, indexById, INPUT_TYPE_LABELS } from '@gaugewalk/domain';
+import { formatCount, indexById } from '@gaugewalk/domain';
 import {
   describeCondition,
   describeSchedule,
@@ -17,7 +17,7 @@ import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
 import { DescriptionList } from '../../../components/description-list';
 import { Icon } from '../../../components/icon';
-import { describeTaskLimits, INPUT_TYPE_ICONS } from '../describe-task';
+import { describeTask, INPUT_TYPE_ICONS } from '../describe-task';
 
 export function ProcedureSummaryCard({ content }: { content: ProcedureDraft }): ReactNode {
   const { description, schedule, nodes } = content;
@@ -79,18 +79,13 @@ function TaskLine({ task, condition }: { task: DraftTask; condition: string }): 
       <Icon path={INPUT_TYPE_ICONS[task.input_type]} className="text-muted-foreground mt-px" />
       <div className="min-w-0 flex-1">
         <p className="font-semibold">{task.prompt}</p>
-        <div className="text-muted-foreground text-sm">
-          <p>
-            {INPUT_TYPE_LABELS[task.input_type]}
-            {!task.required && ' · optional'}
-            {condition && ` · shown when ${condition}`}
+        <p>{describeTask(task, condition)}</p>
+        {task.out_of_limit_instructions && (
+          <p className="text-muted-foreground text-sm whitespace-pre-line">
+            If out of limit: {task.out_of_limit_instructions}
           </p>
-          {task.out_of_limit_instructions && (
-            <p className="whitespace-pre-line">If out of limit: {task.out_of_limit_instructions}</p>
-          )}
-        </div>
+        )}
       </div>
-      <p className="max-w-2/5 text-right">{describeTaskLimits(task)}</p>
     </li>
   );
 }

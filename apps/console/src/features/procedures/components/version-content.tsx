@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useApiQuery } from '../../../api/use-api-query';
 import { Card } from '../../../components/card';
-import { QueryState } from '../../../components/states';
+import { CardQueryState } from '../../../components/query-state';
 import { ChangeList } from './change-list';
 import { NodeCards, ProcedureSummaryCard } from './procedure-outline';
 
@@ -17,7 +17,7 @@ export function VersionContent({ procedureId, version }: VersionContentProps): R
   const query = useApiQuery(versionDetailSchema, `/procedures/${procedureId}/versions/${version}`);
 
   return (
-    <QueryState query={query}>
+    <CardQueryState query={query}>
       {(detail) => {
         const draft = convertToDraftWithAssets(detail.procedure);
         return (
@@ -28,7 +28,7 @@ export function VersionContent({ procedureId, version }: VersionContentProps): R
           </>
         );
       }}
-    </QueryState>
+    </CardQueryState>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Asset, joinDetails } from '@gaugewalk/domain';
+import { joinDetails, type Asset } from '@gaugewalk/domain';
 import { assetPageSchema } from '@gaugewalk/domain/console/assets';
 import { mdiMagnify } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { Icon } from '../../../components/icon';
 import { PagedList } from '../../../components/paged-table';
 import { SearchField } from '../../../components/search-field';
 import { EmptyState } from '../../../components/states';
+import { AssetIcon } from '../../assets/asset-icon';
 
 interface AssetPickerProps {
   asset: Asset | undefined;
@@ -85,11 +86,14 @@ function AssetSearch({ onPick }: Pick<AssetPickerProps, 'onPick'>): ReactNode {
                   <button
                     type="button"
                     onClick={() => onPick(asset)}
-                    className="hover:bg-primary-soft w-full rounded-xl px-3 py-2 text-left -outline-offset-2"
+                    className="hover:bg-primary-soft flex w-full items-center gap-3 rounded-xl p-2 text-left -outline-offset-2"
                   >
-                    <span className="block truncate font-semibold">{asset.name}</span>
-                    <span className="text-muted-foreground block truncate text-sm">
-                      {joinDetails(asset.tag_code, asset.location)}
+                    <AssetIcon assetType={asset.type} />
+                    <span className="min-w-0">
+                      <span className="block truncate font-semibold">{asset.name}</span>
+                      <span className="text-muted-foreground block truncate text-sm">
+                        {joinDetails(asset.tag_code, asset.location)}
+                      </span>
                     </span>
                   </button>
                 </li>

@@ -1,4 +1,3 @@
-import { INPUT_TYPE_LABELS, joinDetails } from '@gaugewalk/domain';
 import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { clsx } from 'clsx';
@@ -6,7 +5,7 @@ import { memo, useEffect, useRef, type ReactNode } from 'react';
 
 import { Badge } from '../../../components/badge';
 import { Icon } from '../../../components/icon';
-import { describeTaskLimits, INPUT_TYPE_ICONS } from '../describe-task';
+import { describeTask, INPUT_TYPE_ICONS } from '../describe-task';
 import { ItemActions } from './item-actions';
 import { createId, moveItem, type EditList } from './list-edits';
 import { SortableItem } from './sortable-item';
@@ -44,13 +43,6 @@ export const TaskRow = memo(function TaskRow({
     if (isOpen) rowRef.current?.scrollIntoView({ block: 'nearest' });
   }, [isOpen]);
 
-  const details = [
-    INPUT_TYPE_LABELS[task.input_type],
-    describeTaskLimits(task),
-    !task.required && 'optional',
-    condition && `shown when ${condition}`,
-  ];
-
   function moveTask(taskId: string, newIndex: number): void {
     editTasks((tasks) => moveItem(tasks, taskId, newIndex));
   }
@@ -85,7 +77,7 @@ export const TaskRow = memo(function TaskRow({
           <span className="min-w-0 flex-1">
             <span className="block truncate font-semibold">{task.prompt || 'New task'}</span>
             <span className="text-muted-foreground block truncate text-sm">
-              {joinDetails(...details)}
+              {describeTask(task, condition)}
             </span>
           </span>
           {isInvalid && (
