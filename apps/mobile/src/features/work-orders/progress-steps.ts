@@ -1,4 +1,4 @@
-import { formatRelativeTime, formatWorkOrderNumber } from '@gaugewalk/domain';
+import { capitalizeText, formatRelativeTime, formatWorkOrderNumber } from '@gaugewalk/domain';
 import type { IconName, Tone } from '@gaugewalk/ui';
 
 import { formatUploadError } from '../sync-status/queue-labels';
@@ -10,14 +10,27 @@ export interface ProgressStep {
   tone: Tone;
   title: string;
   detail?: string;
-  /** The supervisor's own words. */
+  /** The supervisor's review comment. */
   comment?: string | null;
+}
+
+function formatStepTime(timestamp: string, now: Date): string {
+  return capitalizeText(formatRelativeTime(new Date(timestamp), now));
+}
+
+export function getCreationStep(item: WorkOrderItem, isOwn: boolean, now: Date): ProgressStep {
+  return {
+    icon: 'check',
+    tone: 'success',
+    title: `${item.status === 'draft' ? 'Saved' : 'Raised'} by ${isOwn ? 'you' : item.display_name}`,
+    detail: formatStepTime(item.created_at, now),
+  };
 }
 
 export function getUploadStep({
   status,
   sync_error: syncError,
-  work_order_number: number,
+  work_order_number: workOrderNumber,
 }: WorkOrderItem): ProgressStep {
   switch (status) {
     case 'draft':
@@ -34,7 +47,7 @@ export function getUploadStep({
         title: 'Waiting to send',
         detail:
           syncError === null
-            ? 'It is safe on this phone and sends by itself.'
+            ? 'Safe on this phone. It sends by itself.'
             : formatUploadError(syncError),
       };
     case 'failed':
@@ -48,7 +61,10 @@ export function getUploadStep({
       return {
         icon: 'check',
         tone: 'success',
-        title: number === null ? 'Received' : `Received as ${formatWorkOrderNumber(number)}`,
+        title:
+          workOrderNumber === null
+            ? 'Received'
+            : `Received as ${formatWorkOrderNumber(workOrderNumber)}`,
       };
   }
 }
@@ -67,6 +83,6 @@ export function getReviewStep(item: WorkOrderItem, now: Date): ProgressStep {
     tone,
     comment,
     title: status === 'done' ? 'The work is done' : `${label} by the supervisor`,
-    detail: reviewedAt === null ? undefined : formatRelativeTime(new Date(reviewedAt), now),
+    detail: reviewedAt === null ? undefined : formatStepTime(reviewedAt, now),
   };
 }

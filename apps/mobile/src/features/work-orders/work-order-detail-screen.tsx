@@ -33,7 +33,7 @@ import { isUnsentUrgent, selectWorkOrderItems, type WorkOrderItem } from './work
 export function WorkOrderDetailScreen(): ReactNode {
   const { workOrderId } = useLocalSearchParams<{ workOrderId: string }>();
   const { user } = useAccount();
-  const [deletionPhase, setDeletionPhase] = useState<'none' | 'asking' | 'done'>('none');
+  const [deletionPhase, setDeletionPhase] = useState<'none' | 'confirming' | 'done'>('none');
   const currentItem = useFocusedSelector(selectWorkOrderItems).find(({ id }) => id === workOrderId);
   const lastItem = useLastDefined(currentItem);
   const item = deletionPhase === 'none' ? currentItem : lastItem;
@@ -42,18 +42,19 @@ export function WorkOrderDetailScreen(): ReactNode {
     return (
       <MissingEntryScreen
         title="This request isn’t on this phone"
-        message="It was deleted, or was closed a while ago."
+        message="It was deleted, or closed a while ago."
       />
     );
   }
 
-  const { status, work_order_number: number } = item;
+  const { status, work_order_number: workOrderNumber } = item;
   const isOwn = item.user_id === user.id;
+  const hasPhotos = item.photo_ids.length > 0;
   const deleteButton = (
     <IconButton
       icon="trash-can-outline"
       label={status === 'draft' ? 'Delete draft' : 'Delete request'}
-      onPress={() => setDeletionPhase('asking')}
+      onPress={() => setDeletionPhase('confirming')}
     />
   );
 
@@ -61,7 +62,7 @@ export function WorkOrderDetailScreen(): ReactNode {
     <Screen
       header={
         <StackHeader
-          title={number === null ? 'Request' : formatWorkOrderNumber(number)}
+          title={workOrderNumber === null ? 'Request' : formatWorkOrderNumber(workOrderNumber)}
           onBack={goBack}
           action={status !== 'submitted' && deleteButton}
         />
@@ -78,7 +79,7 @@ export function WorkOrderDetailScreen(): ReactNode {
       {isUnsentUrgent(item) && <ControlRoomNotice subject="This urgent request" />}
       <ProgressCard item={item} isOwn={isOwn} />
       <AssetSummary item={item} />
-      {(item.description !== '' || item.photo_ids.length > 0) && (
+      {(item.description !== '' || hasPhotos) && (
         <Card>
           {item.description === '' ? null : <Text selectable>{item.description}</Text>}
           <PhotoStrip photoIds={item.photo_ids} />
@@ -86,10 +87,10 @@ export function WorkOrderDetailScreen(): ReactNode {
       )}
       {item.notes.length > 0 && <SectionTitle title="Follow-up notes" />}
       <NoteList notes={item.notes} parentId={item.id} />
-      {deletionPhase === 'asking' && (
+      {deletionPhase === 'confirming' && (
         <RemovalDialog
           title={status === 'draft' ? 'Delete this draft?' : 'Delete this request?'}
-          message="It will not be sent. Its photos are deleted too."
+          message={`It will not be sent.${hasPhotos ? ' Its photos are deleted too.' : ''}`}
           confirmLabel="Delete"
           command={deleteWorkOrder(item.id)}
           onCancel={() => setDeletionPhase('none')}

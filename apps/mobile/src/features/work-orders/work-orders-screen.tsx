@@ -29,7 +29,7 @@ export function WorkOrdersScreen(): ReactNode {
   const { user, sync } = useAccount();
   const isFocused = useIsFocused();
   const { openNewRequest, error } = useOpenWorkOrderForm();
-  const { isSyncing, failureMessage, startSync } = useManualSync(() => sync.syncNow());
+  const { isSyncing, failureMessage, startSync } = useManualSync(sync.syncNow);
   const [scope, setScope] = useState<'own' | 'site'>('own');
   const siteItems = useFocusedSelector(selectWorkOrderItems);
   const items = siteItems.filter((item) => scope === 'site' || item.user_id === user.id);
@@ -46,7 +46,7 @@ export function WorkOrdersScreen(): ReactNode {
         </>
       }
     >
-      <View className="gap-3 px-4 pb-1">
+      <View className="gap-3 px-4 pb-3">
         {siteItems.length > 0 && (
           <SegmentedControl
             label="Show"

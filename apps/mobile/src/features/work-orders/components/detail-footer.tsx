@@ -14,16 +14,16 @@ import type { WorkOrderItem } from '../work-order-items';
 /** The actions on one of the user's own requests. */
 export function DetailFooter({ item }: { item: WorkOrderItem }): ReactNode {
   const { id, status } = item;
-  const form = useOpenWorkOrderForm();
-  const note = useOpenNote();
+  const formOpener = useOpenWorkOrderForm();
+  const noteOpener = useOpenNote();
   const hasUnsavedEdit = useAppSelector(
     (state) => status !== 'draft' && selectDraft(state, 'work_order', id)?.is_dirty === true,
   );
   const isFocused = useIsFocused();
-  const error = form.error ?? note.error;
+  const error = formOpener.error ?? noteOpener.error;
 
   function openForm(): void {
-    form.openExistingRequest(id);
+    formOpener.openExistingRequest(id);
   }
 
   return (
@@ -47,7 +47,7 @@ export function DetailFooter({ item }: { item: WorkOrderItem }): ReactNode {
         <Button
           icon="note-plus-outline"
           label="Add follow-up note"
-          onPress={() => note.openNewNote('work_order', id)}
+          onPress={() => noteOpener.openNewNote('work_order', id)}
         />
       )}
     </>
@@ -75,7 +75,12 @@ function UploadActions({ item, onEdit }: { item: WorkOrderItem; onEdit(): void }
   return (
     <>
       {failureMessage !== null && (
-        <Banner tone="warning" icon="sync-alert" title={failureMessage} />
+        <Banner
+          tone="warning"
+          icon="sync-alert"
+          // The progress card shows `sync_error`, which is more specific than the pass's message.
+          title={item.sync_error === null ? failureMessage : 'Still not sent. Try again later.'}
+        />
       )}
       <View className="flex-row gap-3">
         <Button variant="secondary" icon="pencil-outline" label="Edit" onPress={onEdit} />

@@ -31,9 +31,8 @@ export function NoteReuseOffer({
     .flatMap((note) => note.photo_ids)
     .filter((photoId) => !draft.copied_photo_ids?.includes(photoId))
     .slice(0, MAX_PHOTOS_PER_PARENT - draft.photos.length);
-  const extendedDescription = description.includes(noteText)
-    ? null
-    : appendText(description, noteText);
+  const hasUnusedText = noteText !== '' && !description.includes(noteText);
+  const extendedDescription = hasUnusedText ? appendText(description, noteText) : null;
   const canAppendText = extendedDescription !== null;
 
   function reuseNotes(): void {
@@ -44,15 +43,16 @@ export function NoteReuseOffer({
     );
   }
 
-  if (error)
+  if (error) {
     return <Banner tone="danger" title="The photos weren’t added" message={error.message} />;
+  }
   if (isAccepted || (!canAppendText && photoIds.length === 0)) return null;
 
-  const parts = [
+  const labelParts = [
     canAppendText && (notes.length === 1 ? 'note' : 'notes'),
     photoIds.length > 0 && formatCount(photoIds.length, 'photo'),
   ];
-  const label = `Use your ${parts.filter(Boolean).join(' and ')}`;
+  const label = `Use your ${labelParts.filter(Boolean).join(' and ')}`;
   return (
     <Pressable
       role="button"
@@ -61,7 +61,7 @@ export function NoteReuseOffer({
       onPress={reuseNotes}
       className="min-h-12 flex-row items-center gap-3 rounded-xl bg-primary-soft px-3.5 py-2.5 active:opacity-70"
     >
-      {isRunning ? <Spinner /> : <Icon name="note-plus-outline" size={22} color="primary" />}
+      {isRunning ? <Spinner /> : <Icon name="note-text-outline" size={22} color="primary" />}
       <View className="flex-1">
         <Text variant="strong" color="primary">
           {label}
@@ -72,6 +72,7 @@ export function NoteReuseOffer({
           </Text>
         )}
       </View>
+      <Icon name="plus" color="primary" />
     </Pressable>
   );
 }

@@ -20,13 +20,13 @@ export function OpenWorkOrders({ assetId, excludedId }: OpenWorkOrdersProps): Re
   const [latestWorkOrder] = workOrders;
   if (!latestWorkOrder) return null;
 
-  const count = formatCount(workOrders.length, 'request is', 'requests are');
+  const countLabel = formatCount(workOrders.length, 'request is', 'requests are');
   return (
     <>
       <Banner
         tone="warning"
         icon="information-outline"
-        title={`${count} already open for this asset`}
+        title={`${countLabel} already open for this asset`}
         message={latestWorkOrder.title}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -1,10 +1,14 @@
-import { formatRelativeTime } from '@gaugewalk/domain';
 import { Card, cn, Icon, ProgressBar, Text, TONE_STYLES } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '../../../shell';
-import { getReviewStep, getUploadStep, type ProgressStep } from '../progress-steps';
+import {
+  getCreationStep,
+  getReviewStep,
+  getUploadStep,
+  type ProgressStep,
+} from '../progress-steps';
 import { formatPhotoProgress, type WorkOrderItem } from '../work-order-items';
 
 interface ProgressCardProps {
@@ -16,16 +20,10 @@ interface ProgressCardProps {
 export function ProgressCard({ item, isOwn }: ProgressCardProps): ReactNode {
   const now = useNow();
   const photoProgress = formatPhotoProgress(item);
-  const creationStep: ProgressStep = {
-    icon: 'check',
-    tone: 'success',
-    title: `${item.status === 'draft' ? 'Saved' : 'Raised'} by ${isOwn ? 'you' : item.display_name}`,
-    detail: formatRelativeTime(new Date(item.created_at), now),
-  };
 
   return (
     <Card className="gap-0">
-      <Step step={creationStep} />
+      <Step step={getCreationStep(item, isOwn, now)} />
       <Step step={getUploadStep(item)}>
         {photoProgress !== null && (
           <View className="gap-1.5 pt-1">

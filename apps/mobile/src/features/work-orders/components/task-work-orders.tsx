@@ -26,12 +26,7 @@ export function TaskWorkOrders({ runId, taskId }: TaskReference): ReactNode {
           title={item.title}
           trailing={<Badge {...getWorkOrderBadge(item)} />}
           className="rounded-2xl bg-card py-2"
-          onPress={() =>
-            router.navigate({
-              pathname: '/requests/[workOrderId]',
-              params: { workOrderId: item.id },
-            })
-          }
+          onPress={() => router.navigate(`/requests/${item.id}`)}
         />
       ))}
     </>

@@ -18,19 +18,20 @@ interface WorkOrderCardProps {
 }
 
 export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardProps): ReactNode {
-  const { id, asset_id: assetId, work_order_number: number, review_comment: comment } = workOrder;
+  const { id, asset_id: assetId, work_order_number, review_comment: comment } = workOrder;
   const { user } = useAccount();
   const now = useNow();
   const asset = useAsset(assetId);
   const [firstPhotoId] = workOrder.photo_ids;
-  const photoProgress = formatPhotoProgress(workOrder);
+  const hasUploadStarted = workOrder.status === 'submitted' || workOrder.uploaded_photo_count > 0;
+  const photoProgress = hasUploadStarted ? formatPhotoProgress(workOrder) : null;
   const isOwn = workOrder.user_id === user.id;
-  const time = formatRelativeTime(new Date(workOrder.created_at), now);
-  const details = [number !== null && formatWorkOrderNumber(number), asset?.name, isOwn && time];
+  const timeLabel = formatRelativeTime(new Date(workOrder.created_at), now);
+  const numberLabel = work_order_number !== null && formatWorkOrderNumber(work_order_number);
 
   function openDetail(): void {
     onOpen?.();
-    router.navigate({ pathname: '/requests/[workOrderId]', params: { workOrderId: id } });
+    router.navigate(`/requests/${id}`);
   }
 
   return (
@@ -40,8 +41,12 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
           <Text variant="heading" numberOfLines={3}>
             {workOrder.title}
           </Text>
-          <Text variant="secondary">{joinDetails(...details)}</Text>
-          {!isOwn && <Text variant="secondary">{`${workOrder.display_name} · ${time}`}</Text>}
+          <Text variant="secondary">
+            {joinDetails(numberLabel, asset?.name, isOwn && timeLabel)}
+          </Text>
+          {!isOwn && (
+            <Text variant="secondary">{joinDetails(workOrder.display_name, timeLabel)}</Text>
+          )}
           <View className="flex-row flex-wrap gap-1.5 pt-2">
             <Badge {...getWorkOrderBadge(workOrder)} />
             <Badge {...PRIORITY_BADGES[workOrder.priority]} />
@@ -53,9 +58,11 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
         )}
       </View>
       {comment ? (
-        <Text variant="secondary" numberOfLines={2} className="border-t border-muted pt-3">
-          {`Supervisor: ${comment}`}
-        </Text>
+        <View className="rounded-xl bg-background px-3 py-2">
+          <Text variant="secondary" color="foreground" numberOfLines={2}>
+            {`Supervisor: ${comment}`}
+          </Text>
+        </View>
       ) : null}
     </Card>
   );
