@@ -44,7 +44,7 @@ export function SignInAgainScreen(): ReactNode {
         <Banner
           icon="cloud-upload-outline"
           title={`${formatCount(unsyncedCount, 'item')} waiting to be sent`}
-          message="Your work stays on this phone until it has been sent."
+          message="Your work is safe on this phone."
         />
       )}
       <CredentialFields form={form} />

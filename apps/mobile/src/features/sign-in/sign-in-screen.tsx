@@ -1,8 +1,9 @@
-import { Logo, Screen, Text } from '@gaugewalk/ui';
+import { Screen } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSession } from '../../shell';
+import { BrandHeader } from './components/brand-header';
 import { CredentialFields } from './components/credential-fields';
 import { SignInFooter } from './components/sign-in-footer';
 import { WaitingQueueNotice } from './components/waiting-queue-notice';
@@ -21,13 +22,7 @@ export function SignInScreen(): ReactNode {
       contentClassName="justify-center gap-6 pt-4"
       footer={<SignInFooter form={form} lastSyncAt={syncTimes.sort().at(-1) ?? null} />}
     >
-      <View>
-        <Logo size={72} />
-        <Text role="heading" variant="display" className="mt-4">
-          Gaugewalk
-        </Text>
-        <Text color="muted-foreground">Operator rounds that work without signal.</Text>
-      </View>
+      <BrandHeader />
       {waitingAccounts.length > 0 && (
         <View className="gap-2">
           {waitingAccounts.map((account) => (

@@ -15,7 +15,7 @@ export function CredentialFields({ form }: { form: SignInState }): ReactNode {
       <TextField
         label="Server address"
         icon="lock-outline"
-        placeholder="For example, rounds.example.com"
+        placeholder="rounds.example.com"
         value={fields.serverAddress}
         error={fieldErrors.serverAddress}
         onChangeText={(serverAddress) => changeFields({ serverAddress })}
