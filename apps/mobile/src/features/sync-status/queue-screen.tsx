@@ -21,6 +21,7 @@ export function QueueScreen(): ReactNode {
   return (
     <Screen
       scroll={false}
+      contentClassName="pt-1"
       header={
         <StackHeader
           title={type ? RECORD_TYPE_LABELS[type].plural : 'Failed items'}

@@ -1,4 +1,4 @@
-import { Card, Text, type ThemeColor } from '@gaugewalk/ui';
+import { Card, MAX_CONTROL_FONT_SCALE, Text, type ThemeColor } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,11 +17,21 @@ export function HandoverCounts({ handover }: { handover: SiteHandover }): ReactN
   return (
     <Card className="flex-row flex-wrap gap-0 p-2">
       {counts.map(({ label, count, color }) => (
-        <View key={label} accessible className="w-1/3 items-center px-1 py-2">
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${count}`}
+          className="w-1/3 items-center px-1 py-2"
+        >
           <Text variant="title" color={count > 0 ? color : 'muted-foreground'}>
             {count}
           </Text>
-          <Text variant="secondary" className="text-center">
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="text-center"
+          >
             {label}
           </Text>
         </View>

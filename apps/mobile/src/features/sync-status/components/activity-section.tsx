@@ -1,4 +1,4 @@
-import { formatRelativeTime } from '@gaugewalk/domain';
+import { capitalizeText, formatRelativeTime } from '@gaugewalk/domain';
 import { Icon, ListGroup, ListRow, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
@@ -23,7 +23,9 @@ export function ActivitySection(): ReactNode {
             leading={<Icon name={icon} />}
             trailing={
               <Text color="muted-foreground" className="shrink text-right">
-                {timestamp ? formatRelativeTime(new Date(timestamp), now) : 'none yet'}
+                {timestamp
+                  ? capitalizeText(formatRelativeTime(new Date(timestamp), now))
+                  : 'None yet'}
               </Text>
             }
           />
