@@ -4,6 +4,7 @@ import {
   addRequiredNote,
   EYEWASH_NODE,
   PUMP_INLET_NODE,
+  PUMP_MOTOR_NODE,
   selectAnswer,
 } from '../support/task-entry';
 import { captureScreen } from './capture';
@@ -89,7 +90,7 @@ test('the other input types', async ({ phone }) => {
 });
 
 test('a drifting reading', async ({ phone }) => {
-  await openDemoNode(phone, { ...PUMP_INLET_NODE, nodeTitle: 'P-12 motor', tagCode: 'M-12' });
+  await openDemoNode(phone, PUMP_MOTOR_NODE);
   await typeReading(phone, '57');
   await phone.tap('Next');
   await expect(phone.getText(/^Rising/)).toBeVisible();

@@ -7,6 +7,7 @@ export const PUMP_INLET_NODE = {
   nodeTitle: 'P-12 inlet',
   tagCode: 'P-12',
 };
+export const PUMP_MOTOR_NODE = { ...PUMP_INLET_NODE, nodeTitle: 'P-12 motor', tagCode: 'M-12' };
 export const EYEWASH_NODE = {
   procedureTitle: 'Eyewash station check',
   nodeTitle: 'Eyewash',

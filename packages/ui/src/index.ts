@@ -32,5 +32,6 @@ export { Text } from './primitives/text';
 export { DarkTheme, setAppearance, useThemeName } from './theme/appearance';
 export { cn } from './theme/class-names';
 export { useThemeColors, type ThemeColor } from './theme/colors';
+export { MAX_CONTROL_FONT_SCALE, useIsLargeText } from './theme/font-scale';
 export { TONE_STYLES, type Tone } from './theme/tones';
 export { UiProvider } from './theme/ui-provider';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { Text } from '../primitives/text';
 import { useThemeColors } from '../theme/colors';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 import { getRangeBand, getRangePosition } from './geometry';
 import { useMeasuredWidth } from './use-measured-width';
 
@@ -73,7 +74,11 @@ function LimitLabel({ name, limit }: { name: string; limit: number | null }): Re
   return (
     <View className="min-w-2/5 shrink">
       {limit !== null && (
-        <Text variant="caption" className="text-center font-body-semibold">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="text-center font-body-semibold"
+        >
           {`${name} ${formatDecimal(limit)}`}
         </Text>
       )}

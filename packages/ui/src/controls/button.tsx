@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { cn } from '../theme/class-names';
 import type { ThemeColor } from '../theme/colors';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 
 type ButtonVariant = 'primary' | 'soft' | 'secondary' | 'muted' | 'danger' | 'text' | 'danger-text';
 
@@ -77,6 +78,7 @@ export function Button({
       <Text
         variant={isLarge ? 'heading' : 'label'}
         color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className={cn('shrink text-center', !isLarge && !backgroundClassName && 'text-base')}
       >
         {label}

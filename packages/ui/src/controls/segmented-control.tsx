@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../primitives/text';
 import { cn } from '../theme/class-names';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -36,12 +37,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className="min-h-12 min-w-12 max-w-full grow p-1 active:opacity-70"
           >
-            <View
-              className={cn('grow justify-center rounded-lg px-2 py-1', isSelected && 'bg-card')}
-            >
+            <View className={cn('grow justify-center rounded-lg p-1', isSelected && 'bg-card')}>
               <Text
                 variant="label"
                 color={isSelected ? 'foreground' : 'muted-foreground'}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

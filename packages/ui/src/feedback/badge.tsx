@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { cn } from '../theme/class-names';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 import { TONE_STYLES, type Tone } from '../theme/tones';
 
 export interface BadgeProps {
@@ -24,7 +25,12 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
       )}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="caption" color={color} className="shrink font-body-semibold">
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink font-body-semibold"
+      >
         {label}
       </Text>
     </View>

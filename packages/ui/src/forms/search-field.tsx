@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '../controls/icon-button';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface SearchFieldProps extends TextFieldProps {
@@ -17,6 +18,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       trailing={
         value !== '' && (
           <IconButton

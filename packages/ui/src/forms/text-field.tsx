@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '../primitives/icon';
-import { MAX_FONT_SCALE, Text } from '../primitives/text';
+import { Text } from '../primitives/text';
 import { cn } from '../theme/class-names';
+import { MAX_FONT_SCALE } from '../theme/font-scale';
 import { Field, FieldOutline, type FieldProps } from './field';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {

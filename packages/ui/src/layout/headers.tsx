@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../primitives/text';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
+
+/** At a larger scale the title would push the action onto a second line. */
+const MAX_TAB_TITLE_FONT_SCALE = 1.1;
 
 interface TabHeaderProps {
   title: string;
@@ -11,7 +15,12 @@ interface TabHeaderProps {
 export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
-      <Text role="heading" variant="title" className="shrink">
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_TAB_TITLE_FONT_SCALE}
+        className="shrink"
+      >
         {title}
       </Text>
       {action && <View className="flex-row items-center gap-2">{action}</View>}
@@ -41,11 +50,22 @@ export function StackHeader({
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
       <View className="flex-1 py-1">
-        <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="text-center"
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1} className="text-center">
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="text-center"
+          >
             {subtitle}
           </Text>
         ) : null}

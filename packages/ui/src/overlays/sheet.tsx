@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../primitives/text';
+import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 import { ENTER_DURATION_MS, Overlay } from './overlay';
 
 export interface SheetProps {
@@ -42,7 +43,13 @@ export function Sheet({
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center gap-2 pt-3 pr-2 pb-1 pl-4">
-            <Text role="heading" variant="value" numberOfLines={3} className="flex-1">
+            <Text
+              role="heading"
+              variant="value"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="flex-1"
+            >
               {title}
             </Text>
             <IconButton icon="close" color="muted-foreground" label="Close" onPress={onClose} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { cn } from '../theme/class-names';
 import { TEXT_COLOR_CLASSES, type ThemeColor } from '../theme/colors';
+import { MAX_FONT_SCALE } from '../theme/font-scale';
 
 const VARIANT_CLASSES = {
   reading: 'font-heading-bold text-5xl text-foreground',
@@ -20,9 +21,6 @@ const VARIANT_CLASSES = {
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
-/** Android's largest setting. iOS goes to 3.57, at which a header and a footer fill the screen. */
-export const MAX_FONT_SCALE = 2;
-
 /** Variants that are large already stop scaling earlier, so that a word still fits on a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   reading: 1.2,
@@ -38,10 +36,16 @@ interface TextProps extends NativeTextProps {
   color?: ThemeColor;
 }
 
-export function Text({ variant = 'body', color, className, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+  className,
+  ...props
+}: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={cn(VARIANT_CLASSES[variant], color && TEXT_COLOR_CLASSES[color], className)}
       {...props}
     />

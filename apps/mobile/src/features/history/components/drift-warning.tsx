@@ -1,5 +1,5 @@
 import { type Drift, formatCount, formatDrift, type Task } from '@gaugewalk/domain';
-import { Icon, Text } from '@gaugewalk/ui';
+import { Icon, MAX_CONTROL_FONT_SCALE, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ interface DriftWarningProps {
 export function DriftWarning({ task, drift, isCompact = false }: DriftWarningProps): ReactNode {
   const sentence = formatDrift(task, drift);
   const direction = drift.limit === 'max' ? 'Rising' : 'Falling';
-  const summary = `${direction}: reaches ${drift.limit} in about ${formatCount(drift.roundsToLimit, 'round')}`;
+  const summary = `${direction}: ${drift.limit} in about ${formatCount(drift.roundsToLimit, 'round')}`;
 
   return (
     <View
@@ -27,7 +27,12 @@ export function DriftWarning({ task, drift, isCompact = false }: DriftWarningPro
         size={22}
         color="warning"
       />
-      <Text variant="caption" color="warning" className="flex-1 font-body-semibold">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={isCompact ? MAX_CONTROL_FONT_SCALE : undefined}
+        color="warning"
+        className="flex-1 font-body-semibold"
+      >
         {isCompact ? summary : sentence}
       </Text>
     </View>

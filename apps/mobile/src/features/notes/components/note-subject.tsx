@@ -1,5 +1,5 @@
 import { formatLimits, formatResultValue, formatWorkOrderNumber } from '@gaugewalk/domain';
-import { ListRow, Text } from '@gaugewalk/ui';
+import { ListRow, Text, useIsLargeText } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -17,14 +17,16 @@ export function NoteSubject({ fields }: Pick<Draft<'note'>, 'fields'>): ReactNod
 
 function ResultSubject({ resultId }: { resultId: string }): ReactNode {
   const subject = useAppSelector((state) => selectTaskSubject(state, resultId), shallowEqual);
+  const isLargeText = useIsLargeText();
   if (!subject) return null;
 
   const { node, task, result } = subject;
   const limits = formatLimits(task);
   const isOutOfLimit = result?.out_of_limit ?? false;
+  const icon = task.input_type === 'number' ? 'gauge' : 'clipboard-check-outline';
   return (
     <ListRow
-      icon={task.input_type === 'number' ? 'gauge' : 'clipboard-check-outline'}
+      icon={isLargeText ? undefined : icon}
       tone={isOutOfLimit ? 'danger' : 'primary'}
       title={task.prompt}
       subtitle={limits === null ? node.title : `${node.title} · limits ${limits}`}

@@ -1,5 +1,5 @@
 import { MAX_PHOTOS_PER_PARENT } from '@gaugewalk/domain';
-import { Button, DarkTheme, Icon, Text } from '@gaugewalk/ui';
+import { Button, DarkTheme, Icon, MAX_CONTROL_FONT_SCALE, Text } from '@gaugewalk/ui';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
@@ -58,7 +58,12 @@ export function PhotoField({ draft }: { draft: Pick<Draft, 'id' | 'photos'> }): 
               className="min-h-26 items-center justify-center gap-1 rounded-xl bg-primary-soft p-1 active:opacity-70"
             >
               <Icon name="camera-plus-outline" size={28} color="primary" />
-              <Text variant="label" color="primary" className="text-center">
+              <Text
+                variant="label"
+                color="primary"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                className="text-center"
+              >
                 Take photo
               </Text>
             </Pressable>

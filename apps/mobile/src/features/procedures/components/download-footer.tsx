@@ -1,21 +1,30 @@
 import { formatCount } from '@gaugewalk/domain';
-import { Banner, Button, ProgressBar } from '@gaugewalk/ui';
+import { Badge, Banner, Button, ProgressBar, useAnnouncement } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useAppSelector } from '../../../shell';
 import { selectSyncProgress, type SyncOutcome } from '../../../state';
 import type { SyncPass } from '../../sync-status/use-sync-pass';
 
+/** One line, so that it covers little of the list that has just arrived. */
+function DownloadSuccess({ procedureCount }: { procedureCount: number }): ReactNode {
+  const label =
+    procedureCount === 0
+      ? 'Procedures are up to date'
+      : `${formatCount(procedureCount, 'procedure')} downloaded`;
+  useAnnouncement(label);
+  return (
+    <View accessible role="status" className="items-center">
+      <Badge tone="success" icon="check" label={label} />
+    </View>
+  );
+}
+
 function DownloadOutcome({ outcome }: { outcome: SyncOutcome }): ReactNode {
   const { status, message, updatedProcedureCount } = outcome;
-  if (status === 'succeeded') {
-    const title =
-      updatedProcedureCount === 0
-        ? 'Procedures are up to date'
-        : `${formatCount(updatedProcedureCount, 'procedure')} downloaded`;
-    return <Banner tone="success" title={title} />;
-  }
+  if (status === 'succeeded') return <DownloadSuccess procedureCount={updatedProcedureCount} />;
   if (status === 'session_expired') {
     return (
       <Banner
@@ -26,18 +35,17 @@ function DownloadOutcome({ outcome }: { outcome: SyncOutcome }): ReactNode {
       />
     );
   }
-  return (
-    <Banner
-      tone="warning"
-      icon={status === 'no_connection' ? 'wifi-off' : undefined}
-      title={status === 'no_connection' ? 'Can’t reach the server' : 'Download didn’t finish'}
-      message={
-        status === 'no_connection'
-          ? 'What is on this phone still works. Try again when you have signal.'
-          : (message ?? undefined)
-      }
-    />
-  );
+  if (status === 'no_connection') {
+    return (
+      <Banner
+        tone="warning"
+        icon="wifi-off"
+        title="Can’t reach the server"
+        message="What is on this phone still works. Try again when you have signal."
+      />
+    );
+  }
+  return <Banner tone="warning" title="Download didn’t finish" message={message ?? undefined} />;
 }
 
 function DownloadProgress(): ReactNode {

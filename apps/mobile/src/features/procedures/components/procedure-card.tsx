@@ -1,5 +1,15 @@
 import { formatCount, getAssetIconName } from '@gaugewalk/domain';
-import { Badge, Button, Icon, type IconName, IconTile, ProgressBar, Text } from '@gaugewalk/ui';
+import {
+  Badge,
+  Button,
+  Icon,
+  type IconName,
+  IconTile,
+  MAX_CONTROL_FONT_SCALE,
+  ProgressBar,
+  Text,
+  useIsLargeText,
+} from '@gaugewalk/ui';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useRef } from 'react';
 import { Pressable, View } from 'react-native';
@@ -28,6 +38,8 @@ export function ProcedureCard({ status, filter, matchedAssetName }: ProcedureCar
     openRunId ? selectRunProcedure(state, openRunId) : undefined,
   );
   const { id, title, code, version, assets } = runProcedure ?? status.procedure;
+  const isLargeText = useIsLargeText();
+  const badge = getStatusBadge(status, filter);
   const completerName = filter === 'completed_today' && todaysCompletion?.operatorName;
 
   function openDetail(): void {
@@ -37,18 +49,27 @@ export function ProcedureCard({ status, filter, matchedAssetName }: ProcedureCar
   return (
     <View className="mb-3 overflow-hidden rounded-2xl bg-card">
       <Pressable role="button" className="flex-row gap-3 p-4 active:bg-muted" onPress={openDetail}>
-        <IconTile
-          icon={getAssetIconName(assets[0]?.type ?? '')}
-          tone={openRunId ? 'primary' : 'neutral'}
-        />
+        {!isLargeText && (
+          <IconTile
+            icon={getAssetIconName(assets[0]?.type ?? '')}
+            tone={openRunId ? 'primary' : 'neutral'}
+          />
+        )}
         <View className="flex-1">
           <View className="flex-row items-start gap-2">
             <Text variant="heading" numberOfLines={3} className="flex-1 pt-0.5">
               {title}
             </Text>
-            <Badge {...getStatusBadge(status, filter)} className="-mt-0.5 max-w-1/2" />
+            {!isLargeText && <Badge {...badge} className="-mt-0.5 max-w-1/2" />}
           </View>
-          <Text variant="secondary">{`${code} · v${version} · ${formatCount(assets.length, 'asset')}`}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="shrink"
+            >{`${code} · v${version} · ${formatCount(assets.length, 'asset')}`}</Text>
+            {isLargeText && <Badge {...badge} />}
+          </View>
           {matchedAssetName ? (
             <CardNote icon="magnify" text={`Asset: ${matchedAssetName}`} />
           ) : null}
@@ -69,7 +90,12 @@ function CardNote({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="flex-row gap-1 pt-1">
       <Icon name={icon} size={18} color="primary" className="pt-px" />
-      <Text variant="label" color="primary" className="flex-1">
+      <Text
+        variant="label"
+        color="primary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="flex-1"
+      >
         {text}
       </Text>
     </View>
@@ -114,7 +140,12 @@ function OpenRunProgress({ runId, title, onBeforeResume }: OpenRunProgressProps)
         className="mr-4"
       />
       <View className="flex-row items-center pr-1">
-        <Text variant="secondary" numberOfLines={2} className="flex-1">
+        <Text
+          variant="secondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="flex-1"
+        >
           {`${formatTaskProgress(progress)} · ${nextStep}`}
         </Text>
         <Button

@@ -1,5 +1,5 @@
 import { formatCount, formatSchedule, joinDetails } from '@gaugewalk/domain';
-import { Badge, Banner, Icon, ProgressBar, Text } from '@gaugewalk/ui';
+import { Badge, Banner, Card, cn, Icon, ProgressBar, Text, useIsLargeText } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ export function ProcedureOverview({ detail }: { detail: ProcedureDetail }): Reac
   const { procedure, status, run, progress } = detail;
   const { retired, schedule, version: latestVersion } = status.procedure;
   const now = useNow();
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="gap-3 pt-1">
@@ -54,16 +55,16 @@ export function ProcedureOverview({ detail }: { detail: ProcedureDetail }): Reac
         </View>
       )}
       {!run && !retired && (
-        <View className="flex-row items-center gap-3 rounded-2xl bg-card px-4 py-3">
-          <Icon name={schedule ? 'calendar-clock-outline' : 'map-marker-path'} />
-          <View className="flex-1">
+        <Card className={cn('py-3', isLargeText ? 'items-start gap-2' : 'flex-row items-center')}>
+          {!isLargeText && <Icon name={schedule ? 'calendar-clock-outline' : 'map-marker-path'} />}
+          <View className={cn(!isLargeText && 'flex-1')}>
             <Text variant="label">
               {`${formatCount(procedure.nodes.length, 'node')} · ${formatCount(progress.taskCount, 'task')}`}
             </Text>
             <Text variant="secondary">{schedule ? formatSchedule(schedule) : 'Not scheduled'}</Text>
           </View>
-          <Badge {...getStatusBadge(status)} className="max-w-1/2" />
-        </View>
+          <Badge {...getStatusBadge(status)} className={cn(!isLargeText && 'max-w-1/2')} />
+        </Card>
       )}
     </View>
   );

@@ -31,7 +31,7 @@ export function RunActions({ run, nextNodeId }: RunActionsProps): ReactNode {
       <Button
         icon={isUnlocked ? 'play' : 'barcode-scan'}
         label={isUnlocked ? 'Continue' : 'Unlock node'}
-        className="flex-1"
+        className="flex-1 px-2"
         onPress={() => openRunTarget({ runId: run.id })}
       />
     </View>

@@ -1,5 +1,5 @@
 import { formatCount, type Procedure, type ProgressCounts } from '@gaugewalk/domain';
-import { ProgressRing, Text, type ThemeColor } from '@gaugewalk/ui';
+import { MAX_CONTROL_FONT_SCALE, ProgressRing, Text, type ThemeColor } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -69,7 +69,11 @@ function CountTile({ label, count, color }: CountTileProps): ReactNode {
       <Text variant="display" color={count === 0 ? 'muted-foreground' : color}>
         {count}
       </Text>
-      <Text variant="secondary" className="text-center">
+      <Text
+        variant="secondary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="text-center"
+      >
         {label}
       </Text>
     </View>

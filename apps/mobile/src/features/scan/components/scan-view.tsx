@@ -94,11 +94,11 @@ function FocusedScanView({
                 variant="muted"
                 icon="keyboard-outline"
                 label="Type code"
-                className="flex-1 px-2"
+                className="flex-1 px-1"
                 onPress={() => setIsTyping(true)}
               />
               {secondaryAction && (
-                <Button variant="muted" className="flex-1 px-2" {...secondaryAction} />
+                <Button variant="muted" className="flex-1 px-1" {...secondaryAction} />
               )}
             </View>
           </>

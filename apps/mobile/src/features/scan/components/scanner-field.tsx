@@ -1,4 +1,4 @@
-import { TextField } from '@gaugewalk/ui';
+import { MAX_CONTROL_FONT_SCALE, TextField } from '@gaugewalk/ui';
 import { type ReactNode, useState } from 'react';
 
 import { type ScannerInputOptions, useScannerInput } from '../use-scanner-input';
@@ -17,7 +17,8 @@ export function ScannerField({ error, ...options }: ScannerFieldProps): ReactNod
       hideLabel
       label="Handheld scanner"
       icon="barcode"
-      placeholder={isFocused ? 'Ready for handheld scanner' : 'Tap to use a handheld scanner'}
+      placeholder={isFocused ? 'Ready for handheld scanner' : 'Tap for handheld scanner'}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       error={error}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {

@@ -1,5 +1,13 @@
 import type { Task } from '@gaugewalk/domain';
-import { cn, Icon, type IconName, Select, Text, TONE_STYLES } from '@gaugewalk/ui';
+import {
+  cn,
+  Icon,
+  type IconName,
+  MAX_CONTROL_FONT_SCALE,
+  Select,
+  Text,
+  TONE_STYLES,
+} from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -103,7 +111,7 @@ function OutOfLimitLabel(): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
       <Icon name="alert-outline" size={16} color="danger" />
-      <Text variant="label" color="danger">
+      <Text variant="label" color="danger" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         Out of limit
       </Text>
     </View>

@@ -26,7 +26,7 @@ export function CodeField({
 }: CodeFieldProps): ReactNode {
   const code = useAppSelector((state) => selectEntryText(state, target));
   const [isFocused, setIsFocused] = useState(false);
-  const scannerState = isFocused ? 'Ready for handheld scanner' : 'Tap to use a handheld scanner';
+  const scannerState = isFocused ? 'Ready for handheld scanner' : 'Tap for handheld scanner';
   useAnnouncement(code);
 
   return (

@@ -1,5 +1,5 @@
 import type { Task } from '@gaugewalk/domain';
-import { Button, cn, Icon, Text, useAnnouncement } from '@gaugewalk/ui';
+import { Button, cn, Icon, MAX_CONTROL_FONT_SCALE, Text, useAnnouncement } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -26,14 +26,14 @@ export function InstructionsPanel({
     <View className={cn('gap-1 rounded-2xl bg-danger-soft px-4 pb-1', isCompact ? 'pt-3' : 'pt-4')}>
       <View role="alert" className="flex-row items-center gap-2">
         <Icon name="alert-outline" color="danger" />
-        <Text variant="heading" color="danger">
+        <Text variant="heading" color="danger" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           What to do
         </Text>
       </View>
       <ScrollView
         tabIndex={0}
         persistentScrollbar
-        className={cn('mb-2', isCompact ? 'max-h-32' : 'max-h-38')}
+        className={cn('mb-2', isCompact ? 'max-h-35' : 'max-h-41')}
       >
         <Text>{instructions}</Text>
       </ScrollView>

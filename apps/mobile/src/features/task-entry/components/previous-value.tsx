@@ -1,5 +1,5 @@
 import { formatRelativeTime, type Task, truncateText } from '@gaugewalk/domain';
-import { Sparkline, Text } from '@gaugewalk/ui';
+import { MAX_CONTROL_FONT_SCALE, Sparkline, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -26,15 +26,24 @@ interface PreviousValueProps {
 export function PreviousValue({ task, pastValues, isCompact }: PreviousValueProps): ReactNode {
   const now = useNow();
   const { status, previous, recentReadings } = pastValues;
-  if (!previous) return <Text variant="secondary">{EMPTY_LABELS[status]}</Text>;
+  if (!previous)
+    return (
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        {EMPTY_LABELS[status]}
+      </Text>
+    );
 
   const value = formatHistoryValue(task, previous).replace(/\s+/g, ' ');
   const time = formatRelativeTime(new Date(previous.recorded_at), now);
   return (
     <View className="flex-row items-center gap-2">
-      <Text variant="secondary" className="flex-1">
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="flex-1">
         {'Previous '}
-        <Text variant="label" color={previous.out_of_limit ? 'danger' : 'foreground'}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          color={previous.out_of_limit ? 'danger' : 'foreground'}
+        >
           {truncateText(value, MAX_VALUE_LENGTH)}
         </Text>
         {previous.out_of_limit && ', out of limit'}

@@ -4,6 +4,7 @@ import {
   type BadgeProps,
   cn,
   IconButton,
+  MAX_CONTROL_FONT_SCALE,
   RangeBar,
   Text,
   useAnnouncement,
@@ -20,6 +21,8 @@ import { ScannerOverlay } from './scanner-overlay';
 import { ValueCard } from './value-card';
 
 const MAX_LARGE_UNIT_LENGTH = 5;
+/** At a larger scale the limit badge would wrap onto a second line. */
+const MAX_READING_FONT_SCALE = 1.2;
 
 interface ReadingCardProps {
   target: EntryTarget;
@@ -64,6 +67,7 @@ export function ReadingCard({
               aria-label={text === '' ? 'No reading yet' : undefined}
               role={text === '' ? 'img' : undefined}
               variant={getReadingVariant(text, isCompact)}
+              maxFontSizeMultiplier={MAX_READING_FONT_SCALE}
               color={text === '' ? 'muted-foreground' : isOutOfLimit ? 'danger' : 'foreground'}
               className={cn(text === '' && 'font-body')}
             >
@@ -73,6 +77,7 @@ export function ReadingCard({
               <Text
                 variant={task.unit.length > MAX_LARGE_UNIT_LENGTH ? 'heading' : 'value'}
                 color="muted-foreground"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 className="shrink font-heading"
               >
                 {task.unit}

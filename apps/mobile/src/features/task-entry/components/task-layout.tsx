@@ -1,9 +1,6 @@
 import { cn, Screen } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-
-/** Above this font scale a pinned value would cut off even a short prompt. */
-const MAX_PINNED_FONT_SCALE = 1.3;
+import { ScrollView, StyleSheet } from 'react-native';
 
 interface TaskLayoutProps {
   header: ReactNode;
@@ -13,7 +10,9 @@ interface TaskLayoutProps {
   footer: ReactNode;
   isCompact: boolean;
   /** Keeps `value` in view above the keypad: `prompt` and `details` then scroll separately. */
-  hasKeypad: boolean;
+  isValuePinned: boolean;
+  /** The instructions are taller than the keypad, so `details` then give way to `prompt`. */
+  hasInstructions: boolean;
 }
 
 export function TaskLayout({
@@ -23,10 +22,9 @@ export function TaskLayout({
   details,
   footer,
   isCompact,
-  hasKeypad,
+  isValuePinned,
+  hasInstructions,
 }: TaskLayoutProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const isValuePinned = hasKeypad && fontScale <= MAX_PINNED_FONT_SCALE;
   const gapClassName = isCompact ? 'gap-2' : 'gap-3';
 
   return (
@@ -50,7 +48,8 @@ export function TaskLayout({
           {value}
           <ScrollView
             keyboardShouldPersistTaps="always"
-            className="min-h-12 flex-1"
+            persistentScrollbar
+            className={cn('flex-1', !hasInstructions && 'min-h-12')}
             contentContainerClassName={gapClassName}
           >
             {details}

@@ -6,7 +6,7 @@ import type { TaskResult } from '../../../state';
 import { useScannerInput } from '../../scan/use-scanner-input';
 import type { EntryTarget } from '../entry-selectors';
 import type { KeypadKey } from '../keypad-input';
-import { useCompactLayout } from '../use-compact-layout';
+import { useLayoutMode } from '../use-layout-mode';
 import type { NodeNavigation } from '../use-node-navigation';
 import { useTaskEntry } from '../use-task-entry';
 import { useTaskLinks } from '../use-task-links';
@@ -31,7 +31,7 @@ interface TaskViewProps {
 export function TaskView({ target, progress, navigation }: TaskViewProps): ReactNode {
   const { task } = target;
   const result = navigation.current?.result;
-  const isCompact = useCompactLayout();
+  const { isCompact, canPinValue } = useLayoutMode();
   const entry = useTaskEntry(target, navigation);
   const links = useTaskLinks(target);
 
@@ -54,7 +54,8 @@ export function TaskView({ target, progress, navigation }: TaskViewProps): React
     <>
       <TaskLayout
         isCompact={isCompact}
-        hasKeypad={isNumber && isEditable}
+        isValuePinned={canPinValue && isNumber && isEditable}
+        hasInstructions={entry.areInstructionsVisible}
         header={
           <TaskHeader
             target={target}
