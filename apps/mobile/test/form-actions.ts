@@ -26,10 +26,14 @@ export async function takePhotos(app: RenderedApp, shotCount: number): Promise<v
   await app.tap('Done');
 }
 
-export async function selectPriority(app: RenderedApp, name: string): Promise<void> {
-  await app.tap(/^Priority: /);
+export async function selectOption(name: string): Promise<void> {
   const option = await screen.findByRole('radio', { name });
   await runAndSettle(() => fireEvent.press(option));
+}
+
+export async function selectPriority(app: RenderedApp, name: string): Promise<void> {
+  await app.tap(/^Priority: /);
+  await selectOption(name);
 }
 
 /** Opens a blank form from the Requests tab and fills its required fields. */

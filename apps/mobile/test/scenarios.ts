@@ -97,6 +97,11 @@ export async function addLog(
   return finishDraft(app, id, photoCount);
 }
 
+/** Adds one unsynced log, which automatic passes hold back. For use as a `seed`. */
+export async function queueLog(app: SignedInApp): Promise<void> {
+  await addLog(app);
+}
+
 export async function addNote(app: SignedInApp, resultId: string, photoCount = 0): Promise<string> {
   const fields = {
     parent_type: 'task_result',

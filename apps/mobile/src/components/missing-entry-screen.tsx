@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { goBack } from '../shell';
-import { ProblemScreen } from '../shell/screens/problem-screen';
+import { ErrorScreen } from '../shell/screens/error-screen';
 
 interface MissingEntryScreenProps {
   title: string;
@@ -10,7 +10,7 @@ interface MissingEntryScreenProps {
 
 export function MissingEntryScreen(props: MissingEntryScreenProps): ReactNode {
   return (
-    <ProblemScreen
+    <ErrorScreen
       icon="file-question-outline"
       tone="neutral"
       actionLabel="Go back"

@@ -57,8 +57,8 @@ export function createSessionController(services: CoreServices): SessionControll
   const enqueue = createTaskQueue();
   const listeners = new Set<() => void>();
   let state = LAUNCHING_STATE;
-  let device: DeviceStorage | null = null;
-  let active: ActiveSession | null = null;
+  let deviceStorage: DeviceStorage | null = null;
+  let activeSession: ActiveSession | null = null;
 
   function setState(nextState: SessionState): void {
     state = nextState;
@@ -68,8 +68,8 @@ export function createSessionController(services: CoreServices): SessionControll
   function publishState(storage: DeviceStorage): void {
     const { server_url, appearance, accounts } = storage.getSettings();
     setState({
-      status: active ? 'signed_in' : 'signed_out',
-      account: active?.account ?? null,
+      status: activeSession ? 'signed_in' : 'signed_out',
+      account: activeSession?.account ?? null,
       serverAddress: server_url,
       appearance,
       storedAccounts: Object.values(accounts).sort((first, second) =>
@@ -79,12 +79,12 @@ export function createSessionController(services: CoreServices): SessionControll
   }
 
   function runOperation(
-    operate: (storage: DeviceStorage) => Promise<void>,
+    operation: (storage: DeviceStorage) => Promise<void>,
   ): Promise<CommandResult> {
     return enqueue(async () => {
-      const storage = device;
+      const storage = deviceStorage;
       if (!storage) throw new Error('launch() must succeed before any other session operation');
-      const result = await toCommandResult(() => operate(storage));
+      const result = await toCommandResult(() => operation(storage));
       publishState(storage);
       return result;
     });
@@ -105,16 +105,16 @@ export function createSessionController(services: CoreServices): SessionControll
     const token = isTokenUsable ? storedToken : null;
     const openedAccount = await openAccount(services, storedAccount);
     const account = await openedAccount.connect(storedAccount, token, 'launch');
-    active = { storedAccount, token, openedAccount, account };
+    activeSession = { storedAccount, token, openedAccount, account };
   }
 
   async function launch(): Promise<void> {
-    if (active) return;
+    if (activeSession) return;
     setState({ ...state, status: 'launching' });
     try {
-      device ??= await openDeviceStorage(services.databaseFiles);
-      await restoreSession(device);
-      publishState(device);
+      deviceStorage ??= await openDeviceStorage(services.databaseFiles);
+      await restoreSession(deviceStorage);
+      publishState(deviceStorage);
     } catch (error) {
       const status = error instanceof NewerSchemaError ? 'newer_schema' : 'storage_failure';
       setState({ ...state, status });
@@ -124,10 +124,10 @@ export function createSessionController(services: CoreServices): SessionControll
   /** The stored accounts, with the current queue count and sync time of the active one. */
   function getCurrentAccounts(storage: DeviceStorage): Record<string, StoredAccount> {
     const { accounts } = storage.getSettings();
-    if (!active) return accounts;
-    const accountState = active.openedAccount.store.getState();
+    if (!activeSession) return accounts;
+    const accountState = activeSession.openedAccount.store.getState();
     const storedAccount = {
-      ...active.storedAccount,
+      ...activeSession.storedAccount,
       unsynced_count: selectUnsyncedCount(accountState),
       last_sync_at: selectSyncTimes(accountState).last_sync_at,
     };
@@ -163,10 +163,10 @@ export function createSessionController(services: CoreServices): SessionControll
     const { token: value, expires_at } = session;
     const token = { account_key: key, server_url: serverUrl, token: value, expires_at };
 
-    const previous = active;
-    const isSameAccount = previous?.storedAccount.key === key;
+    const previousSession = activeSession;
+    const isSameAccount = previousSession?.storedAccount.key === key;
     const openedAccount = isSameAccount
-      ? previous.openedAccount
+      ? previousSession.openedAccount
       : await openAccount(services, storedAccount);
     try {
       await writeToken(services.secureStorage, token);
@@ -181,43 +181,43 @@ export function createSessionController(services: CoreServices): SessionControll
     }
 
     const account = await openedAccount.connect(storedAccount, token, 'sign_in');
-    active = { storedAccount, token, openedAccount, account };
+    activeSession = { storedAccount, token, openedAccount, account };
     publishState(storage);
-    if (previous && !isSameAccount) await releaseSession(previous);
+    if (previousSession && !isSameAccount) await releaseSession(previousSession);
   }
 
   async function switchUser(storage: DeviceStorage): Promise<void> {
-    const session = active;
+    const session = activeSession;
     if (!session) return;
     await storage.updateSettings({
       active_account_key: null,
       accounts: getCurrentAccounts(storage),
     });
-    active = null;
+    activeSession = null;
     publishState(storage);
     await releaseSession(session);
     await deleteToken(services.secureStorage);
   }
 
   async function signOut(storage: DeviceStorage): Promise<void> {
-    const session = active;
+    const session = activeSession;
     if (!session) return;
     const { [session.storedAccount.key]: _removedAccount, ...accounts } =
       storage.getSettings().accounts;
 
     // The files go before the settings are written, so that signing out works on a full disk.
     await deleteToken(services.secureStorage);
-    active = null;
+    activeSession = null;
     await releaseSession(session);
     await deleteAccountFiles(services, session.storedAccount.key);
     await storage.updateSettings({ active_account_key: null, accounts });
   }
 
   async function close(): Promise<void> {
-    await active?.openedAccount.close();
-    await device?.close();
-    active = null;
-    device = null;
+    await activeSession?.openedAccount.close();
+    await deviceStorage?.close();
+    activeSession = null;
+    deviceStorage = null;
   }
 
   return {

@@ -10,19 +10,19 @@ import { AssetScanView } from './components/asset-scan-view';
 
 export function AssetScanScreen(): ReactNode {
   // The scan is state and not a route parameter, so that a deep link cannot supply one.
-  const [found, setFound] = useState<{ asset: Asset; scan?: Scan } | null>(null);
+  const [match, setMatch] = useState<{ asset: Asset; scan?: Scan } | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
   function showAsset(asset: Asset, scan?: Scan): void {
     setIsPicking(false);
-    setFound({ asset, scan });
+    setMatch({ asset, scan });
   }
 
-  if (found) {
+  if (match) {
     const scanButton = (
-      <IconButton icon="barcode-scan" label="Scan another asset" onPress={() => setFound(null)} />
+      <IconButton icon="barcode-scan" label="Scan another asset" onPress={() => setMatch(null)} />
     );
-    return <AssetInfo {...found} headerAction={scanButton} />;
+    return <AssetInfo {...match} headerAction={scanButton} />;
   }
   return (
     <DarkTheme>

@@ -16,9 +16,9 @@ function hasEntries({ since: _since, ...sections }: SiteHandover): boolean {
 export function HandoverScreen(): ReactNode {
   const { sync } = useAccount();
   const now = useNow();
-  const update = useSyncPass(sync.downloadLatest);
+  const download = useSyncPass(sync.downloadLatest);
   const { status, handover, downloadedAt, retryRead } = useHandover();
-  const updateError = update.outcome?.message;
+  const downloadError = download.outcome?.message;
 
   return (
     <Screen
@@ -31,13 +31,15 @@ export function HandoverScreen(): ReactNode {
       }
       footer={
         <>
-          {updateError ? <Banner tone="warning" title="Not updated" message={updateError} /> : null}
+          {downloadError ? (
+            <Banner tone="warning" title="Not updated" message={downloadError} />
+          ) : null}
           <Button
             variant={handover ? 'soft' : 'primary'}
             icon="tray-arrow-down"
             label="Update"
-            loading={update.isRunning}
-            onPress={update.start}
+            loading={download.isRunning}
+            onPress={download.start}
           />
         </>
       }

@@ -51,12 +51,15 @@ export function useHandover(): HandoverState {
   const historyRevision = useFocusedSelector(selectHistoryRevision);
   const { has_requested_download, last_download_at } = useFocusedSelector(selectSyncMetadata);
 
-  const from = subHours(now, HANDOVER_HOURS).toISOString();
+  const rangeStart = subHours(now, HANDOVER_HOURS).toISOString();
   // The range ends in the future, because another phone's clock can be ahead of this one's.
-  const to = addDays(now, 1).toISOString();
+  const rangeEnd = addDays(now, 1).toISOString();
 
-  const readItems = useCallback(() => history.getByTimeRange(from, to), [history, from, to]);
-  const read = useCacheRead(readItems, historyRevision);
+  const readItems = useCallback(
+    () => history.getByTimeRange(rangeStart, rangeEnd),
+    [history, rangeStart, rangeEnd],
+  );
+  const cacheRead = useCacheRead(readItems, historyRevision);
 
   const handover = useMemo(
     () =>
@@ -65,7 +68,11 @@ export function useHandover(): HandoverState {
         site,
         now,
         procedures: Object.values(procedures),
-        historyItems: mergeHistory(read.items, localHistory, (item) => item.recorded_at >= from),
+        historyItems: mergeHistory(
+          cacheRead.items,
+          localHistory,
+          (item) => item.recorded_at >= rangeStart,
+        ),
         runs,
         workOrders: workOrders.map((view) => ({
           ...view,
@@ -74,13 +81,13 @@ export function useHandover(): HandoverState {
         })),
         logs,
       }),
-    [site, now, procedures, read.items, localHistory, from, runs, workOrders, logs],
+    [site, now, procedures, cacheRead.items, localHistory, rangeStart, runs, workOrders, logs],
   );
 
   return {
-    status: read.status,
+    status: cacheRead.status,
     handover,
     downloadedAt: has_requested_download ? last_download_at : null,
-    retryRead: read.retry,
+    retryRead: cacheRead.retry,
   };
 }

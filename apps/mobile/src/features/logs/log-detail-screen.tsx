@@ -7,8 +7,8 @@ import { goBack, useAccount, useAppSelector } from '../../shell';
 import { deleteLog, isUnsynced, type LogView, selectLog, selectLogs } from '../../state';
 import { RemovalDialog } from '../drafts/removal-dialog';
 import { useLastDefined } from '../drafts/use-last-defined';
+import { ControlRoomNotice } from '../sync-status/components/control-room-notice';
 import { UploadFailureBanner } from '../sync-status/components/upload-failure-banner';
-import { ControlRoomNotice } from '../work-orders/components/control-room-notice';
 import { LogContent } from './components/log-content';
 import { useOpenLogEditor } from './use-open-log-editor';
 
@@ -22,10 +22,6 @@ export function LogDetailScreen(): ReactNode {
       message="It was deleted, or is more than 30 days old."
     />
   );
-}
-
-function showLog(logId: string): void {
-  router.replace({ pathname: '/logs/[logId]', params: { logId } });
 }
 
 function LogDetail({ log }: { log: LogView }): ReactNode {
@@ -71,7 +67,7 @@ function LogDetail({ log }: { log: LogView }): ReactNode {
           icon="history"
           title="This log was corrected"
           message="Read the correction."
-          onPress={() => showLog(correction.id)}
+          onPress={() => router.replace(`/logs/${correction.id}`)}
         />
       )}
       {original && (
@@ -79,7 +75,7 @@ function LogDetail({ log }: { log: LogView }): ReactNode {
           icon="pencil-outline"
           title="This corrects an earlier log"
           message="Read the original."
-          onPress={() => showLog(original.id)}
+          onPress={() => router.replace(`/logs/${original.id}`)}
         />
       )}
       <LogContent log={log} />

@@ -1,4 +1,4 @@
-export type PhoneSystem = 'ios' | 'android';
+export type PhonePlatform = 'ios' | 'android';
 
 interface PairingStep {
   title: string;
@@ -11,7 +11,7 @@ const KEYBOARD_MODE_STEP: PairingStep = {
     'Scan the “Bluetooth keyboard” or “HID” barcode in its manual, then the one that adds Enter after each scan.',
 };
 
-export const PAIRING_STEPS: Record<PhoneSystem, PairingStep[]> = {
+export const PAIRING_STEPS: Record<PhonePlatform, PairingStep[]> = {
   ios: [
     KEYBOARD_MODE_STEP,
     {

@@ -12,15 +12,17 @@ import { Platform, View } from 'react-native';
 
 import { goBack } from '../../shell';
 import { ScannerTest } from './components/scanner-test';
-import { PAIRING_STEPS, type PhoneSystem } from './pairing-steps';
+import { PAIRING_STEPS, type PhonePlatform } from './pairing-steps';
 
-const SYSTEM_OPTIONS = [
+const PLATFORM_OPTIONS = [
   { value: 'ios', label: 'iPhone' },
   { value: 'android', label: 'Android' },
 ] as const;
 
 export function ScannerScreen(): ReactNode {
-  const [system, setSystem] = useState<PhoneSystem>(Platform.OS === 'ios' ? 'ios' : 'android');
+  const [platform, setPlatform] = useState<PhonePlatform>(
+    Platform.OS === 'ios' ? 'ios' : 'android',
+  );
 
   return (
     <Screen header={<StackHeader title="Handheld scanner" onBack={goBack} />}>
@@ -28,12 +30,12 @@ export function ScannerScreen(): ReactNode {
       <SectionTitle title="Pair a scanner" />
       <SegmentedControl
         label="Type of phone"
-        options={SYSTEM_OPTIONS}
-        value={system}
-        onChange={setSystem}
+        options={PLATFORM_OPTIONS}
+        value={platform}
+        onChange={setPlatform}
       />
       <ListGroup>
-        {PAIRING_STEPS[system].map(({ title, description }, index) => (
+        {PAIRING_STEPS[platform].map(({ title, description }, index) => (
           <ListRow
             key={title}
             title={title}

@@ -13,7 +13,7 @@ export interface SignInState {
   formError: CommandError | null;
   isSubmitting: boolean;
   changeFields(changes: Partial<SignInForm>): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useSignIn(onSignedIn?: () => void): SignInState {
@@ -37,7 +37,7 @@ export function useSignIn(onSignedIn?: () => void): SignInState {
       setFields((currentFields) => ({ ...currentFields, ...changes }));
       reset();
     },
-    submit() {
+    submitForm() {
       Keyboard.dismiss();
       void run(() => sessionController.signIn(fields), onSignedIn);
     },

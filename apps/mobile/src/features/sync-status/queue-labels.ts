@@ -44,8 +44,8 @@ export function formatLastSync(lastSyncAt: string | null, now: Date): string {
 }
 
 export function formatAttempts({ type, retry_count }: QueueItem): string {
-  const attempts = retry_count === 1 ? 'once' : formatCount(retry_count, 'time');
-  return `${RECORD_TYPE_LABELS[type].singular} · tried ${attempts}`;
+  const attemptsLabel = retry_count === 1 ? 'once' : formatCount(retry_count, 'time');
+  return `${RECORD_TYPE_LABELS[type].singular} · tried ${attemptsLabel}`;
 }
 
 export function formatUploadError(message: string): string {

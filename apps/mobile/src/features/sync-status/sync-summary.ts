@@ -1,9 +1,8 @@
 import { formatCount } from '@gaugewalk/domain';
-import type { IconName, Tone } from '@gaugewalk/ui';
+import type { BadgeProps } from '@gaugewalk/ui';
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
-  isUnsynced,
   type RootState,
   selectDeletionCount,
   selectFailedCount,
@@ -16,11 +15,7 @@ import {
   selectWaitingCount,
 } from '../../state';
 
-interface SyncSummary {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
+type SyncSummary = Required<Pick<BadgeProps, 'label' | 'icon' | 'tone'>>;
 
 /** The heading of the Sync screen. */
 export const selectQueueSummary = createSelector(
@@ -28,15 +23,16 @@ export const selectQueueSummary = createSelector(
   (unsyncedCount, deletionCount, quarantinedCount): SyncSummary => {
     if (unsyncedCount === 0 && deletionCount === 0) {
       // A quarantined row may be a record that was never sent.
-      if (quarantinedCount > 0)
+      if (quarantinedCount > 0) {
         return { label: 'Nothing waiting', icon: 'cloud-outline', tone: 'neutral' };
+      }
       return { label: 'Everything is sent', icon: 'cloud-check-outline', tone: 'success' };
     }
-    const count =
+    const countLabel =
       unsyncedCount > 0
         ? formatCount(unsyncedCount, 'item')
         : formatCount(deletionCount, 'deletion');
-    return { label: `${count} waiting`, icon: 'cloud-upload-outline', tone: 'primary' };
+    return { label: `${countLabel} waiting`, icon: 'cloud-upload-outline', tone: 'primary' };
   },
 );
 
@@ -63,26 +59,5 @@ export const selectIndicatorSummary = createSelector(
     if (!isConnected) return { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
     if (!hasSynced) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };
     return { label: 'Synced', icon: 'cloud-check-outline', tone: 'success' };
-  },
-);
-
-/** Names the unsent urgent requests and safety logs. Null when there are none. */
-export const selectUnsentUrgentSubject = createSelector(
-  [(state: RootState) => state.workOrders, (state: RootState) => state.logs],
-  (workOrders, logs): string | null => {
-    const urgentRequests = Object.values(workOrders).filter(
-      (workOrder) => workOrder.priority === 'urgent' && isUnsynced(workOrder),
-    );
-    const safetyLogs = Object.values(logs).filter(
-      (log) => log.category === 'safety' && isUnsynced(log),
-    );
-    if (urgentRequests.length + safetyLogs.length === 1) {
-      return urgentRequests.length === 1 ? 'Your urgent request' : 'Your safety log';
-    }
-    const counts = [
-      urgentRequests.length > 0 && formatCount(urgentRequests.length, 'urgent request'),
-      safetyLogs.length > 0 && formatCount(safetyLogs.length, 'safety log'),
-    ].filter(Boolean);
-    return counts.length === 0 ? null : `What you reported (${counts.join(', ')})`;
   },
 );

@@ -22,7 +22,7 @@ import { RemovalDialog } from '../drafts/removal-dialog';
 import { useLastDefined } from '../drafts/use-last-defined';
 import { NoteList } from '../notes/components/note-list';
 import { PhotoStrip } from '../photos/components/photo-strip';
-import { ControlRoomNotice } from './components/control-room-notice';
+import { ControlRoomNotice } from '../sync-status/components/control-room-notice';
 import { DetailFooter } from './components/detail-footer';
 import { ProgressCard } from './components/progress-card';
 import { TaskLinkRow } from './components/task-link-row';

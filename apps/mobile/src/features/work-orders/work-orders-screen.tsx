@@ -13,7 +13,7 @@ import { View } from 'react-native';
 
 import { VirtualList } from '../../components/virtual-list';
 import { useAccount, useFocusedSelector } from '../../shell';
-import { ControlRoomNotice } from './components/control-room-notice';
+import { ControlRoomNotice } from '../sync-status/components/control-room-notice';
 import { WorkOrderCard } from './components/work-order-card';
 import { useManualSync } from './use-manual-sync';
 import { useOpenWorkOrderForm } from './use-open-work-order-form';

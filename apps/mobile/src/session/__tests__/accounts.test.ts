@@ -67,15 +67,15 @@ test('after switching user, the account is listed with its waiting queue', async
 
 test('switching user aborts the running pass and counts no retry', async () => {
   const { app, server } = await createAppWithPendingLog();
-  let switching;
+  let switchPromise;
   server.intercept = ({ method }) => {
     if (method !== 'putLog') return undefined;
-    switching = app.session.switchUser();
+    switchPromise = app.session.switchUser();
     return new Promise(() => undefined);
   };
 
   await app.account.sync.syncNow();
-  await switching;
+  await switchPromise;
 
   expect(Object.values(app.getState().logs)).toMatchObject([{ retry_count: 0 }]);
 });

@@ -92,7 +92,7 @@ describe.each(FIXTURE_NAMES)('after a launch on %s', (name) => {
     ]);
   });
 
-  test('the history cache answers', async () => {
+  test('the history cache returns its stored result', async () => {
     const { app } = await launchFixture(name);
     const taskId = PROCEDURE.nodes[0]?.tasks[0]?.id ?? '';
     expect(await app.account.history.getByTaskIds([taskId])).toMatchObject([{ value: '30' }]);

@@ -1,6 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { buildPumpRound, SERVER_URL } from '../../../test/builders';
+import type { FakeServices } from '../../../test/fake-services';
 import { addLog } from '../../../test/scenarios';
 import {
   createSignedInApp,
@@ -19,12 +21,18 @@ import {
 import { getAccountDatabaseFileName } from '../account';
 import { createSessionController } from '../session-controller';
 
+const EXPIRED_SESSION_AGE_MS = 15 * millisecondsInDay;
+
 async function createKilledAppWithLog(): Promise<SignedInApp> {
   const app = await createSignedInApp();
   await addLog(app, {}, 1);
   await killApp(app);
   app.services.setOnline(false);
   return app;
+}
+
+async function relaunchApp(services: FakeServices): Promise<SignedInApp> {
+  return getSignedInApp(services, await launchSession(services));
 }
 
 async function executeAccountSql({ services, account }: SignedInApp, sql: string): Promise<void> {
@@ -34,18 +42,18 @@ async function executeAccountSql({ services, account }: SignedInApp, sql: string
 
 test('an expired session opens its data without a network', async () => {
   const { services } = await createKilledAppWithLog();
-  services.clock.advance(15 * 24 * 60 * 60 * 1000);
+  services.clock.advance(EXPIRED_SESSION_AGE_MS);
 
-  const state = (await getSignedInApp(services, await launchSession(services))).getState();
+  const state = (await relaunchApp(services)).getState();
 
   expect(selectLogs(state)).toHaveLength(1);
 });
 
 test('an expired session asks for sign-in', async () => {
   const { services } = await createKilledAppWithLog();
-  services.clock.advance(15 * 24 * 60 * 60 * 1000);
+  services.clock.advance(EXPIRED_SESSION_AGE_MS);
 
-  const state = (await getSignedInApp(services, await launchSession(services))).getState();
+  const state = (await relaunchApp(services)).getState();
 
   expect(selectIsSessionExpired(state)).toBe(true);
 });
@@ -61,14 +69,14 @@ test('a session that the server refused still asks for sign-in after an offline 
 test('a lost token keeps the data', async () => {
   const { services } = await createKilledAppWithLog();
   services.secureStorage.items.clear();
-  const app = await getSignedInApp(services, await launchSession(services));
+  const app = await relaunchApp(services);
   expect(selectLogs(app.getState())).toHaveLength(1);
 });
 
 test('a token that cannot be decrypted opens the account with an expired session', async () => {
   const { services } = await createKilledAppWithLog();
   services.secureStorage.getItem = () => Promise.reject(new Error('DecryptException'));
-  const app = await getSignedInApp(services, await launchSession(services));
+  const app = await relaunchApp(services);
   expect(selectIsSessionExpired(app.getState())).toBe(true);
 });
 
@@ -76,21 +84,29 @@ test('a slow read overwrites nothing', async () => {
   const { services } = await createKilledAppWithLog();
   const resumeReads = services.databaseFiles.pauseReads();
   const session = createSessionController(services);
-  const launch = session.launch();
+  const launchPromise = session.launch();
   await new Promise(setImmediate);
   services.clock.advance(6000);
 
   resumeReads();
-  await launch;
+  await launchPromise;
 
   expect(selectLogs((await getSignedInApp(services, session)).getState())).toHaveLength(1);
 });
 
-test('a failed read is reported, and a retry finds everything', async () => {
+test('a failed read is reported as a storage failure', async () => {
+  const { services } = await createKilledAppWithLog();
+  services.databaseFiles.failNextRead(/FROM records/);
+
+  const session = await launchSession(services);
+
+  expect(session.getSnapshot().status).toBe('storage_failure');
+});
+
+test('after a failed read, a second launch loads the records', async () => {
   const { services } = await createKilledAppWithLog();
   services.databaseFiles.failNextRead(/FROM records/);
   const session = await launchSession(services);
-  expect(session.getSnapshot().status).toBe('storage_failure');
 
   await session.launch();
 
@@ -114,9 +130,9 @@ test('an unreadable photo row is reported, and its file is kept', async () => {
   const app = await createKilledAppWithLog();
   await executeAccountSql(app, `UPDATE records SET json = '{' WHERE table_name = 'photos'`);
 
-  const relaunched = await getSignedInApp(app.services, await launchSession(app.services));
+  const relaunchedApp = await relaunchApp(app.services);
 
-  expect(selectQuarantinedCount(relaunched.getState())).toBe(1);
+  expect(selectQuarantinedCount(relaunchedApp.getState())).toBe(1);
   expect(app.services.photoFiles.listFiles()).toHaveLength(1);
 });
 
@@ -126,27 +142,28 @@ test('a procedure whose row is unreadable is downloaded again', async () => {
   await killApp(app);
   await executeAccountSql(app, `UPDATE records SET json = '{' WHERE table_name = 'procedures'`);
 
-  const relaunched = await getSignedInApp(app.services, await launchSession(app.services));
+  const relaunchedApp = await relaunchApp(app.services);
 
-  expect(selectLatestProcedures(relaunched.getState())).toEqual([procedure]);
+  expect(selectLatestProcedures(relaunchedApp.getState())).toEqual([procedure]);
 });
 
 test('an unreadable row restarts the downloads only at the launch that finds it', async () => {
   const app = await createSignedInApp({ procedures: [buildPumpRound()] });
   await killApp(app);
   await executeAccountSql(app, `UPDATE records SET json = '{' WHERE table_name = 'procedures'`);
-  const relaunched = await getSignedInApp(app.services, await launchSession(app.services));
+  const relaunchedApp = await relaunchApp(app.services);
   app.services.setOnline(false);
 
-  const state = (await killAndRelaunch(relaunched)).getState();
+  const state = (await killAndRelaunch(relaunchedApp)).getState();
 
-  expect(state.downloadCursors).toEqual(relaunched.getState().downloadCursors);
+  expect(state.downloadCursors).toEqual(relaunchedApp.getState().downloadCursors);
 });
 
 test('a token that outlived a reinstall is discarded', async () => {
   const { services } = await createKilledAppWithLog();
-  for (const name of services.databaseFiles.listFileNames())
+  for (const name of services.databaseFiles.listFileNames()) {
     await services.databaseFiles.delete(name);
+  }
 
   const session = await launchSession(services);
 

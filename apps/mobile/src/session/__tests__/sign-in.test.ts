@@ -32,7 +32,7 @@ test.each([
   expect(services.server.requests).toEqual([]);
 });
 
-test('empty fields are named', async () => {
+test('an empty email and password each get an error', async () => {
   const { error } = await signIn(createFakeServices(), { email: '', password: '' });
   expect(error?.fieldErrors).toEqual({
     email: 'Enter your email.',
@@ -73,7 +73,7 @@ test.each([
   ['proxy_page', 'malformed_response'],
   ['server_error', 'server_error'],
   ['timeout', 'no_connection'],
-] as const)('a login that meets the fault %s is reported as %s', async (fault, code) => {
+] as const)('a login that fails with the fault %s is reported as %s', async (fault, code) => {
   const services = createFakeServices();
   services.server.failNextRequest(fault, 'logIn');
   expect((await signIn(services)).error?.code).toBe(code);

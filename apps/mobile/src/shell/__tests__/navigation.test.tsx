@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
-import { queueLog } from '../../../test/queue-log';
 import { renderApp, renderSignedInApp, runAndSettle } from '../../../test/render-app';
-import { addWaitingDeletion } from '../../../test/scenarios';
+import { addWaitingDeletion, queueLog } from '../../../test/scenarios';
 
 afterEach(() => jest.restoreAllMocks());
 

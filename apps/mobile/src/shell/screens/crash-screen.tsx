@@ -1,7 +1,7 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ProblemScreen } from './problem-screen';
+import { ErrorScreen } from './error-screen';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   function reopenApp(): void {
@@ -10,7 +10,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
-    <ProblemScreen
+    <ErrorScreen
       icon="alert-circle-outline"
       tone="danger"
       title="Something went wrong"

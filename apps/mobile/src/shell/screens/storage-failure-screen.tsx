@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useSessionController } from '../use-session';
-import { ProblemScreen } from './problem-screen';
+import { ErrorScreen } from './error-screen';
 
-const PROBLEMS = {
+const FAILURE_CONTENT = {
   storage_failure: {
     icon: 'database-alert-outline',
     title: 'Couldn’t open your saved work',
@@ -18,11 +18,15 @@ const PROBLEMS = {
   },
 } as const;
 
-export function StorageFailureScreen({ status }: { status: keyof typeof PROBLEMS }): ReactNode {
+export function StorageFailureScreen({
+  status,
+}: {
+  status: keyof typeof FAILURE_CONTENT;
+}): ReactNode {
   const sessionController = useSessionController();
   return (
-    <ProblemScreen
-      {...PROBLEMS[status]}
+    <ErrorScreen
+      {...FAILURE_CONTENT[status]}
       tone="warning"
       actionLabel="Try again"
       onAction={() => void sessionController.launch()}

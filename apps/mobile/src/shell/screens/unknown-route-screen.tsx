@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../use-session';
-import { ProblemScreen } from './problem-screen';
+import { ErrorScreen } from './error-screen';
 
 export function UnknownRouteScreen(): ReactNode {
   const { account } = useSession();
   return (
-    <ProblemScreen
+    <ErrorScreen
       icon="map-marker-question-outline"
       title="This screen doesn’t exist"
       message="The link may be out of date."

@@ -28,7 +28,7 @@ export function AssetPickerSheet({
   const [query, setQuery] = useState('');
   const assets = searchAssets(searchIndex, query);
 
-  function selectScannedAsset(text: string): void {
+  function pickScannedAsset(text: string): void {
     const asset = selectAssetByTag(store.getState(), splitScannedCodes(text).at(-1) ?? '');
     if (asset) onSelect(asset);
   }
@@ -47,7 +47,7 @@ export function AssetPickerSheet({
           placeholder="Name, tag or location"
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={(event) => selectScannedAsset(event.nativeEvent.text)}
+          onSubmitEditing={(event) => pickScannedAsset(event.nativeEvent.text)}
         />
       </View>
       {assets.length === 0 ? (

@@ -1,4 +1,4 @@
-import { formatRelativeTime, getCountedResults } from '@gaugewalk/domain';
+import { formatRelativeTime, getCountedResults, joinDetails } from '@gaugewalk/domain';
 import { Banner, Icon, ListRow, Text } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,8 +13,9 @@ export function LatestReadings({ linkedNodes }: { linkedNodes: LinkedNode[] }): 
   const now = useNow();
   const tasks = linkedNodes.flatMap(({ node }) => node.tasks.map((task) => ({ node, task })));
   const { status, itemsByTaskId } = useTaskHistory(tasks.map(({ task }) => task.id));
-  if (status === 'failed')
+  if (status === 'failed') {
     return <Banner tone="warning" title="Couldn’t load the latest readings" />;
+  }
 
   const readings = tasks
     .flatMap(({ node, task }) => {
@@ -32,11 +33,11 @@ export function LatestReadings({ linkedNodes }: { linkedNodes: LinkedNode[] }): 
         <ListRow
           key={task.id}
           title={task.prompt}
-          subtitle={[
+          subtitle={joinDetails(
             node.title,
             formatRelativeTime(new Date(item.recorded_at), now),
-            ...(item.out_of_limit ? ['out of limit'] : []),
-          ].join(' · ')}
+            item.out_of_limit && 'out of limit',
+          )}
           trailing={
             <>
               {item.out_of_limit && <Icon name="alert-outline" size={18} color="danger" />}

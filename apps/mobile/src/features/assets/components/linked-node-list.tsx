@@ -22,7 +22,10 @@ export function LinkedNodeList({ linkedNodes, scan }: LinkedNodeListProps): Reac
   const { openRunTarget } = useRunNavigation();
   const [nodeToStart, setNodeToStart] = useState<LinkedNode | null>(null);
 
-  async function startAndUnlock({ procedure, node }: LinkedNode): Promise<CommandResult<string>> {
+  async function startRunAndUnlockNode({
+    procedure,
+    node,
+  }: LinkedNode): Promise<CommandResult<string>> {
     const runResult = await dispatch(startRun(procedure.id));
     if (!runResult.isOk || !scan || !matchesTagCode(scan.code, node.tag_code)) return runResult;
     const unlock = { runId: runResult.value, nodeId: node.id, ...scan };
@@ -33,7 +36,7 @@ export function LinkedNodeList({ linkedNodes, scan }: LinkedNodeListProps): Reac
   function openNode(linkedNode: LinkedNode): void {
     setNodeToStart(null);
     void command.run(
-      () => startAndUnlock(linkedNode),
+      () => startRunAndUnlockNode(linkedNode),
       (runId) => {
         // Replacing this screen also stops its scan from unlocking another node later.
         router.replace(`/procedures/${linkedNode.procedure.id}`);

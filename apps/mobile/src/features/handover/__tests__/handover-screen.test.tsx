@@ -1,5 +1,6 @@
 import type { Procedure } from '@gaugewalk/domain';
 import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import {
   buildHistoryItem,
@@ -20,7 +21,6 @@ import { saveResult } from '../../../state';
 const PUMP_ROUND = buildPumpRound();
 const PRESSURE_TASK_ID = String(PUMP_ROUND.nodes[0]?.tasks[0]?.id);
 const TWO_HOURS_AGO = '2026-03-10T10:00:00.000Z';
-const HOUR_MS = 3_600_000;
 
 /** Downloads `items`, then opens the handover with no signal. */
 function renderOfflineHandover(
@@ -132,7 +132,7 @@ describe('freshness', () => {
       url: '/handover',
       async seed({ services }) {
         services.setOnline(false);
-        services.clock.advance(3 * HOUR_MS);
+        services.clock.advance(3 * millisecondsInHour);
       },
     });
 

@@ -10,7 +10,7 @@ interface HandoverRowProps {
   /** A reading, shown in red beside the title. */
   value?: string;
   details: (string | undefined)[];
-  /** What the operator wrote about it. */
+  /** The operator's note or reason. */
   comment?: string | null;
   href: Href;
 }

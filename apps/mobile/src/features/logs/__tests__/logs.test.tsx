@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPumpRound, buildRemoteLog } from '../../../../test/builders';
 import { failUploads } from '../../../../test/fail-uploads';
+import { selectOption, takePhotos } from '../../../../test/form-actions';
 import { type RenderedApp, renderSignedInApp, runAndSettle } from '../../../../test/render-app';
-import { addLog } from '../../../../test/scenarios';
+import { addLog, queueLog } from '../../../../test/scenarios';
 import { selectOwnLogs } from '../../../state';
 
 async function renderNewLog(): Promise<RenderedApp> {
@@ -22,13 +23,9 @@ function renderSentLog(): Promise<RenderedApp> {
   });
 }
 
-async function selectCategory(name: string): Promise<void> {
-  await runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 describe('the list', () => {
   test('a new log is listed under Today as queued', async () => {
-    await renderSignedInApp({ url: '/logs', seed: async (app) => void (await addLog(app)) });
+    await renderSignedInApp({ url: '/logs', seed: queueLog });
 
     expect(screen.getByText('Today')).toBeOnTheScreen();
     expect(screen.getByText('Queued')).toBeOnTheScreen();
@@ -43,7 +40,7 @@ describe('the list', () => {
     expect(screen.getByText('No logs yet')).toBeOnTheScreen();
   });
 
-  test('a log that a kill interrupted is offered again with its text', async () => {
+  test('after a kill, an unsaved log is offered again with its text', async () => {
     const app = await renderNewLog();
     await app.fill('What happened?', 'Steam at the');
     await app.restart('/logs');
@@ -58,13 +55,11 @@ describe('the editor', () => {
   test('it saves the category, text, asset and photos', async () => {
     const app = await renderNewLog();
 
-    await selectCategory('Shift');
+    await selectOption('Shift');
     await app.fill('What happened?', 'Pump swapped over.');
     await app.tap('Asset: Choose');
     await app.tap(/Feed pump P-12/);
-    await app.tap('Take photo');
-    await app.tap('Shutter');
-    await app.tap('Done');
+    await takePhotos(app, 1);
     await app.tap('Save log');
 
     expect(screen.getByRole('button', { name: 'Pump swapped over.' })).toHaveTextContent(
@@ -118,7 +113,7 @@ describe('the editor', () => {
   test('a safety log saved without signal tells the operator to call the control room', async () => {
     const app = await renderNewLog();
     await runAndSettle(() => app.services.setOnline(false));
-    await selectCategory('Safety');
+    await selectOption('Safety');
     await app.fill('What happened?', 'Oil on the stairs.');
 
     await app.tap('Save log');

@@ -31,7 +31,7 @@ export function LogRow({ log, byline, isCorrected, hidesSentBadge }: LogRowProps
     <Pressable
       role="button"
       className="flex-row items-start gap-3 px-4 py-3 active:bg-muted"
-      onPress={() => router.navigate({ pathname: '/logs/[logId]', params: { logId: id } })}
+      onPress={() => router.navigate(`/logs/${id}`)}
     >
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useFocusedSelector } from '../../../shell';
 import { isUnsynced, type LogView, selectDrafts } from '../../../state';
-import { ControlRoomNotice } from '../../work-orders/components/control-room-notice';
+import { ControlRoomNotice } from '../../sync-status/components/control-room-notice';
 
 interface LogsListHeaderProps {
   logs: readonly LogView[];

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector, useCommand, useSessionController } from '../../../shell';
 import { selectUnsyncedCount } from '../../../state';
-import { UnsentUrgentNotice } from '../../sync-status/components/problem-sections';
+import { UnsentUrgentNotice } from '../../sync-status/components/unsent-urgent-notice';
 
 export function SwitchUserDialog({ onCancel }: { onCancel(): void }): ReactNode {
   const sessionController = useSessionController();

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { OPERATOR, PASSWORD, SECOND_OPERATOR } from '../../../../test/builders';
-import { queueLog } from '../../../../test/queue-log';
 import { type RenderedApp, renderSignedInApp, runAndSettle } from '../../../../test/render-app';
+import { queueLog } from '../../../../test/scenarios';
 import { selectUnsyncedCount } from '../../../state';
 
 async function openFromSettings(url = '/sign-in-again'): Promise<RenderedApp> {

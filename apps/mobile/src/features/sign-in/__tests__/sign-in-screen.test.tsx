@@ -8,7 +8,7 @@ import {
   renderSignedInApp,
   runAndSettle,
 } from '../../../../test/render-app';
-import { queueLog } from '../../../../test/queue-log';
+import { queueLog } from '../../../../test/scenarios';
 
 const SERVER_HOST = new URL(SERVER_URL).host;
 

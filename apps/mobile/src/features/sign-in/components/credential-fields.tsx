@@ -5,7 +5,7 @@ import { type TextInput, View } from 'react-native';
 import type { SignInState } from '../use-sign-in';
 
 export function CredentialFields({ form }: { form: SignInState }): ReactNode {
-  const { fields, fieldErrors, changeFields, submit } = form;
+  const { fields, fieldErrors, changeFields, submitForm } = form;
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
@@ -52,7 +52,7 @@ export function CredentialFields({ form }: { form: SignInState }): ReactNode {
         autoComplete="current-password"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         trailing={
           <IconButton
             icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

@@ -17,7 +17,7 @@ interface SignInFooterProps {
 }
 
 export function SignInFooter({ form, lastSyncAt }: SignInFooterProps): ReactNode {
-  const { formError, isSubmitting, submit } = form;
+  const { formError, isSubmitting, submitForm } = form;
   const now = useNow();
   const isConnected = useIsConnected();
   const isServerUnreachable = isConnected && formError?.code === 'no_connection';
@@ -35,7 +35,7 @@ export function SignInFooter({ form, lastSyncAt }: SignInFooterProps): ReactNode
           }
         />
       )}
-      <Button label="Sign in" loading={isSubmitting} onPress={submit} />
+      <Button label="Sign in" loading={isSubmitting} onPress={submitForm} />
       <Text variant="secondary" className="text-center">
         {formatLastSync(lastSyncAt, now)}
       </Text>

@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { useAccount } from '../../../shell';
 import type { QueueItem } from '../../../state';
 import { formatAttempts, formatUploadError } from '../queue-labels';
-import { useOpenQueueTarget } from '../use-open-queue-target';
 import { useSyncPass } from '../use-sync-pass';
+import { OpenTargetButton } from './open-target-button';
 
 export function FailedItemCard({ item }: { item: QueueItem }): ReactNode {
   const { type, id, title, subtitle, target, sync_error } = item;
   const { sync } = useAccount();
   const retry = useSyncPass(() => sync.retryItem(type, id));
-  const openTarget = useOpenQueueTarget();
 
   return (
     <Card>
@@ -30,16 +29,7 @@ export function FailedItemCard({ item }: { item: QueueItem }): ReactNode {
       </View>
       {sync_error ? <Text color="danger">{formatUploadError(sync_error)}</Text> : null}
       <View className="flex-row gap-2">
-        {target && (
-          <Button
-            variant="muted"
-            size="sm"
-            className="flex-1"
-            label="Open"
-            aria-label={`Open ${title}`}
-            onPress={() => openTarget(target)}
-          />
-        )}
+        {target && <OpenTargetButton target={target} title={title} />}
         <Button
           variant="soft"
           size="sm"

@@ -1,4 +1,13 @@
-import { Button, Icon, type IconName, ListGroup, ListRow, SectionTitle, Text } from '@gaugewalk/ui';
+import {
+  Button,
+  cn,
+  Icon,
+  type IconName,
+  ListGroup,
+  ListRow,
+  SectionTitle,
+  Text,
+} from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -48,7 +57,12 @@ function CountRow({ label, icon, count, onPress }: CountRowProps): ReactNode {
       aria-label={onPress && `${label}: ${count} queued`}
       title={label}
       leading={<Icon name={icon} />}
-      trailing={<Text variant="value">{count}</Text>}
+      trailing={
+        // The padding takes the width of the missing chevron, so that the counts line up.
+        <Text variant="value" className={cn(!onPress && 'pr-9')}>
+          {count}
+        </Text>
+      }
       showChevron={onPress !== undefined}
       onPress={onPress}
     />

@@ -1,7 +1,8 @@
 import type { Priority } from '@gaugewalk/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPumpRound, buildRemoteWorkOrder } from '../../../../test/builders';
+import { selectOption } from '../../../../test/form-actions';
 import {
   createTestServices,
   type RenderedApp,
@@ -38,10 +39,6 @@ async function renderRemoteRequest(): Promise<RenderedApp> {
   const services = createTestServices();
   services.server.addDownloadItems('work-orders', [buildRemoteWorkOrder()]);
   return renderSignedInApp({ services, procedures: [buildPumpRound()], url: '/requests' });
-}
-
-async function showWholeSite(): Promise<void> {
-  await runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name: 'Whole site' })));
 }
 
 test('a queued request shows how many of its photos are sent', async () => {
@@ -114,10 +111,21 @@ test('after five rejections the request is Failed with the message of the server
   const app = await renderQueuedRequest();
   app.services.server.rejectRecord(app.workOrderId, 'Storage is full.');
 
-  for (let attempt = 0; attempt < 5; attempt += 1) await app.tap(/^(Send now|Retry)$/);
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+    await app.tap(/^(Send now|Retry)$/);
+  }
 
   expect(screen.getByText('Failed')).toBeOnTheScreen();
   expect(screen.getByText('The server said: Storage is full.')).toBeOnTheScreen();
+});
+
+test('when the server rejects Send now, the footer says that the request is still not sent', async () => {
+  const app = await renderQueuedRequest();
+  app.services.server.rejectRecord(app.workOrderId, 'Storage is full.');
+
+  await app.tap('Send now');
+
+  expect(screen.getByText('Still not sent. Try again later.')).toBeOnTheScreen();
 });
 
 test('an urgent request says to call the control room until it is sent', async () => {
@@ -144,14 +152,14 @@ test('the request of another operator is listed only under Whole site', async ()
   await renderRemoteRequest();
   expect(screen.queryByText('Seal is leaking')).toBeNull();
 
-  await showWholeSite();
+  await selectOption('Whole site');
 
   expect(screen.getByText('Seal is leaking')).toBeOnTheScreen();
 });
 
 test('the request of another operator takes no follow-up note', async () => {
   const app = await renderRemoteRequest();
-  await showWholeSite();
+  await selectOption('Whole site');
 
   await app.tap(/Seal is leaking/);
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 
 import { useAccount, useAppSelector, useFocusedSelector } from '../../../shell';
 import { selectRun, type TaskReference } from '../../../state';
+import { ControlRoomNotice } from '../../sync-status/components/control-room-notice';
 import { getWorkOrderBadge } from '../work-order-badges';
 import { isUnsentUrgent, selectWorkOrderItems } from '../work-order-items';
-import { ControlRoomNotice } from './control-room-notice';
 
 /** The requests that the user has raised from this task since the run started, with their state. */
 export function TaskWorkOrders({ runId, taskId }: TaskReference): ReactNode {

@@ -1,22 +1,22 @@
 import { Button, EmptyState, Screen } from '@gaugewalk/ui';
 import type { ComponentProps, ReactNode } from 'react';
 
-interface ProblemScreenProps extends Omit<ComponentProps<typeof EmptyState>, 'action'> {
+interface ErrorScreenProps extends Omit<ComponentProps<typeof EmptyState>, 'action'> {
   actionLabel: string;
   onAction(): void;
 }
 
-export function ProblemScreen({
+export function ErrorScreen({
   actionLabel,
   onAction,
-  ...problem
-}: ProblemScreenProps): ReactNode {
+  ...emptyStateProps
+}: ErrorScreenProps): ReactNode {
   return (
     <Screen
       contentClassName="grow justify-center"
       footer={<Button label={actionLabel} onPress={onAction} />}
     >
-      <EmptyState {...problem} />
+      <EmptyState {...emptyStateProps} />
     </Screen>
   );
 }
