@@ -1,25 +1,38 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
 import { Text } from '../primitives/text';
+import { cn } from '../theme/class-names';
 import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 
 interface ChipProps {
   label: string;
+  /** True when the text field already contains `label`. */
+  isAdded: boolean;
   onPress: () => void;
-  icon: IconName;
 }
 
-export function Chip({ label, onPress, icon }: ChipProps): ReactNode {
+/** A phrase that one tap adds to a text field. */
+export function Chip({ label, isAdded, onPress }: ChipProps): ReactNode {
+  const color = isAdded ? 'primary' : 'foreground';
   return (
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={isAdded ? 'Added' : undefined}
       onPress={() => onPress()}
-      className="min-h-12 max-w-full flex-row items-center gap-1.5 rounded-3xl border border-border bg-card px-4 py-2 active:opacity-70"
+      className={cn(
+        'min-h-12 max-w-full flex-row items-center gap-1 rounded-3xl border py-2 pr-3.5 pl-2.5 active:opacity-70',
+        isAdded ? 'border-primary bg-primary-soft' : 'border-border bg-card',
+      )}
     >
-      <Icon name={icon} size={18} color="foreground" />
-      <Text variant="label" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink">
+      <Icon name={isAdded ? 'check' : 'plus'} size={18} color={color} />
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
     </Pressable>

@@ -8,6 +8,8 @@ import { TextField } from '../forms/text-field';
 import { Sheet, type SheetProps } from './sheet';
 
 interface ReasonSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'message' | 'onClose'> {
+  /** What submitting will discard. */
+  warning?: { title: string; message: string };
   /** Preset reasons, each of which fills the field with one tap. */
   reasons: readonly string[];
   submitLabel: string;
@@ -27,6 +29,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
 function OpenReasonSheet({
   title,
   message,
+  warning,
   reasons,
   submitLabel,
   onSubmit,
@@ -84,6 +87,7 @@ function OpenReasonSheet({
 
   return (
     <Sheet visible title={title} message={message} footer={footer} onClose={requestClose}>
+      {warning && <Banner tone="warning" {...warning} />}
       <TextField
         label="Reason"
         placeholder="Write a reason, or tap one below"
@@ -93,14 +97,14 @@ function OpenReasonSheet({
         value={text}
         onChangeText={setText}
         error={validationError}
-        inputClassName="max-h-32 min-h-16"
+        inputClassName="max-h-28 min-h-12"
       />
       <View className="flex-row flex-wrap gap-2">
         {reasons.map((preset) => (
           <Chip
             key={preset}
             label={preset}
-            icon={reason.includes(preset) ? 'check' : 'plus'}
+            isAdded={reason.includes(preset)}
             onPress={() => selectPreset(preset)}
           />
         ))}

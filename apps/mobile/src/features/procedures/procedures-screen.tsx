@@ -78,6 +78,7 @@ export function ProceduresScreen(): ReactNode {
       {matches.length === 0 ? (
         <ProceduresEmptyState
           hasProcedures={hasProcedures}
+          isDownloading={download.isRunning}
           query={query}
           filter={filter}
           onShowAll={showAll}

@@ -16,7 +16,7 @@ import { selectNextNodeId } from '../runs/run-route';
 import { getProcedureStatus, type ProcedureStatus } from './procedure-status';
 
 export interface ProcedureDetail {
-  /** The open run's version, or the latest one when no run is open. */
+  /** The open run's version, or the latest one when no run is open or its version is unreadable. */
   procedure: Procedure;
   /** `status.procedure` is the latest version. */
   status: ProcedureStatus;

@@ -16,6 +16,7 @@ import {
 import { RunOverview } from './components/run-overview';
 import { SummaryFooter } from './components/summary-footer';
 import { SummaryListRow } from './components/summary-list-row';
+import { UnreadableRunSummary } from './components/unreadable-run-summary';
 import { UploadState } from './components/upload-state';
 import { buildSummarySections, listBlockingRows } from './summary-rows';
 
@@ -25,7 +26,8 @@ export function RunSummaryScreen(): ReactNode {
   const procedure = useFocusedSelector((state) => selectRunProcedure(state, runId));
   const progress = useFocusedSelector((state) => selectRunProgress(state, runId));
   const unsavedInputs = useFocusedSelector((state) => selectUnsavedInputs(state, runId));
-  if (!run || !procedure || !progress) return <NotFoundScreen subject="run" />;
+  if (!run) return <NotFoundScreen subject="run" />;
+  if (!procedure || !progress) return <UnreadableRunSummary run={run} />;
 
   const blockingRows = listBlockingRows(run, progress.nodes, unsavedInputs);
   const header = (

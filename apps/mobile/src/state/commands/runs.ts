@@ -7,8 +7,8 @@ import { selectIsNodeUnlocked, selectOpenRun, selectRunProgress } from '../selec
 import { selectUnsavedInputs } from '../selectors/unsaved-inputs';
 import { createCommand, createInputCommand, type Command } from '../store';
 import type { Transaction } from '../transaction';
-import { assertRunOpen, getTaskContext, parseReason, requireRun } from './task-context';
-import { cancelTaskInput, hasNotesWithoutResult, writeResult } from './write-result';
+import { assertRunOpen, parseReason, requireRun } from './task-context';
+import { cancelTaskInput, hasNotesWithoutResult, writeSkippedResult } from './write-result';
 
 /** Resolves to the id of the procedure's open run, which it creates if there is none. */
 export function startRun(procedureId: string): Command<string> {
@@ -98,7 +98,8 @@ export function completeRun(runId: string): Command {
 
 export function abandonRun({ runId, reason }: { runId: string; reason: string }): Command {
   return createCommand((transaction) => {
-    const { run } = requireRun(transaction.state, runId);
+    // Unlike `requireRun`, this accepts a run whose procedure version is unreadable.
+    const run = requireFound(transaction.state.runs[runId], 'run');
     if (run.abandoned_at !== null) return;
 
     const abandonReason = parseReason(reason);
@@ -114,8 +115,7 @@ function endRun(transaction: Transaction, run: Run, changes: Partial<Run>): void
     if (input.run_id !== run.id) continue;
     if (input.corrected_result_id === null && hasNotesWithoutResult(transaction, input)) {
       // A note uploads only with a result, so a task that has a note and no value is skipped.
-      const reference = { runId: run.id, taskId: input.task_id };
-      writeResult(transaction, getTaskContext(transaction.state, reference), null);
+      writeSkippedResult(transaction, run, input);
       resultCount += 1;
     } else {
       cancelTaskInput(transaction, input);

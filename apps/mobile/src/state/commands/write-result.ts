@@ -32,13 +32,28 @@ export function writeResult(
 ): WrittenResult {
   const { run, task } = context;
   const input = getOrCreateTaskInput(transaction, context);
+  if (value === null) return writeSkippedResult(transaction, run, input);
+  const fields = { value, skipped: false, out_of_limit: isOutOfLimit(task, value) };
+  return putResult(transaction, run, input, fields);
+}
+
+/** Does not read the run's procedure version, whose stored row may be unreadable. */
+export function writeSkippedResult(
+  transaction: Transaction,
+  run: Run,
+  input: TaskInput,
+): WrittenResult {
+  return putResult(transaction, run, input, { value: '', skipped: true, out_of_limit: false });
+}
+
+function putResult(
+  transaction: Transaction,
+  run: Run,
+  input: TaskInput,
+  fields: Pick<TaskResult, 'value' | 'skipped' | 'out_of_limit'>,
+): WrittenResult {
   const existingResult = getInputResult(transaction, input);
-  const content = {
-    value: value ?? '',
-    skipped: value === null,
-    out_of_limit: value !== null && isOutOfLimit(task, value),
-    recorded_at: transaction.now,
-  };
+  const content = { ...fields, recorded_at: transaction.now };
 
   removeTaskInput(transaction, input);
   if (existingResult?.value === content.value) return { result: existingResult, isNew: false };
@@ -49,7 +64,7 @@ export function writeResult(
         ...createSyncFields(input.result_id),
         ...content,
         run_id: run.id,
-        task_id: task.id,
+        task_id: input.task_id,
         procedure_version: run.procedure_version,
         corrected_result_id: input.corrected_result_id,
       };

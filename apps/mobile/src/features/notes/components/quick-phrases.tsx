@@ -28,7 +28,7 @@ export function QuickPhrases({ parentType, text, onChange }: QuickPhrasesProps):
       {phrases.map((phrase) => (
         <Chip
           key={phrase}
-          icon={text.includes(phrase) ? 'check' : 'plus'}
+          isAdded={text.includes(phrase)}
           label={phrase}
           onPress={() => addPhrase(phrase)}
         />

@@ -67,6 +67,16 @@ test('a download says how many procedures it brought', async () => {
   expect(await screen.findByText('1 procedure downloaded')).toBeOnTheScreen();
 });
 
+test('during the first download, the empty list does not ask for a download', async () => {
+  const app = await renderSignedInApp();
+  app.services.server.intercept = () => new Promise(() => undefined);
+
+  await app.tap('Download latest');
+
+  expect(screen.getByText('Downloading procedures…')).toBeOnTheScreen();
+  expect(screen.queryByText(/tap Download latest/)).toBeNull();
+});
+
 test('a download offline says so and keeps the list', async () => {
   const app = await renderSignedInApp({ procedures: [PUMP_ROUND] });
   await runAndSettle(() => app.services.setOnline(false));

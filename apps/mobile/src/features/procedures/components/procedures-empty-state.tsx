@@ -1,11 +1,12 @@
 import { EmptyState } from '@gaugewalk/ui';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { ProcedureFilter } from '../procedure-status';
 
 interface ProceduresEmptyStateProps {
   hasProcedures: boolean;
+  isDownloading: boolean;
   query: string;
   filter: ProcedureFilter;
   onShowAll(): void;
@@ -13,14 +14,15 @@ interface ProceduresEmptyStateProps {
 
 function getContent({
   hasProcedures,
+  isDownloading,
   query,
   filter,
   onShowAll,
-}: ProceduresEmptyStateProps): Parameters<typeof EmptyState>[0] {
+}: ProceduresEmptyStateProps): ComponentProps<typeof EmptyState> {
   if (!hasProcedures) {
     return {
       icon: 'clipboard-arrow-down-outline',
-      title: 'No procedures yet — tap Download latest',
+      title: isDownloading ? 'Downloading procedures…' : 'No procedures yet — tap Download latest',
       message: 'Once they are on this phone, they work without signal.',
     };
   }

@@ -1,45 +1,24 @@
-import { ActionSheet, IconButton, ReasonSheet } from '@gaugewalk/ui';
+import { ActionSheet, IconButton } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useAppDispatch, useCommand, useFocusedSelector } from '../../../shell';
-import { abandonRun, selectUnsavedInputs } from '../../../state';
-import { formatDiscardWarning } from '../run-labels';
 import { getSummaryRoute } from '../run-route';
 
-const ABANDON_REASONS = ['Called away', 'End of shift', 'Plant shut down', 'Started by mistake'];
+interface RunMenuProps {
+  runId: string;
+  onAbandon(): void;
+}
 
-/** Stays mounted without `openRunId`, so that a failed write to abandon a run keeps the reason. */
-export function RunMenu({ openRunId }: { openRunId: string | undefined }): ReactNode {
-  const dispatch = useAppDispatch();
-  const command = useCommand();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'abandon' | null>(null);
-  const [runId, setRunId] = useState('');
-  const unsavedInputs = useFocusedSelector((state) => selectUnsavedInputs(state, runId));
-  const messageLines = [
-    'The readings you saved are kept and uploaded. The run can’t be resumed.',
-    ...unsavedInputs.map(formatDiscardWarning),
-  ];
-
-  function openMenu(menuRunId: string): void {
-    setRunId(menuRunId);
-    setOpenSheet('menu');
-  }
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-    command.reset();
-  }
+export function RunMenu({ runId, onAbandon }: RunMenuProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
-      {openRunId && (
-        <IconButton icon="dots-horizontal" label="More" onPress={() => openMenu(openRunId)} />
-      )}
+      <IconButton icon="dots-horizontal" label="More" onPress={() => setIsOpen(true)} />
       <ActionSheet
-        visible={openSheet === 'menu'}
+        visible={isOpen}
         title="This run"
-        onClose={closeSheet}
+        onClose={() => setIsOpen(false)}
         actions={[
           {
             label: 'Run summary',
@@ -52,23 +31,9 @@ export function RunMenu({ openRunId }: { openRunId: string | undefined }): React
             description: 'Stop here and keep the readings',
             icon: 'cancel',
             destructive: true,
-            onPress: () => setOpenSheet('abandon'),
+            onPress: onAbandon,
           },
         ]}
-      />
-      <ReasonSheet
-        destructive
-        visible={openSheet === 'abandon'}
-        title="Abandon this run?"
-        message={messageLines.join('\n\n')}
-        reasons={ABANDON_REASONS}
-        submitLabel="Abandon run"
-        loading={command.isRunning}
-        error={command.error?.message}
-        onSubmit={(reason) =>
-          void command.run(() => dispatch(abandonRun({ runId, reason })), closeSheet)
-        }
-        onClose={closeSheet}
       />
     </>
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, useCommand } from '../../../shell';
 import { selectNodeProgress, selectUnsavedInputs, skipNode } from '../../../state';
-import { formatDiscardWarning } from '../run-labels';
+import { describeDiscardedInputs } from '../run-labels';
 
 const SKIP_REASONS = ['Out of service', 'Can’t reach it', 'No safe access', 'Locked out'];
 
@@ -41,15 +41,13 @@ export function SkipNodeSheet({
   const openTaskIds = progress.tasks
     .filter(({ status }) => status === 'open')
     .map(({ task }) => task.id);
-  const messageLines = [
-    `${formatCount(openTaskIds.length, 'open task')} will be marked as skipped, with your reason as the note.`,
-    ...unsavedInputs.filter(({ task }) => openTaskIds.includes(task.id)).map(formatDiscardWarning),
-  ];
+  const discardedInputs = unsavedInputs.filter(({ task }) => openTaskIds.includes(task.id));
   return (
     <ReasonSheet
       visible
       title={`Skip ${progress.node.title}`}
-      message={messageLines.join('\n\n')}
+      message={`${formatCount(openTaskIds.length, 'open task')} will be marked as skipped, with your reason as the note.`}
+      warning={describeDiscardedInputs(discardedInputs)}
       reasons={SKIP_REASONS}
       submitLabel="Skip node"
       loading={command.isRunning}
