@@ -13,7 +13,7 @@ export interface FakeCamera extends Camera {
   permission: CameraPermission;
   /** What the user answers when the app requests permission. */
   promptAnswer: CameraPermission;
-  fault: 'none' | 'start' | 'capture' | 'timeout';
+  fault: 'none' | 'start' | 'slow_start' | 'capture' | 'timeout';
   /** The size of the photos that it takes. */
   photoSize: ImageSize;
   openedSettingsCount: number;
@@ -33,7 +33,7 @@ export function createFakeCamera(createTemporaryImage: (size: ImageSize) => stri
     const { onError, onReady } = props;
     useEffect(() => {
       if (camera.fault === 'start') onError();
-      else onReady();
+      else if (camera.fault !== 'slow_start') onReady();
     }, [onError, onReady]);
     useImperativeHandle(ref, () => ({
       async takePhoto() {

@@ -80,7 +80,12 @@ export function DesktopFrame(): ReactNode {
         <DeviceSetting
           name="cameraFault"
           label="Camera"
-          optionLabels={{ none: 'Works', start: 'Fails to start', capture: 'Fails to take photos' }}
+          optionLabels={{
+            none: 'Works',
+            start: 'Fails to start',
+            slow_start: 'Stays at starting',
+            capture: 'Fails to take photos',
+          }}
         />
         <DeviceSetting
           name="screenReader"

@@ -7,7 +7,7 @@ export interface SimulatedDevice {
   cameraPermission: CameraPermission;
   /** What the user answers when the app requests camera permission. */
   cameraPromptAnswer: Exclude<CameraPermission, 'undetermined'>;
-  cameraFault: 'none' | 'start' | 'capture';
+  cameraFault: 'none' | 'start' | 'slow_start' | 'capture';
   screenReader: 'off' | 'on';
 }
 

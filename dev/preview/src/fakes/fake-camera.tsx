@@ -16,9 +16,11 @@ const UNKNOWN_TAG_CODE = 'XX-999';
 let captureCount = 0;
 
 function useCameraStart(onError: () => void, onReady?: () => void): void {
-  const reportStart = useEffectEvent(() =>
-    getDeviceSetting('cameraFault') === 'start' ? onError() : onReady?.(),
-  );
+  const reportStart = useEffectEvent(() => {
+    const fault = getDeviceSetting('cameraFault');
+    if (fault === 'start') onError();
+    else if (fault !== 'slow_start') onReady?.();
+  });
   useEffect(() => reportStart(), []);
 }
 

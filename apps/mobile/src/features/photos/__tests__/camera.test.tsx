@@ -51,6 +51,17 @@ test('while a shot is being stored, Close leaves the camera open', async () => {
   expect(screen.getByTestId('photo-viewfinder')).toBeOnTheScreen();
 });
 
+test('after a camera failure, the shutter stays disabled until the restart has finished', async () => {
+  const app = await renderNoteEditor();
+  await app.tap('Take photo');
+  app.services.camera.fault = 'slow_start';
+  await runAndSettle(() => fireEvent(screen.getByTestId('photo-viewfinder'), 'error'));
+
+  await app.tap('Try again');
+
+  expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
+});
+
 test('a failed capture is reported', async () => {
   const app = await renderNoteEditor();
   await app.tap('Take photo');

@@ -1,5 +1,5 @@
 import { MAX_PHOTOS_PER_PARENT } from '@gaugewalk/domain';
-import { Banner, Button, cn, Screen, Spinner, StackHeader } from '@gaugewalk/ui';
+import { Banner, Button, cn, LoadingState, Screen, Spinner, StackHeader } from '@gaugewalk/ui';
 import { type ReactNode, type RefObject, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -33,6 +33,11 @@ export function CaptureView({
   const { PhotoViewfinder } = useServices().camera;
   const access = useCameraAccess();
   const [isReady, setIsReady] = useState(false);
+
+  function handleCameraError(): void {
+    setIsReady(false);
+    access.reportFailure();
+  }
 
   const hasCamera = access.status === 'granted';
   const isFull = photoIds.length >= MAX_PHOTOS_PER_PARENT;
@@ -81,10 +86,13 @@ export function CaptureView({
             ref={viewfinderRef}
             isTorchOn={isTorchOn}
             onReady={() => setIsReady(true)}
-            onError={access.reportFailure}
+            onError={handleCameraError}
           />
+          {!isReady && (
+            <LoadingState label="Starting the camera…" className="absolute inset-0 bg-card" />
+          )}
         </CameraPermissionGate>
-        <View className="pointer-events-none absolute inset-x-3 bottom-3">
+        <View className="pointer-events-none absolute inset-x-3 bottom-3 gap-2">
           {error && <Banner tone="danger" title={error.message} />}
           {isFull && (
             <Banner

@@ -1,4 +1,4 @@
-import { EmptyState, IconButton, Screen, Spinner, StackHeader } from '@gaugewalk/ui';
+import { cn, EmptyState, IconButton, LoadingState, Screen, StackHeader } from '@gaugewalk/ui';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ export function PhotoGallery({
   const lastIndex = photoIds.length - 1;
   const index = Math.min(selectedIndex, lastIndex);
   const photoId = photoIds[index];
-  const title = `Photo ${index + 1} of ${photoIds.length}`;
+  const title = photoIds.length > 1 ? `Photo ${index + 1} of ${photoIds.length}` : 'Photo';
 
   function moveIndex(step: number): void {
     setSelectedIndex(Math.min(Math.max(index + step, 0), lastIndex));
@@ -33,7 +33,7 @@ export function PhotoGallery({
   return (
     <Screen
       scroll={false}
-      header={<StackHeader title={photoId ? title : 'Photos'} onClose={onClose} />}
+      header={<StackHeader title={title} onClose={onClose} />}
       footer={
         <>
           {photoIds.length > 1 && (
@@ -70,7 +70,10 @@ function PageDots({ count, index }: { count: number; index: number }): ReactNode
       {Array.from({ length: count }, (_, dotIndex) => (
         <View
           key={dotIndex}
-          className={`h-2 rounded-full ${dotIndex === index ? 'w-5 bg-primary' : 'w-2 bg-border'}`}
+          className={cn(
+            'h-2 rounded-full',
+            dotIndex === index ? 'w-5 bg-primary' : 'w-2 bg-border',
+          )}
         />
       ))}
     </View>
@@ -86,6 +89,7 @@ function FullPhoto({
 }): ReactNode {
   const { status, source, reportFailure, retry } = usePhotoSource(photoId, 'full');
   const [isLoaded, setIsLoaded] = useState(false);
+  const isLoading = status === 'loading' || (status === 'ready' && !isLoaded);
 
   return (
     <ZoomableView onSwipe={onSwipe} hasZoomButton={status === 'ready'}>
@@ -102,15 +106,11 @@ function FullPhoto({
           icon="image-off-outline"
           tone="neutral"
           title="This photo didn’t load"
-          message="It needs a connection to the server. Check yours, and that you are still signed in."
+          message="Check your connection, and that you are still signed in."
           action={{ label: 'Try again', variant: 'soft', onPress: retry }}
         />
       )}
-      {source && !isLoaded && (
-        <View className="flex-1 items-center justify-center">
-          <Spinner color="muted-foreground" />
-        </View>
-      )}
+      {isLoading && <LoadingState label="Loading the photo…" />}
       {source && (
         <PhotoImage
           source={source}
