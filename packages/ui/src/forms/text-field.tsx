@@ -49,7 +49,8 @@ export function TextField({
             className={cn(
               'min-h-13 min-w-0 flex-1 px-4 py-3 font-body text-[17px] text-foreground outline-0',
               icon && 'pl-2.5',
-              multiline && 'max-h-60 min-h-28',
+              // Padding scrolls with the text, so a margin keeps scrolled lines off the border.
+              multiline && 'my-2 max-h-56 min-h-24 py-1',
               inputClassName,
             )}
             onFocus={(event) => {

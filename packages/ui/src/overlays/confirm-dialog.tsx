@@ -37,7 +37,7 @@ export function ConfirmDialog({
   return (
     <Overlay visible={visible} label={title} onClose={onCancel}>
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={styles.panel}>
-        <View className="shrink overflow-hidden rounded-3xl bg-card">
+        <View className="shrink overflow-hidden rounded-3xl border border-muted bg-card">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-5">
             <Text role="heading" variant="value">
               {title}

@@ -22,6 +22,7 @@ import { selectHistoryTask } from './select-history-task';
 import { useTaskHistory } from './use-task-history';
 
 const ESTIMATED_ROW_HEIGHT = 72;
+const MAX_LARGE_PROMPT_LENGTH = 56;
 
 export function HistoryScreen(): ReactNode {
   const { taskId, runId } = useLocalSearchParams<{ taskId: string; runId?: string }>();
@@ -47,10 +48,15 @@ function HistoryList({ task }: { task: Task }): ReactNode {
     action: { label: 'Try again', onPress: retry },
   };
 
-  if (status === 'loading') return <LoadingState label="Loading history" />;
+  if (status === 'loading') return <LoadingState label="Loading history…" />;
   if (items.length === 0) {
     return status === 'failed' ? (
-      <EmptyState icon="alert-circle-outline" tone="danger" {...readFailure} />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        message="You can still record this task."
+        {...readFailure}
+      />
     ) : (
       <EmptyState
         icon="history"
@@ -71,7 +77,11 @@ function HistoryList({ task }: { task: Task }): ReactNode {
       recycleItems={false}
       ListHeaderComponent={
         <View className="pt-1">
-          <Text role="heading" variant="value" className="px-1 pb-3">
+          <Text
+            role="heading"
+            variant={task.prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'heading' : 'value'}
+            className="px-1 pb-3"
+          >
             {task.prompt}
           </Text>
           {status === 'failed' && <Banner tone="danger" className="mb-3" {...readFailure} />}

@@ -13,7 +13,7 @@ interface DriftWarningProps {
 export function DriftWarning({ task, drift, isCompact = false }: DriftWarningProps): ReactNode {
   const sentence = formatDrift(task, drift);
   const direction = drift.limit === 'max' ? 'Rising' : 'Falling';
-  const summary = `${direction}: ${drift.limit} in about ${formatCount(drift.roundsToLimit, 'round')}`;
+  const summary = `${direction}: at ${drift.limit} in about ${formatCount(drift.roundsToLimit, 'round')}`;
 
   return (
     <View

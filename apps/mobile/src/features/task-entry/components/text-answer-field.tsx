@@ -39,7 +39,7 @@ export function TextAnswerField({
           ? `${formatCount(remainingLength, 'character')} left`
           : undefined
       }
-      inputClassName="min-h-36"
+      inputClassName="min-h-32"
       error={errorMessage}
       onChangeText={onChangeText}
     />
