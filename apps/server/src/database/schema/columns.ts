@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import { boolean, customType, integer, uuid } from 'drizzle-orm/pg-core';
 
 /** An ISO 8601 string in UTC. Millisecond precision keeps keyset cursors exact in JavaScript. */
@@ -6,6 +6,11 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
   fromDriver: (value) => new Date(value).toISOString(),
 });
+
+/** Gives an `isoTimestamp` its usual form where drizzle does not decode it: in JSON or plain SQL. */
+export function formatIsoTimestamp(column: Column): SQL<string> {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
 export const TRANSACTION_TIME = sql`now()`;
 

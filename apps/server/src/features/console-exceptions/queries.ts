@@ -19,8 +19,9 @@ import {
   type ResultRow,
 } from '../console-results/queries';
 import { getPointsAround } from '../console-trends/points';
-import { attachNotes } from '../notes/queries';
 import type { SiteSettings } from '../sites/queries';
+
+type ExceptionQuery = ExceptionFilter & { cursor?: string };
 
 const EXCEPTION_KEYSET = createNewestFirstKeyset(results, 'recorded_at');
 
@@ -30,19 +31,19 @@ const STATUS_CONDITIONS = {
   all: IS_EXCEPTION,
 };
 
-export async function listExceptions(
+/** Reads no other table, so that the plan is always a scan of the partial index. */
+export async function listExceptionIds(
   database: Queryable,
   site: SiteSettings,
-  { cursor, status, kind, ...dateRange }: ExceptionFilter & { cursor?: string },
+  { cursor, status, kind, ...dateRange }: ExceptionQuery,
   pageSize?: number,
-): Promise<Page<ResultRow>> {
+): Promise<Page<string>> {
   const filter = and(
     eq(results.site_id, site.id),
     STATUS_CONDITIONS[status],
     kind && eq(results[kind], true),
     matchDateRange(results.recorded_at, dateRange, site.time_zone),
   );
-  // The page is chosen before the joins, so that the plan is always a scan of the partial index.
   const page = await fetchPage(
     EXCEPTION_KEYSET,
     cursor,
@@ -55,8 +56,16 @@ export async function listExceptions(
         .limit(limit),
     pageSize,
   );
-  const ids = page.items.map((item) => item.id);
-  const items = await getDescribedResults(database, site.id, matchAnyId(results.id, ids));
+  return { ...page, items: page.items.map((item) => item.id) };
+}
+
+export async function listExceptions(
+  database: Queryable,
+  site: SiteSettings,
+  query: ExceptionQuery,
+): Promise<Page<ResultRow>> {
+  const page = await listExceptionIds(database, site, query);
+  const items = await getDescribedResults(database, site.id, matchAnyId(results.id, page.items));
   return { ...page, items: items.reverse() };
 }
 
@@ -66,8 +75,7 @@ export async function getExceptionDetail(
   siteId: string,
   id: string,
 ): Promise<ExceptionDetail> {
-  const rows = await getDescribedResults(database, siteId, eq(results.id, id));
-  const [result] = await attachNotes(database, 'task_result', rows);
+  const [result] = await getDescribedResults(database, siteId, eq(results.id, id));
   if (result === undefined) throw createApiError('not_found', `No result with id ${id}`);
 
   const [unlock, points, work_orders, other_skips] = await Promise.all([

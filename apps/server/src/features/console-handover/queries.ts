@@ -15,7 +15,6 @@ import {
 } from '../console-results/queries';
 import { loadScheduleSources } from '../console-rounds/schedule-sources';
 import { getWorkOrders, IS_HIGH_OR_URGENT } from '../console-work-orders/queries';
-import { attachNotes } from '../notes/queries';
 
 const MAX_SECTION_ITEM_COUNT = 25;
 
@@ -34,10 +33,7 @@ export async function computeHandover(
     getWorkOrders(database, siteId, and(IS_OPEN_WORK_ORDER, IS_HIGH_OR_URGENT)),
     getLogs(database, siteId, gte(logs.created_at, since.toISOString())),
   ]);
-  const [resultsWithNotes, documents] = await Promise.all([
-    attachNotes(database, 'task_result', resultRows),
-    getUsedVersions(database, resultRows),
-  ]);
+  const documents = await getUsedVersions(database, resultRows);
   // Missed and unfinished rounds need every procedure, but none of its nodes.
   const summaries = sources.procedures.map((procedure) => ({
     ...procedure,
@@ -50,7 +46,7 @@ export async function computeHandover(
     site: sources.site,
     now,
     procedures: [...documents, ...summaries],
-    historyItems: resultsWithNotes.map((result) => ({ ...result, unit: result.task.unit })),
+    historyItems: resultRows.map((result) => ({ ...result, unit: result.task.unit })),
     runs: sources.runs,
     workOrders: workOrderRows,
     logs: logRows,

@@ -10,23 +10,24 @@ import { createNewestFirstKeyset } from '../console-base/keysets';
 import { fetchPage } from '../console-base/paging';
 import { assetReferenceColumns } from '../console-base/reference-columns';
 import { matchSearch } from '../console-base/search';
-import { attachNotes } from '../notes/queries';
-import { attachPhotoIds } from '../photos/queries';
+import { selectNotes, selectPhotoIds } from '../records/attachments';
 import type { SiteSettings } from '../sites/queries';
 
 const LOG_KEYSET = createNewestFirstKeyset(logs, 'created_at');
 
 /** Returns the site's logs that match `condition`, newest first. */
-export async function getLogs(
+export function getLogs(
   database: Queryable,
   siteId: string,
   condition: SQL | undefined,
 ): Promise<ReviewLog[]> {
-  const rows = await database
+  return database
     .select({
       ...getTableColumns(logs),
       display_name: users.display_name,
       asset: assetReferenceColumns,
+      photo_ids: selectPhotoIds('log'),
+      notes: selectNotes('log'),
       original_text: sql<string | null>`(
         select text from logs original
         where original.id = ${logs.corrected_log_id} and original.user_id = ${logs.user_id})`,
@@ -40,7 +41,6 @@ export async function getLogs(
     .leftJoin(assets, eq(assets.id, logs.asset_id))
     .where(and(eq(logs.site_id, siteId), condition))
     .orderBy(desc(logs.created_at), desc(logs.id));
-  return attachNotes(database, 'log', await attachPhotoIds(database, 'log', rows));
 }
 
 export async function listLogs(

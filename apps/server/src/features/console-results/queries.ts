@@ -1,4 +1,8 @@
-import type { DescribedResult, LinkedWorkOrder } from '@gaugewalk/domain/console/review';
+import type {
+  DescribedResult,
+  LinkedWorkOrder,
+  ReviewNote,
+} from '@gaugewalk/domain/console/review';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { matchAnyId, RESULT_TASK_JOIN } from '../../database/conditions';
@@ -17,8 +21,9 @@ import {
   selectDisplayName,
   taskDescriptionColumns,
 } from '../console-base/reference-columns';
+import { selectNotes } from '../records/attachments';
 
-export type ResultRow = typeof results.$inferSelect & DescribedResult;
+export type ResultRow = typeof results.$inferSelect & DescribedResult & { notes: ReviewNote[] };
 
 /** False for a result that was corrected, or whose task another answer hides. */
 export const IS_EFFECTIVE = sql`not ${results.corrected} and not ${results.not_applicable}`;
@@ -42,6 +47,7 @@ export function getDescribedResults(
       node: { id: taskVersions.node_id, title: taskVersions.node_title },
       asset: assetReferenceColumns,
       procedure: procedureReferenceColumns,
+      notes: selectNotes('task_result'),
     })
     .from(results)
     .innerJoin(taskVersions, RESULT_TASK_JOIN)

@@ -14,7 +14,6 @@ import {
   getLinkedWorkOrders,
   matchRunResults,
 } from '../console-results/queries';
-import { attachNotes } from '../notes/queries';
 import { findRunHeader } from './run-headers';
 
 export async function getRunHeader(
@@ -33,7 +32,7 @@ export async function getRunDetail(
   id: string,
 ): Promise<RunDetail> {
   const run = await getRunHeader(database, siteId, id);
-  const [versions, resultRows, resultChanges] = await Promise.all([
+  const [versions, results, resultChanges] = await Promise.all([
     database
       .select({ document: procedureVersions.document })
       .from(procedureVersions)
@@ -47,12 +46,11 @@ export async function getRunDetail(
     getChanges(database, run.user_id, 'task_result', [id]),
   ]);
 
-  const resultIds = resultRows.map((result) => result.id);
+  const resultIds = results.map((result) => result.id);
   const changedResultIds = resultChanges.flatMap(({ old_content }) =>
     'id' in old_content ? old_content.id : [],
   );
-  const [results, noteChanges, work_orders] = await Promise.all([
-    attachNotes(database, 'task_result', resultRows),
+  const [noteChanges, work_orders] = await Promise.all([
     getChanges(database, run.user_id, 'note', [...resultIds, ...changedResultIds]),
     getLinkedWorkOrders(database, run.user_id, resultIds),
   ]);

@@ -4,7 +4,6 @@ import type {
   ReviewInput,
   WorkOrderDetail,
   WorkOrderFilter,
-  WorkOrderListItem,
 } from '@gaugewalk/domain/console/work-orders';
 import { and, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 
@@ -26,11 +25,10 @@ import { fetchPage, type Keyset } from '../console-base/paging';
 import { assetReferenceColumns, selectDisplayName } from '../console-base/reference-columns';
 import { matchSearch } from '../console-base/search';
 import { getDescribedResults } from '../console-results/queries';
-import { attachNotes } from '../notes/queries';
-import { attachPhotoIds } from '../photos/queries';
+import { selectNotes, selectPhotoIds } from '../records/attachments';
 import type { SiteSettings } from '../sites/queries';
 
-export type WorkOrderRow = typeof workOrders.$inferSelect & WorkOrderListItem;
+export type WorkOrderRow = typeof workOrders.$inferSelect & Omit<WorkOrderDetail, 'result'>;
 
 export const IS_HIGH_OR_URGENT = inArray(workOrders.priority, ['high', 'urgent']);
 
@@ -57,6 +55,8 @@ export function getWorkOrders(
       display_name: users.display_name,
       reviewer_name: selectDisplayName(workOrders.reviewed_by),
       asset: assetReferenceColumns,
+      photo_ids: selectPhotoIds('work_order'),
+      notes: selectNotes('work_order'),
     })
     .from(workOrders)
     .innerJoin(users, eq(users.id, workOrders.user_id))
@@ -113,9 +113,7 @@ export async function getWorkOrderDetail(
   siteId: string,
   id: string,
 ): Promise<WorkOrderDetail> {
-  const rows = await getWorkOrders(database, siteId, eq(workOrders.id, id));
-  const rowsWithPhotos = await attachPhotoIds(database, 'work_order', rows);
-  const [workOrder] = await attachNotes(database, 'work_order', rowsWithPhotos);
+  const [workOrder] = await getWorkOrders(database, siteId, eq(workOrders.id, id));
   if (workOrder === undefined) throw createApiError('not_found', `No work order with id ${id}`);
 
   const [result = null] = workOrder.result_id

@@ -8,12 +8,9 @@ import {
 import type { ReviewLog } from '@gaugewalk/domain/console/logs';
 import type { PhotoSet, ReviewNote } from '@gaugewalk/domain/console/review';
 
-import type { ResultRow } from '../console-results/queries';
 import type { WorkOrderRow } from '../console-work-orders/queries';
 import type { CsvColumns } from './csv';
-
-export type ExportedResult = ResultRow & { notes: ReviewNote[] };
-export type ExportedWorkOrder = WorkOrderRow & PhotoSet & { notes: ReviewNote[] };
+import type { ExportedResult } from './result-rows';
 
 function parseOptionalDate(timestamp: string | null): Date | null {
   return timestamp === null ? null : new Date(timestamp);
@@ -27,14 +24,12 @@ function countPhotos(photoSets: PhotoSet[]): number {
   return photoSets.flatMap((photoSet) => photoSet.photo_ids).length;
 }
 
-function getValueCell(result: ResultRow): string | number | null {
+function getValueCell(result: ExportedResult): string | number | null {
   if (result.skipped) return null;
-  return result.task.input_type === 'number'
-    ? Number(result.value)
-    : formatResultValue(result.task, result);
+  return result.input_type === 'number' ? Number(result.value) : formatResultValue(result, result);
 }
 
-function getResultStatus(result: ResultRow): string {
+function getResultStatus(result: ExportedResult): string {
   if (result.corrected) return 'Corrected';
   if (result.not_applicable) return 'Not applicable';
   if (result.skipped) return 'Skipped';
@@ -43,17 +38,17 @@ function getResultStatus(result: ResultRow): string {
 
 export const RESULT_COLUMNS: CsvColumns<ExportedResult> = {
   Recorded: (result) => new Date(result.recorded_at),
-  'Procedure code': (result) => result.procedure.code,
-  Procedure: (result) => result.procedure.title,
+  'Procedure code': (result) => result.procedure_code,
+  Procedure: (result) => result.procedure_title,
   Version: (result) => result.procedure_version,
-  'Asset tag': (result) => result.asset.tag_code,
-  Asset: (result) => result.asset.name,
-  Node: (result) => result.node.title,
-  Task: (result) => result.task.prompt,
+  'Asset tag': (result) => result.asset_tag_code,
+  Asset: (result) => result.asset_name,
+  Node: (result) => result.node_title,
+  Task: (result) => result.prompt,
   Value: getValueCell,
-  Unit: (result) => result.task.unit,
-  Minimum: (result) => result.task.min,
-  Maximum: (result) => result.task.max,
+  Unit: (result) => result.unit,
+  Minimum: (result) => result.min,
+  Maximum: (result) => result.max,
   Status: getResultStatus,
   Correction: (result) => result.corrected_result_id !== null,
   Operator: (result) => result.display_name,
@@ -67,7 +62,7 @@ export const RESULT_COLUMNS: CsvColumns<ExportedResult> = {
   'Run reference': (result) => result.run_id,
 };
 
-export const WORK_ORDER_COLUMNS: CsvColumns<ExportedWorkOrder> = {
+export const WORK_ORDER_COLUMNS: CsvColumns<WorkOrderRow> = {
   Number: (workOrder) => formatWorkOrderNumber(workOrder.work_order_number),
   Raised: (workOrder) => new Date(workOrder.created_at),
   Priority: (workOrder) => PRIORITY_LABELS[workOrder.priority],

@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
 
-import { tzOffset } from '@date-fns/tz';
 import { formatPlainDecimal } from '@gaugewalk/domain';
 import { type Options, stringify } from 'csv-stringify/sync';
-import { addMinutes } from 'date-fns';
 import type { FastifyReply } from 'fastify';
+
+import { createSiteTimeFormatter } from './site-time';
 
 /** Text is escaped against formulas, so a reading must be a number to keep its minus sign. */
 type Cell = string | number | boolean | Date | null;
@@ -22,7 +22,7 @@ interface CsvExport<Row> {
 }
 
 export function sendCsv<Row>(reply: FastifyReply, csvExport: CsvExport<Row>): FastifyReply {
-  const date = formatSiteTime(csvExport.now, csvExport.timeZone).slice(0, 10);
+  const date = createSiteTimeFormatter(csvExport.timeZone)(csvExport.now).slice(0, 10);
   return reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="gaugewalk-${csvExport.name}-${date}.csv"`)
@@ -41,7 +41,7 @@ async function* generateCsv<Row>({
     cast: {
       number: formatPlainDecimal,
       boolean: (value) => (value ? 'Yes' : 'No'),
-      date: (date) => formatSiteTime(date, timeZone),
+      date: createSiteTimeFormatter(timeZone),
     },
   };
   const cellGetters = Object.values(columns);
@@ -51,9 +51,4 @@ async function* generateCsv<Row>({
     const records = rows.map((row) => [...cellGetters.map((getCell) => getCell(row)), timeZone]);
     yield stringify(records, options);
   }
-}
-
-/** Returns `2026-03-10 09:00:00`, which spreadsheets read as a date in every locale. */
-function formatSiteTime(date: Date, timeZone: string): string {
-  return addMinutes(date, tzOffset(timeZone, date)).toISOString().slice(0, 19).replace('T', ' ');
 }

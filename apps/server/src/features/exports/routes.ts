@@ -44,7 +44,7 @@ export const exportRoutes: FastifyPluginAsyncZod = async (server) => {
     async ({ supervisor, params }, reply) => {
       const run = await getRunHeader(database, supervisor.site_id, params.id);
       return sendExport(reply, 'run', RESULT_COLUMNS, (site) =>
-        iterateRunResults(database, site, [run]),
+        iterateRunResults(database, site, run),
       );
     },
   );

@@ -5,7 +5,7 @@ import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { logs, users } from '../../database/schema';
 import { assertSiteAsset } from '../assets/queries';
-import { attachPhotoIds } from '../photos/queries';
+import { selectPhotoIds } from '../records/attachments';
 import { storeRecord } from '../records/store-record';
 import type { UploadContext } from '../records/upload-context';
 
@@ -14,8 +14,9 @@ export async function storeLog(
   context: UploadContext,
   upload: LogUpload & { id: string },
 ): Promise<Acknowledgement> {
-  if (upload.asset_id !== null)
+  if (upload.asset_id !== null) {
     await assertSiteAsset(transaction, context.author.site_id, upload.asset_id);
+  }
   const { acknowledgement } = await storeRecord(transaction, context, {
     type: 'log',
     upload,
@@ -24,11 +25,14 @@ export async function storeLog(
   return acknowledgement;
 }
 
-export async function getRemoteLogs(database: Queryable, ids: string[]): Promise<RemoteLog[]> {
-  const rows = await database
-    .select({ ...getTableColumns(logs), display_name: users.display_name })
+export function getRemoteLogs(database: Queryable, ids: string[]): Promise<RemoteLog[]> {
+  return database
+    .select({
+      ...getTableColumns(logs),
+      display_name: users.display_name,
+      photo_ids: selectPhotoIds('log'),
+    })
     .from(logs)
     .innerJoin(users, eq(users.id, logs.user_id))
     .where(matchAnyId(logs.id, ids));
-  return attachPhotoIds(database, 'log', rows);
 }

@@ -1,16 +1,6 @@
-import {
-  type Acknowledgement,
-  groupByKey,
-  type NoteParentType,
-  type NoteUpload,
-  type RemoteNote,
-} from '@gaugewalk/domain';
-import { and, eq } from 'drizzle-orm';
+import type { Acknowledgement, NoteUpload } from '@gaugewalk/domain';
 
-import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
-import { notes } from '../../database/schema';
-import { attachPhotoIds } from '../photos/queries';
 import { deleteRecord } from '../records/delete-record';
 import { markParentChanged } from '../records/parents';
 import { storeRecord } from '../records/store-record';
@@ -37,26 +27,4 @@ export async function storeNote(
   }
   if (replacedRow !== undefined) await markParentChanged(transaction, author, replacedRow);
   return acknowledgement;
-}
-
-/** Adds to each parent its author's notes, oldest first. */
-export async function attachNotes<Parent extends { id: string; user_id: string }>(
-  database: Queryable,
-  parentType: NoteParentType,
-  parents: readonly Parent[],
-): Promise<(Parent & { notes: (RemoteNote & { photo_count: number })[] })[]> {
-  const parentIds = parents.map((parent) => parent.id);
-  const rows = await database
-    .select()
-    .from(notes)
-    .where(and(matchAnyId(notes.parent_id, parentIds), eq(notes.parent_type, parentType)))
-    .orderBy(notes.created_at, notes.id);
-  const notesByParent = groupByKey(
-    await attachPhotoIds(database, 'note', rows),
-    (note) => note.parent_id + note.user_id,
-  );
-  return parents.map((parent) => ({
-    ...parent,
-    notes: notesByParent.get(parent.id + parent.user_id) ?? [],
-  }));
 }

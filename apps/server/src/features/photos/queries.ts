@@ -1,12 +1,6 @@
-import {
-  groupByKey,
-  MAX_PHOTOS_PER_PARENT,
-  type PhotoParentType,
-  type PhotoUpload,
-} from '@gaugewalk/domain';
+import { MAX_PHOTOS_PER_PARENT, type PhotoUpload } from '@gaugewalk/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
 import { photos } from '../../database/schema';
 import { createApiError } from '../../errors';
@@ -87,23 +81,4 @@ export async function findPhotoContent(
     .from(photos)
     .where(and(eq(photos.id, id), eq(photos.site_id, siteId)));
   return photo?.content;
-}
-
-/** Adds to each parent the ids of its author's photos, in order of arrival. */
-export async function attachPhotoIds<Parent extends { id: string; user_id: string }>(
-  database: Queryable,
-  parentType: PhotoParentType,
-  parents: readonly Parent[],
-): Promise<(Parent & { photo_ids: string[] })[]> {
-  const parentIds = parents.map((parent) => parent.id);
-  const rows = await database
-    .select({ id: photos.id, parent_id: photos.parent_id, user_id: photos.user_id })
-    .from(photos)
-    .where(and(matchAnyId(photos.parent_id, parentIds), eq(photos.parent_type, parentType)))
-    .orderBy(photos.received_at, photos.id);
-  const photosByParent = groupByKey(rows, (photo) => photo.parent_id + photo.user_id);
-  return parents.map((parent) => ({
-    ...parent,
-    photo_ids: photosByParent.get(parent.id + parent.user_id)?.map((photo) => photo.id) ?? [],
-  }));
 }

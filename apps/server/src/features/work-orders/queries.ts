@@ -5,9 +5,8 @@ import { matchAnyId } from '../../database/conditions';
 import { getOnlyRow, type Queryable } from '../../database/database';
 import { sites, users, workOrders } from '../../database/schema';
 import { assertSiteAsset } from '../assets/queries';
-import { attachNotes } from '../notes/queries';
-import { attachPhotoIds } from '../photos/queries';
 import { assertSiteTask } from '../procedures/queries';
+import { selectNotes, selectPhotoIds } from '../records/attachments';
 import { storeRecord } from '../records/store-record';
 import type { UploadContext } from '../records/upload-context';
 
@@ -49,14 +48,18 @@ async function allocateWorkOrderNumber(transaction: Queryable, siteId: string): 
   return getOnlyRow(rows).last_work_order_number;
 }
 
-export async function getRemoteWorkOrders(
+export function getRemoteWorkOrders(
   database: Queryable,
   ids: string[],
 ): Promise<RemoteWorkOrder[]> {
-  const rows = await database
-    .select({ ...getTableColumns(workOrders), display_name: users.display_name })
+  return database
+    .select({
+      ...getTableColumns(workOrders),
+      display_name: users.display_name,
+      photo_ids: selectPhotoIds('work_order'),
+      notes: selectNotes('work_order'),
+    })
     .from(workOrders)
     .innerJoin(users, eq(users.id, workOrders.user_id))
     .where(matchAnyId(workOrders.id, ids));
-  return attachNotes(database, 'work_order', await attachPhotoIds(database, 'work_order', rows));
 }
