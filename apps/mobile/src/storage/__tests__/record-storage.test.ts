@@ -12,7 +12,7 @@ async function openStorage(files: FakeDatabaseFiles, migrations = ACCOUNT_MIGRAT
     storage.stage({ logs });
     return storage.commit();
   }
-  return { ...storage, connection, save };
+  return { ...storage, connection, saveLogs };
 }
 
 test('a commit writes only the records whose reference changed', async () => {
