@@ -1,19 +1,9 @@
-import { expect, type Phone, test } from '../support';
+import { expect, test } from '../support';
 import { downloadProcedures, openNode, typeReading } from '../support/rounds';
 import { recordEyewashCheck, syncNow, writeLog } from '../support/sync';
 import { PUMP_INLET_NODE } from '../support/task-entry';
 import { captureScreen } from './capture';
-
-/** Makes each later write fail. The browser build of expo-sqlite sends it to a worker. */
-async function simulateFullDisk(phone: Phone): Promise<void> {
-  await phone.page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message: { type: string }) {
-      if (message.type === 'run') throw new Error('Simulated failure: database or disk is full');
-      postMessage.call(this, message);
-    };
-  });
-}
+import { simulateFullDisk } from './database-faults';
 
 test('a full disk', async ({ phone }) => {
   await phone.signIn();

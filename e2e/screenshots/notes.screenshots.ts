@@ -3,6 +3,7 @@ import { downloadProcedures, openNode, typeReading } from '../support/rounds';
 import { PUMP_INLET_NODE } from '../support/task-entry';
 import { pressShutter } from '../support/work-orders';
 import { captureScreen } from './capture';
+import { interceptStatements } from './database-faults';
 
 async function openNoteEditor(phone: Phone): Promise<void> {
   await phone.signIn();
@@ -72,23 +73,27 @@ test('camera states', async ({ phone }) => {
   await captureScreen(page, 'note-full');
 });
 
-test('a remote photo without a connection', async ({ phone, runSql }) => {
-  const [workOrder] = await runSql<{ id: string }>(
-    'select id from work_orders where photo_count > 0 order by created_at desc limit 1',
-  );
+test('a camera that starts slowly, fails, then stores slowly', async ({ phone }) => {
+  await openNoteEditor(phone);
+  await phone.setDeviceSetting('cameraFault', 'slow_start');
+  await phone.tap('Take photo');
+  await expect(phone.getText('Starting the camera…')).toBeVisible();
+  await captureScreen(phone.page, 'camera-starting');
+  await phone.tap('Done');
+
+  await phone.setDeviceSetting('cameraFault', 'start');
+  await phone.tap('Take photo');
+  await captureScreen(phone.page, 'camera-failed');
+  await phone.setDeviceSetting('cameraFault', 'none');
+  await phone.tap('Try again');
+
+  await interceptStatements(phone, 'INSERT INTO records', 'hang');
+  await phone.tap('Shutter');
+  await captureScreen(phone.page, 'camera-storing');
+});
+
+test('a link to a note that is closed', async ({ phone }) => {
   await phone.signIn();
-  await downloadProcedures(phone);
-  await phone.goOffline();
-  await phone.open(`/requests/${workOrder?.id}`);
-  await expect(phone.getText('Needs a connection').first()).toBeVisible();
-  await phone
-    .getButton(/^View photo 1/)
-    .first()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(phone.page, 'photo-offline');
-  await phone
-    .getButton(/^View photo 1/)
-    .first()
-    .click();
-  await captureScreen(phone.page, 'photo-viewer-offline');
+  await phone.open('/notes/edit?draftId=unknown');
+  await captureScreen(phone.page, 'note-closed');
 });

@@ -1,7 +1,10 @@
 import { test } from '../support';
-import { publishPumpRoundNodes } from '../support/publish';
+import { publishPumpRound, publishPumpRoundNodes } from '../support/publish';
 import { downloadProcedures, startRun } from '../support/rounds';
 import { captureScreen } from './capture';
+import { corruptProcedureWrites } from './database-faults';
+
+const PROCEDURES_URL = /\/procedures(\?|$)/;
 
 test('Procedures', async ({ phone }) => {
   await phone.signIn();
@@ -57,62 +60,60 @@ test('Procedure detail with a newer version', async ({ phone, server }) => {
   await captureScreen(phone.page, 'procedure-newer-version');
 });
 
-test('Scan of a tag that several nodes share', async ({ phone, server }) => {
-  await publishPumpRoundNodes(server.database, (nodes) =>
-    nodes.map((node) => (node.tag_code === 'M-12' ? { ...node, tag_code: 'P-12' } : node)),
-  );
+test('A run whose procedure version is unreadable', async ({ phone, server }) => {
+  await phone.signIn();
+  await corruptProcedureWrites(phone, 3);
+  await downloadProcedures(phone);
+  await startRun(phone, 'Pump round');
+  await publishPumpRoundNodes(server.database, (nodes) => nodes.slice(0, -1));
+  await phone.restart();
+  await phone.tap(/^Pump round/);
+  await phone.getButton('Abandon this run').waitFor();
+  await captureScreen(phone.page, 'procedure-unreadable-run');
+
+  await phone.tap('Abandon this run');
+  await phone.tap('End of shift');
+  await phone.tap('Abandon run');
+  await phone.tap(/^Started today/);
+  await captureScreen(phone.page, 'run-summary-unreadable');
+});
+
+test('Procedure detail of a retired procedure', async ({ phone, server }) => {
   await phone.signIn();
   await downloadProcedures(phone);
   await startRun(phone, 'Pump round');
-  await phone.tap('Scan any tag');
-  await phone.scanWithCamera('P-12');
-  await phone.getText('Which node?').waitFor();
-  await captureScreen(phone.page, 'scan-shared-tag');
+  await publishPumpRound(server.database, () => ({ retired: true }));
+  await phone.tap('Back');
+  await phone.tap('Download latest');
+  await phone.tap(/^Pump round/);
+  await phone.getText('This procedure has been retired').waitFor();
+  await captureScreen(phone.page, 'procedure-retired');
+});
+
+test('Procedures after a download that fails', async ({ phone, browserMonitor }) => {
+  browserMonitor.allowMessage(/status of (401|500)/);
+  await phone.signIn();
+  await phone.page.route(PROCEDURES_URL, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: 'Something went wrong.' } }),
+  );
+  await phone.tap('Download latest');
+  await phone.getText('Download didn’t finish').waitFor();
+  await captureScreen(phone.page, 'procedures-download-failed');
+
+  await phone.page.route(PROCEDURES_URL, (route) =>
+    route.fulfill({ status: 401, json: { code: 'unauthorized', message: 'Sign in again.' } }),
+  );
+  await phone.tap('Download latest');
+  await phone.getText('Sign in again to download').waitFor();
+  await captureScreen(phone.page, 'procedures-session-expired');
 });
 
 test('Procedures during the first download', async ({ phone }) => {
   await phone.signIn();
   // The request stays unanswered, so the download stays in progress.
-  await phone.page.route(/\/procedures(\?|$)/, () => undefined);
+  await phone.page.route(PROCEDURES_URL, () => undefined);
   await phone.tap('Download latest');
   await captureScreen(phone.page, 'procedures-downloading');
-});
-
-test('Scan', async ({ phone }) => {
-  await phone.signIn();
-  await downloadProcedures(phone);
-  await startRun(phone, 'Pump round');
-  await phone.tap(/^P-12 inlet/);
-  await captureScreen(phone.page, 'scan');
-
-  await phone.scanWithCamera('P-13');
-  await captureScreen(phone.page, 'scan-mismatch');
-
-  await phone.tap('Type code');
-  await phone.getField('Tag code').fill('P-120');
-  await phone.tap('Unlock');
-  await captureScreen(phone.page, 'scan-unknown-tag');
-
-  await phone.tap('Cancel');
-  await phone.tap('Can’t reach it');
-  await captureScreen(phone.page, 'scan-skip-node');
-});
-
-test('Scan without a camera', async ({ phone }) => {
-  await phone.signIn();
-  await downloadProcedures(phone);
-  await startRun(phone, 'Pump round');
-  for (const permission of ['undetermined', 'denied', 'blocked'] as const) {
-    await phone.setDeviceSetting('cameraPermission', permission);
-    await phone.tap('Unlock node');
-    await captureScreen(phone.page, `scan-permission-${permission}`);
-    await phone.tap('Close');
-  }
-
-  await phone.setDeviceSetting('cameraPermission', 'granted');
-  await phone.setDeviceSetting('cameraFault', 'start');
-  await phone.tap('Scan any tag');
-  await captureScreen(phone.page, 'scan-camera-failure');
 });
 
 test('Asset info', async ({ phone }) => {

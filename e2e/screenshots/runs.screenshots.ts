@@ -1,5 +1,6 @@
 import { test } from '../support';
 import { downloadProcedures, openNode, typeReading } from '../support/rounds';
+import { EYEWASH_NODE, PUMP_INLET_NODE, selectAnswer } from '../support/task-entry';
 import { captureScreen } from './capture';
 
 test('A run in progress', async ({ phone }) => {
@@ -30,10 +31,10 @@ test('Completing a run', async ({ phone }) => {
   await phone.signIn();
   await downloadProcedures(phone);
   await phone.goOffline();
-  await openNode(phone, { procedureTitle: 'Eyewash', nodeTitle: 'Eyewash,', tagCode: 'EW-1' });
+  await openNode(phone, EYEWASH_NODE);
   await typeReading(phone, '24');
   await phone.tap('Next');
-  await phone.page.getByRole('radio', { name: 'Yes' }).click();
+  await selectAnswer(phone, 'Yes');
   await phone.tap('Next');
   await phone.getButton('Complete').waitFor();
   await captureScreen(phone.page, 'run-summary');
@@ -47,4 +48,37 @@ test('Completing a run', async ({ phone }) => {
 
   await phone.tap('Back');
   await captureScreen(phone.page, 'procedure-detail-finished-runs');
+});
+
+test('A run with a value that is typed and not saved', async ({ phone }) => {
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await openNode(phone, PUMP_INLET_NODE);
+  await typeReading(phone, '46.5');
+  await phone.tap('Skip');
+  await phone.tap(/^The rest of/);
+  await captureScreen(phone.page, 'task-entry-skip-node-unsaved');
+
+  await phone.getField('Reason').fill('Scaffolding in the way');
+  await phone.tap('Close');
+  await captureScreen(phone.page, 'task-entry-discard-reason');
+
+  await phone.tap('Discard');
+  await phone.tap('Back');
+  await phone.tap('Summary');
+  await captureScreen(phone.page, 'run-summary-unsaved');
+
+  await phone.tap('Back');
+  await phone.tap('More');
+  await phone.tap(/^Abandon run/);
+  await captureScreen(phone.page, 'procedure-abandon-unsaved');
+
+  await phone.tap('Called away');
+  await phone.tap('Abandon run');
+  await phone.tap(/^Started today/);
+  await phone
+    .getButton(/^Read the suction pressure/)
+    .first()
+    .click();
+  await captureScreen(phone.page, 'task-entry-not-recorded');
 });

@@ -66,6 +66,8 @@ test('the other input types', async ({ phone }) => {
   await captureTask(phone, 'skip-reason');
   await phone.tap('Skip task');
   await captureTask(phone, 'boolean-empty');
+  await phone.tap('Next');
+  await captureTask(phone, 'boolean-unanswered');
   await phone.tap('Previous');
   await captureTask(phone, 'skipped');
   await phone.tap('Next');
@@ -83,6 +85,9 @@ test('the other input types', async ({ phone }) => {
   await captureTask(phone, 'choice-saved');
   await phone.tap('Next');
   await captureTask(phone, 'scan-empty');
+  await phone.tap('Scan with camera');
+  await captureTask(phone, 'scan-camera');
+  await phone.tap('Close');
   await phone.scanWithScanner('VLV-7');
   await captureTask(phone, 'scan-filled');
   await phone.tap('Next');
@@ -126,6 +131,9 @@ test('a finished run and its correction', async ({ phone }) => {
   await phone.tap('Correct');
   await typeReading(phone, '25.1');
   await captureTask(phone, 'number-correcting');
+  await phone.tap('Back');
+  await captureTask(phone, 'discard-correction');
+  await phone.tap('Keep correcting');
   await phone.tap('Save correction');
   await phone.tap('Typing mistake');
   await captureTask(phone, 'correction-reason');
