@@ -1,5 +1,13 @@
-import { expect, expectNoSeriousViolations, OPERATOR, SUPERVISOR, test } from './support';
-import { submitSignIn } from './support/console';
+import {
+  expect,
+  expectNoSeriousViolations,
+  OPERATOR,
+  OTHER_SITE_OPERATOR,
+  SUPERVISOR,
+  test,
+} from './support';
+import { createNightRound, waitUntilSaved } from './support/authoring';
+import { getField, submitSignIn } from './support/console';
 
 test('signing in at a link opens the linked page with its filters', async ({ page }) => {
   await page.goto('/console/assets?search=boiler');
@@ -46,6 +54,40 @@ test('a form keeps its input through an expired session', async ({
   await dialog.getByRole('button', { name: 'Add asset' }).click();
 
   await expect(page.getByRole('link', { name: 'Spare pump' })).toBeVisible();
+});
+
+test('an unsaved draft stays covered when another user signs in and declines to leave it', async ({
+  consolePage: page,
+  runSql,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 40[14]/);
+  await runSql(`update users set role = 'supervisor' where email = $1`, [
+    OTHER_SITE_OPERATOR.email,
+  ]);
+  await createNightRound(page);
+  await waitUntilSaved(page);
+  await runSql('delete from sessions');
+  await getField(page, 'Node title').fill('Unsaved title');
+  const unloadPromptPromise = page.waitForEvent('dialog');
+
+  await submitSignIn(page, OTHER_SITE_OPERATOR);
+  await (await unloadPromptPromise).dismiss();
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeEnabled();
+});
+
+test('a page whose code cannot be fetched opens after Reload', async ({
+  consolePage: page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED|dynamically imported module/);
+  await page.route('**/static/users-page-*', (route) => route.abort(), { times: 1 });
+  await page.getByRole('link', { name: 'Users' }).click();
+
+  await page.getByRole('button', { name: 'Reload' }).click();
+
+  await expect(page.getByRole('table', { name: 'Users' })).toBeVisible();
 });
 
 test('a list that failed to load offers to try again', async ({

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 
 import { LaunchScreen } from './components/launch-screen';
@@ -5,108 +6,40 @@ import { ConsoleLayout } from './layout/console-layout';
 import { CrashPage, LayoutCrashPage } from './layout/crash-page';
 import { NotFoundPage } from './layout/not-found-page';
 
+/** Each page's code is fetched when its path is first visited. */
+const PAGE_LOADERS_BY_PATH: Record<string, () => Promise<ComponentType>> = {
+  '/': async () => (await import('./features/overview/overview-page')).OverviewPage,
+  '/exceptions': async () => (await import('./features/exceptions/exceptions-page')).ExceptionsPage,
+  '/rounds': async () => (await import('./features/rounds/rounds-page')).RoundsPage,
+  '/runs': async () => (await import('./features/runs/runs-page')).RunsPage,
+  '/runs/:runId': async () => (await import('./features/runs/run-page')).RunPage,
+  '/requests': async () => (await import('./features/requests/requests-page')).RequestsPage,
+  '/logs': async () => (await import('./features/logs/logs-page')).LogsPage,
+  '/handover': async () => (await import('./features/handover/handover-page')).HandoverPage,
+  '/procedures': async () => (await import('./features/procedures/procedures-page')).ProceduresPage,
+  '/procedures/import': async () =>
+    (await import('./features/import/procedure-import-page')).ProcedureImportPage,
+  '/procedures/:id': async () =>
+    (await import('./features/procedures/procedure-page')).ProcedurePage,
+  '/procedures/:id/versions/:version': async () =>
+    (await import('./features/procedures/procedure-page')).ProcedurePage,
+  '/procedures/:id/edit': async () =>
+    (await import('./features/procedures/editor/editor-page')).EditorPage,
+  '/assets/import': async () =>
+    (await import('./features/import/asset-import-page')).AssetImportPage,
+  '/assets': async () => (await import('./features/assets/assets-page')).AssetsPage,
+  '/assets/:assetId': async () => (await import('./features/assets/asset-page')).AssetPage,
+  '/users': async () => (await import('./features/users/users-page')).UsersPage,
+  '/audit-log': async () => (await import('./features/audit-log/audit-log-page')).AuditLogPage,
+  '/settings': async () => (await import('./features/settings/settings-page')).SettingsPage,
+};
+
 const pageRoutes: RouteObject[] = [
-  {
-    index: true,
-    lazy: {
-      Component: async () => (await import('./features/overview/overview-page')).OverviewPage,
-    },
-  },
-  {
-    path: 'exceptions',
-    lazy: {
-      Component: async () => (await import('./features/exceptions/exceptions-page')).ExceptionsPage,
-    },
-  },
-  {
-    path: 'rounds',
-    lazy: { Component: async () => (await import('./features/rounds/rounds-page')).RoundsPage },
-  },
-  {
-    path: 'runs',
-    lazy: { Component: async () => (await import('./features/runs/runs-page')).RunsPage },
-  },
-  {
-    path: 'runs/:runId',
-    lazy: { Component: async () => (await import('./features/runs/run-page')).RunPage },
-  },
-  {
-    path: 'requests',
-    lazy: {
-      Component: async () => (await import('./features/requests/requests-page')).RequestsPage,
-    },
-  },
-  {
-    path: 'logs',
-    lazy: { Component: async () => (await import('./features/logs/logs-page')).LogsPage },
-  },
-  {
-    path: 'handover',
-    lazy: {
-      Component: async () => (await import('./features/handover/handover-page')).HandoverPage,
-    },
-  },
-  {
-    path: 'procedures',
-    lazy: {
-      Component: async () => (await import('./features/procedures/procedures-page')).ProceduresPage,
-    },
-  },
-  {
-    path: 'procedures/import',
-    lazy: {
-      Component: async () =>
-        (await import('./features/import/procedure-import-page')).ProcedureImportPage,
-    },
-  },
-  {
-    path: 'procedures/:id',
-    lazy: {
-      Component: async () => (await import('./features/procedures/procedure-page')).ProcedurePage,
-    },
-  },
-  {
-    path: 'procedures/:id/versions/:version',
-    lazy: {
-      Component: async () => (await import('./features/procedures/procedure-page')).ProcedurePage,
-    },
-  },
-  {
-    path: 'procedures/:id/edit',
-    lazy: {
-      Component: async () => (await import('./features/procedures/editor/editor-page')).EditorPage,
-    },
-  },
-  {
-    path: 'assets/import',
-    lazy: {
-      Component: async () => (await import('./features/import/asset-import-page')).AssetImportPage,
-    },
-  },
-  {
-    path: 'assets',
-    lazy: { Component: async () => (await import('./features/assets/assets-page')).AssetsPage },
-  },
-  {
-    path: 'assets/:assetId',
-    lazy: { Component: async () => (await import('./features/assets/asset-page')).AssetPage },
-  },
-  {
-    path: 'users',
-    lazy: { Component: async () => (await import('./features/users/users-page')).UsersPage },
-  },
-  {
-    path: 'audit-log',
-    lazy: {
-      Component: async () => (await import('./features/audit-log/audit-log-page')).AuditLogPage,
-    },
-  },
-  {
-    path: 'settings',
-    lazy: {
-      Component: async () => (await import('./features/settings/settings-page')).SettingsPage,
-    },
-  },
+  ...Object.entries(PAGE_LOADERS_BY_PATH).map(([path, loadPage]) => ({
+    path,
+    // The object form of `lazy` renders an empty page, not the error boundary, when it rejects.
+    lazy: async () => ({ Component: await loadPage() }),
+  })),
   { path: '*', Component: NotFoundPage },
 ];
 

@@ -17,10 +17,11 @@ async function fetchSessionState(): Promise<SessionState> {
   const previousState = queryClient.getQueryData<SessionState>(SESSION_QUERY_KEY);
   if (!previousState) return session && { session, isExpired: false };
   if (!session) return { ...previousState, isExpired: true };
+  if (session.user.id === previousState.session.user.id) return { session, isExpired: false };
 
-  // Reloading discards the cached data and unsaved input of the previous user.
-  if (session.user.id !== previousState.session.user.id) window.location.reload();
-  return { session, isExpired: false };
+  // Reloading discards the previous user's data, which stays hidden if `beforeunload` cancels it.
+  window.location.reload();
+  return { ...previousState, isExpired: true };
 }
 
 /** Renders `children` for a signed-in supervisor, and otherwise sign-in at the same URL. */
