@@ -1,9 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
-import { selectPageAction } from './support/console';
+import { downloadFile, selectPageAction } from './support/console';
 
 async function fillNewAsset(page: Page, name: string, tagCode: string): Promise<void> {
   await page.getByRole('button', { name: 'Add asset' }).click();
@@ -144,10 +142,7 @@ test('an unused asset can be retired and restored', async ({ page }) => {
 });
 
 test('"QR labels" downloads a PDF', async ({ page }) => {
-  const downloadEvent = page.waitForEvent('download');
+  const content = await downloadFile(page, 'QR labels');
 
-  await page.getByRole('link', { name: 'QR labels' }).click();
-
-  const download = await downloadEvent;
-  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+  expect(content.toString('latin1')).toMatch(/^%PDF-/);
 });

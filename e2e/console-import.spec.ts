@@ -1,9 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
-import { selectSpreadsheet } from './support/console';
+import { downloadFile, selectSpreadsheet } from './support/console';
 
 const PROCEDURE_CSV =
   'Procedure code;Procedure title;Asset tag;Asset name;Task;Min\nCOOLER-1;Cooler round;0012;Kühler;Pressure;-0,8';
@@ -46,10 +44,9 @@ test('a file over 5 MB is refused', async ({ consolePage: page }) => {
 
 test('the downloaded Excel template imports and publishes', async ({ consolePage: page }) => {
   await page.goto('/console/procedures/import');
-  const download = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Excel template' }).click();
+  const template = await downloadFile(page, 'Excel template');
 
-  await importProcedure(page, await readFile(await (await download).path()));
+  await importProcedure(page, template);
   await page.getByRole('button', { name: 'Publish' }).click();
   await page.getByRole('button', { name: 'Publish version 1' }).click();
 

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
@@ -14,7 +12,13 @@ import {
   SUCTION_PRESSURE,
   waitUntilSaved,
 } from './support/authoring';
-import { clickDialogButton, getButton, getField, selectPageAction } from './support/console';
+import {
+  clickDialogButton,
+  downloadFile,
+  getButton,
+  getField,
+  selectPageAction,
+} from './support/console';
 
 async function editPublishedReading(page: Page): Promise<void> {
   await publishVersion(page, 1);
@@ -40,13 +44,17 @@ test('a procedure with a schedule and a condition is published as written', asyn
   await expect(page.getByText('shown when “Suction pressure” is out of limit')).toBeVisible();
 });
 
-test('the editor and the published page have no serious accessibility violations', async ({
-  page,
-}) => {
+test('the editor has no serious accessibility violations', async ({ page }) => {
   await addDependentTask(page);
+
   await expectNoSeriousViolations(page);
+});
+
+test('the published page has no serious accessibility violations', async ({ page }) => {
+  await addDependentTask(page);
 
   await publishVersion(page, 1);
+
   await expectNoSeriousViolations(page);
 });
 
@@ -65,7 +73,7 @@ test('moving a task above the one it depends on blocks publishing', async ({ pag
   await expect(page.getByRole('dialog')).toContainText('“Suction pressure” must come before');
 });
 
-test('dragging a task onto another takes its position', async ({ page }) => {
+test('dragging a task onto another moves it to that index', async ({ page }) => {
   await addDependentTask(page);
 
   await getButton(page, /^Strainer/).dragTo(getButton(page, /^Suction pressure/));
@@ -74,7 +82,7 @@ test('dragging a task onto another takes its position', async ({ page }) => {
   await expect(taskRows).toContainText([/^Strainer/, /^Suction pressure/]);
 });
 
-test('leaving straight after typing saves the draft first', async ({ page }) => {
+test('leaving immediately after typing saves the draft first', async ({ page }) => {
   await getField(page, 'Maximum').fill('45');
 
   await page.getByRole('main').getByRole('link', { name: 'Procedures' }).click();
@@ -99,39 +107,28 @@ test('a change made offline is saved when the connection returns', async ({
   await expect(getButton(page, /^Suction pressure/)).toContainText('10–45 psi');
 });
 
-test('when two editors change one draft, the second can keep both changes', async ({
-  page,
-  browserMonitor,
-}) => {
-  browserMonitor.allowMessage(/status of 409/);
-  const secondPage = await openSecondEditor(page);
-  await getField(page, 'Minimum').fill('15');
-  await waitUntilSaved(page);
+for (const [resolution, expectedLimits] of [
+  ['Keep both', '15–45 psi'],
+  ['Undo their changes', '10–45 psi'],
+  ['Drop my changes', '15–50 psi'],
+] as const) {
+  test(`when two editors change one draft, "${resolution}" saves ${expectedLimits}`, async ({
+    page,
+    browserMonitor,
+  }) => {
+    browserMonitor.allowMessage(/status of 409/);
+    const secondPage = await openSecondEditor(page);
+    await getField(page, 'Minimum').fill('15');
+    await waitUntilSaved(page);
 
-  await getField(secondPage, 'Maximum').fill('45');
-  await getButton(secondPage, 'Keep both').click();
-  await waitUntilSaved(secondPage);
-  await page.reload();
+    await getField(secondPage, 'Maximum').fill('45');
+    await getButton(secondPage, resolution).click();
+    await waitUntilSaved(secondPage);
+    await page.reload();
 
-  await expect(getButton(page, /^Suction pressure/)).toContainText('15–45 psi');
-});
-
-test('when two editors change one draft, the second can undo the first one’s change', async ({
-  page,
-  browserMonitor,
-}) => {
-  browserMonitor.allowMessage(/status of 409/);
-  const secondPage = await openSecondEditor(page);
-  await getField(page, 'Minimum').fill('15');
-  await waitUntilSaved(page);
-
-  await getField(secondPage, 'Maximum').fill('45');
-  await getButton(secondPage, 'Undo their changes').click();
-  await waitUntilSaved(secondPage);
-  await page.reload();
-
-  await expect(getButton(page, /^Suction pressure/)).toContainText('10–45 psi');
-});
+    await expect(getButton(page, /^Suction pressure/)).toContainText(expectedLimits);
+  });
+}
 
 test('when someone discards the draft being edited, it can be saved as a new one', async ({
   page,
@@ -162,11 +159,22 @@ test('after a second version, the first can still be read', async ({ page }) => 
   await expect(page.getByText('10–50 psi')).toBeVisible();
 });
 
-test('a changed unit is warned about, and can start a new history', async ({ page, runSql }) => {
+test('publishing a changed unit warns that the history would mix units', async ({ page }) => {
+  await editPublishedReading(page);
+  await getField(page, 'Unit').fill('bar');
+
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByText('“Suction pressure” changes from psi to bar.')).toBeVisible();
+});
+
+test('"Start a new history" publishes the changed task under a new id', async ({
+  page,
+  runSql,
+}) => {
   await editPublishedReading(page);
   await getField(page, 'Unit').fill('bar');
   await getButton(page, 'Publish').click();
-  await expect(page.getByText('“Suction pressure” changes from psi to bar.')).toBeVisible();
 
   await getButton(page, 'Start a new history').click();
   await getButton(page, 'Publish version 2').click();
@@ -181,12 +189,10 @@ test('a changed unit is warned about, and can start a new history', async ({ pag
 
 test('"QR labels" of a published procedure downloads a PDF', async ({ page }) => {
   await publishVersion(page, 1);
-  const downloadEvent = page.waitForEvent('download');
 
-  await page.getByRole('link', { name: 'QR labels' }).click();
+  const content = await downloadFile(page, 'QR labels');
 
-  const download = await downloadEvent;
-  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+  expect(content.toString('latin1')).toMatch(/^%PDF-/);
 });
 
 test('retiring and restoring each add a version', async ({ page }) => {

@@ -1,28 +1,26 @@
-import { readFile } from 'node:fs/promises';
-
 import { buildNote, buildRun } from '@gaugewalk/server/test/builders';
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
-import { clickDialogButton, getDetails } from './support/console';
+import { clickDialogButton, downloadFile, getDetails, refetchQueries } from './support/console';
 import { connectOperator } from './support/operator-client';
 
 const OPEN_REQUEST_TITLE = 'Seal leaking on feed pump 11';
 const EYEWASH_CODE = 'PR-900';
 
-async function openAcknowledgement(page: Page, resultId: string, comment: string) {
+async function openAcknowledgement(page: Page, resultId: string, comment: string): Promise<void> {
   await page.goto(`/console/exceptions?id=${resultId}`);
   await getDetails(page).getByRole('button', { name: 'Acknowledge' }).click();
   await page.getByLabel('Comment').fill(comment);
 }
 
-async function openRequest(page: Page) {
+async function openRequest(page: Page): Promise<void> {
   await page.goto('/console/requests');
   await page.getByRole('button', { name: OPEN_REQUEST_TITLE }).click();
   await expect(getDetails(page).getByRole('heading')).toHaveText(OPEN_REQUEST_TITLE);
 }
 
-test('the overview shows a new exception by itself and keeps the one being read', async ({
+test('the overview lists a new exception without changing the selected one', async ({
   consolePage: page,
   request,
 }) => {
@@ -39,21 +37,27 @@ test('the overview shows a new exception by itself and keeps the one being read'
   await expect(heading).toHaveText(headingBefore);
 });
 
-test('an acknowledged exception leaves the list and keeps its comment', async ({
-  consolePage: page,
-  request,
-}) => {
-  const result = await (
-    await connectOperator(request, EYEWASH_CODE)
-  ).uploadReading({ value: '55' });
-  await openAcknowledgement(page, result.id, 'Mixing valve adjusted.');
+test.describe('an acknowledged exception', () => {
+  let runId: string;
 
-  await clickDialogButton(page, 'Acknowledge');
+  test.beforeEach(async ({ consolePage: page, request }) => {
+    const operator = await connectOperator(request, EYEWASH_CODE);
+    const result = await operator.uploadReading({ value: '55' });
+    runId = result.run_id;
+    await openAcknowledgement(page, result.id, 'Mixing valve adjusted.');
+    await clickDialogButton(page, 'Acknowledge');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByRole('button', { name: /55 °C/ })).toBeHidden();
-  await page.goto(`/console/runs/${result.run_id}`);
-  await expect(page.getByText('Mixing valve adjusted.')).toBeVisible();
+  test('leaves the list', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /55 °C/ })).toBeHidden();
+  });
+
+  test('shows its comment in the run’s report', async ({ page }) => {
+    await page.goto(`/console/runs/${runId}`);
+
+    await expect(page.getByText('Mixing valve adjusted.')).toBeVisible();
+  });
 });
 
 test('a reading edited during its acknowledgement must be seen first, and the comment is kept', async ({
@@ -131,6 +135,34 @@ test('results whose run has not arrived are found from the list of runs', async 
   await expect(page.getByText('21.5 °C')).toBeVisible();
 });
 
+test('a long list whose refetch fails says so above its rows', async ({
+  consolePage: page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await page.goto('/console/runs');
+  await page.getByRole('table').waitFor();
+  await page.route('**/api/runs*', (route) => route.abort());
+
+  await refetchQueries(page);
+
+  await expect(page.getByText('could not be refreshed')).toBeInViewport();
+});
+
+test('a run’s report whose refetch fails says so', async ({
+  consolePage: page,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await page.getByRole('link', { name: 'Open run' }).click();
+  await page.getByRole('button', { name: 'Print' }).waitFor();
+  await page.route('**/api/runs/*', (route) => route.abort());
+
+  await refetchQueries(page);
+
+  await expect(page.getByText('could not be refreshed')).toBeVisible();
+});
+
 test('a drift warning leads to the asset’s trend', async ({ consolePage: page }) => {
   await page.getByRole('link', { name: /Feed pump 12 · .*bearing temperature/ }).click();
 
@@ -138,16 +170,14 @@ test('a drift warning leads to the asset’s trend', async ({ consolePage: page 
   await expect(page.getByText(/Rising over the last/)).toBeVisible();
 });
 
-test('the export holds the logs of the current filter', async ({ consolePage: page }) => {
+test('the export contains the logs of the current filter', async ({ consolePage: page }) => {
   await page.goto('/console/logs');
   await page.getByLabel('Category').selectOption('Safety');
   await page.waitForURL(/category=safety/);
 
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Export CSV' }).click();
+  const content = await downloadFile(page, 'Export CSV');
 
-  const content = await readFile(await (await downloadPromise).path(), 'utf8');
-  const [, ...rows] = content.trim().split('\r\n');
+  const [, ...rows] = content.toString().trim().split('\r\n');
   expect(new Set(rows.map((row) => row.split(',')[1]))).toEqual(new Set(['Safety']));
 });
 

@@ -1,4 +1,5 @@
 import { expect, expectNoSeriousViolations, SUPERVISOR, test } from './support';
+import { refetchQueries } from './support/console';
 
 test.beforeEach(({ consolePage }) => consolePage.goto('/console/settings'));
 
@@ -34,7 +35,7 @@ test('a refresh that brings another time zone keeps the typed site name', async 
   await page.getByLabel('Site name').fill('North works');
   await runSql("update sites set time_zone = 'Asia/Tokyo'");
 
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await refetchQueries(page);
 
   await expect(page.getByLabel('Time zone')).toHaveValue('Asia/Tokyo');
   await expect(page.getByLabel('Site name')).toHaveValue('North works');

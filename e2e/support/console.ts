@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Credentials } from './accounts';
@@ -59,4 +61,16 @@ export async function selectPageAction(page: Page, action: string): Promise<void
 export async function selectUserAction(page: Page, name: string, action: string): Promise<void> {
   await getButton(page, `Actions for ${name}`).click();
   await page.getByRole('menuitem', { name: action }).click();
+}
+
+/** Clicks the link `name` and returns the content of the file that it downloads. */
+export async function downloadFile(page: Page, name: string): Promise<Buffer> {
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('link', { name }).click();
+  return readFile(await (await downloadPromise).path());
+}
+
+/** Refetches the page's queries, as a return to its tab does. */
+export async function refetchQueries(page: Page): Promise<void> {
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
 }

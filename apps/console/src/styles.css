@@ -36,8 +36,7 @@
   }
 
   button:enabled,
-  select:enabled,
-  summary {
+  select:enabled {
     cursor: pointer;
   }
 

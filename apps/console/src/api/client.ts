@@ -1,7 +1,7 @@
 import { errorBodySchema } from '@gaugewalk/domain';
 import type { z } from 'zod';
 
-type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
 export type QueryParameters = Record<string, string | number | boolean | null | undefined>;
 
 const UNREACHABLE_MESSAGE = 'The server cannot be reached. Check your connection and try again.';

@@ -18,7 +18,7 @@ export function usePagedList<Item>(
   pageSchema: z.ZodType<Page<Item>>,
   path: string,
   filters?: QueryParameters,
-  options?: { refetchInterval?: number; enabled?: boolean },
+  options?: { refetchInterval?: number },
 ): PagedListState<Item> {
   const query = useInfiniteQuery({
     queryKey: [path, filters, 'pages'],

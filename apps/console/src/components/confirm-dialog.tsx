@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { Dialog } from './dialog';
 
@@ -30,6 +29,7 @@ export function ConfirmDialog({
   return (
     <Dialog
       title={title}
+      error={error}
       onClose={onClose}
       footer={
         <>
@@ -45,7 +45,6 @@ export function ConfirmDialog({
       }
     >
       <div className="space-y-3 wrap-break-word">{children}</div>
-      <ErrorBanner error={error} />
     </Dialog>
   );
 }

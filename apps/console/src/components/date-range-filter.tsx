@@ -1,16 +1,11 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 
+import type { FilterProps } from '../hooks/use-list-filters';
 import { TextField } from './fields';
 
-interface DateFilterProps {
-  label: string;
-  /** `yyyy-MM-dd`, or empty. */
-  value: string;
-  onChange: (value: string) => void;
-}
-
-function DateFilter({ label, value, onChange }: DateFilterProps): ReactNode {
+/** `value` is `yyyy-MM-dd`, or empty. */
+function DateFilter({ label, value, onChange }: FilterProps & { label: string }): ReactNode {
   // The input's own value while it has focus, where a half-typed year is not yet a valid filter.
   const [typedValue, setTypedValue] = useState<string | null>(null);
 
@@ -34,16 +29,11 @@ function DateFilter({ label, value, onChange }: DateFilterProps): ReactNode {
   );
 }
 
-interface DateRangeFilterProps {
-  range: { from: string; to: string };
-  onChange: (changes: { from?: string; to?: string }) => void;
-}
-
-export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): ReactNode {
+export function DateRangeFilter({ from, to }: { from: FilterProps; to: FilterProps }): ReactNode {
   return (
     <div className="flex flex-wrap gap-2">
-      <DateFilter label="From" value={range.from} onChange={(from) => onChange({ from })} />
-      <DateFilter label="To" value={range.to} onChange={(to) => onChange({ to })} />
+      <DateFilter label="From" {...from} />
+      <DateFilter label="To" {...to} />
     </div>
   );
 }

@@ -3,12 +3,15 @@ import { clsx } from 'clsx';
 import { Dialog as RadixDialog } from 'radix-ui';
 import { useState, type ReactNode } from 'react';
 
+import { ErrorBanner } from './banner';
 import { IconButton } from './button';
 
 export interface DialogProps {
   title: string;
   description?: ReactNode;
   size?: 'medium' | 'large';
+  /** The error of the dialog's action, shown above `footer`. */
+  error?: unknown;
   footer?: ReactNode;
   onClose: () => void;
   children?: ReactNode;
@@ -19,6 +22,7 @@ export function Dialog({
   title,
   description,
   size,
+  error,
   footer,
   onClose,
   children,
@@ -51,6 +55,9 @@ export function Dialog({
             {children && (
               <div className="mt-3 flex flex-col gap-4 overflow-y-auto px-6 py-1">{children}</div>
             )}
+            <div className="mt-4 px-6 empty:hidden">
+              <ErrorBanner error={error} />
+            </div>
             {footer && <div className="mt-5 flex flex-wrap justify-end gap-2 px-6">{footer}</div>}
             <div className="absolute top-4.5 right-4">
               <IconButton icon={mdiClose} label="Close" onClick={onClose} />

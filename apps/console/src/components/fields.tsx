@@ -3,11 +3,7 @@ import { clsx } from 'clsx';
 import { useId, type ComponentProps, type ReactNode } from 'react';
 
 import { Icon } from './icon';
-
-export interface SelectOption<Value extends string = string> {
-  value: Value;
-  label: string;
-}
+import type { SelectOption } from './select-options';
 
 interface FieldProps {
   label: string;
@@ -122,21 +118,25 @@ export function SelectField({
   );
 }
 
-export function CheckboxField(props: FieldProps & ComponentProps<'input'>): ReactNode {
-  const [{ label, error, hint, className }, inputProps] = splitFieldProps(props);
+export function CheckboxField({
+  label,
+  hint,
+  className,
+  ...inputProps
+}: Pick<FieldProps, 'label' | 'hint'> & ComponentProps<'input'>): ReactNode {
   const messageId = useId();
   return (
     <div className={className}>
       <label className="flex min-h-8 w-fit cursor-pointer items-center gap-2.5">
         <input
           type="checkbox"
-          aria-describedby={error || hint ? messageId : undefined}
+          aria-describedby={hint ? messageId : undefined}
           {...inputProps}
           className="accent-primary size-4.5 shrink-0"
         />
         {label}
       </label>
-      <FieldMessage id={messageId} error={error} hint={hint} />
+      <FieldMessage id={messageId} hint={hint} />
     </div>
   );
 }

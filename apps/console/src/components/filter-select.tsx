@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { SelectField, type SelectOption } from './fields';
+import type { FilterProps } from '../hooks/use-list-filters';
+import { SelectField } from './fields';
+import type { SelectOption } from './select-options';
 
-interface FilterSelectProps {
+interface FilterSelectProps extends FilterProps {
   label: string;
-  value: string;
   options: readonly SelectOption[];
-  onChange: (value: string) => void;
 }
 
 export function FilterSelect({ onChange, ...props }: FilterSelectProps): ReactNode {

@@ -1,6 +1,5 @@
 import { useId, useState, type ComponentProps, type ReactNode } from 'react';
 
-import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
 import { Dialog, type DialogProps } from './dialog';
@@ -10,7 +9,6 @@ interface FormDialogProps extends Omit<DialogProps, 'footer'> {
   onSubmit: ComponentProps<'form'>['onSubmit'];
   isDirty: boolean;
   isPending: boolean;
-  error: unknown;
 }
 
 /** A dialog with a form. Closing it with unsaved input asks first. */
@@ -19,7 +17,6 @@ export function FormDialog({
   onSubmit,
   isDirty,
   isPending,
-  error,
   onClose,
   children,
   ...dialogProps
@@ -35,9 +32,6 @@ export function FormDialog({
         onClose={requestClose}
         footer={
           <>
-            <div className="w-full pb-2 empty:hidden">
-              <ErrorBanner error={error} />
-            </div>
             <Button onClick={requestClose}>Cancel</Button>
             <Button type="submit" form={formId} variant="primary" isPending={isPending}>
               {submitLabel}

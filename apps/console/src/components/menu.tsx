@@ -8,7 +8,7 @@ import { Icon } from './icon';
 
 export interface MenuItem {
   label: string;
-  icon?: string;
+  icon: string;
   isDestructive?: boolean;
   disabled?: boolean;
   onSelect: () => void;
@@ -44,7 +44,7 @@ export function Menu({ label, items }: { label: string; items: MenuItem[] }): Re
                 item.isDestructive && 'text-danger',
               )}
             >
-              {item.icon && <Icon path={item.icon} className="opacity-75" />}
+              <Icon path={item.icon} className="opacity-75" />
               {item.label}
             </DropdownMenu.Item>
           ))}

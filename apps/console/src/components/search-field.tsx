@@ -2,14 +2,13 @@ import { MAX_NAME_LENGTH } from '@gaugewalk/domain';
 import { mdiMagnify } from '@mdi/js';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
+import type { FilterProps } from '../hooks/use-list-filters';
 import { Icon } from './icon';
 
 const DEBOUNCE_DELAY_MS = 200;
 
-interface SearchFieldProps {
+interface SearchFieldProps extends FilterProps {
   label: string;
-  value: string;
-  onChange: (value: string) => void;
 }
 
 /** Calls `onChange` once typing pauses. */

@@ -1,7 +1,7 @@
 import { RadioGroup } from 'radix-ui';
 import type { ReactNode } from 'react';
 
-import type { SelectOption } from './fields';
+import type { SelectOption } from './select-options';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;

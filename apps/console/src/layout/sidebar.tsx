@@ -16,7 +16,7 @@ import { NAVIGATION_GROUPS, type NavigationItem } from './navigation-items';
 export function Sidebar(): ReactNode {
   const { user, site } = useSession();
   const showToast = useToast();
-  const signOut = useMutation({
+  const signOutMutation = useMutation({
     mutationFn: () => sendRequest('DELETE', '/session'),
     meta: { skipInvalidation: true },
     // A full page load leaves none of the site's data in memory.
@@ -51,7 +51,7 @@ export function Sidebar(): ReactNode {
             {user.email}
           </p>
         </div>
-        <IconButton icon={mdiLogout} label="Sign out" onClick={() => signOut.mutate()} />
+        <IconButton icon={mdiLogout} label="Sign out" onClick={() => signOutMutation.mutate()} />
       </div>
     </aside>
   );

@@ -16,7 +16,7 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
-  const signIn = useMutation({
+  const signInMutation = useMutation({
     mutationFn: (credentials: Credentials) => sendRequest('POST', '/session', credentials),
   });
 
@@ -24,14 +24,14 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
     <StandalonePage title="Sign in">
       <form
         noValidate
-        onSubmit={handleSubmit((credentials) => signIn.mutate(credentials))}
+        onSubmit={handleSubmit((credentials) => signInMutation.mutate(credentials))}
         className="bg-card flex flex-col gap-4 rounded-2xl p-7"
       >
         <h1 className="font-display text-xl font-bold">Sign in</h1>
-        {expiredEmail && !signIn.error && (
+        {expiredEmail && !signInMutation.error && (
           <Banner>Your session has ended. Sign in to carry on where you left off.</Banner>
         )}
-        <ErrorBanner error={signIn.error} />
+        <ErrorBanner error={signInMutation.error} />
         <TextField
           label="Email"
           type="email"
@@ -48,7 +48,12 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
           error={formState.errors.password?.message}
           {...register('password')}
         />
-        <Button type="submit" variant="primary" isPending={signIn.isPending} className="mt-2">
+        <Button
+          type="submit"
+          variant="primary"
+          isPending={signInMutation.isPending}
+          className="mt-2"
+        >
           Sign in
         </Button>
       </form>

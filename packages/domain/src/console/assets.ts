@@ -29,7 +29,7 @@ export const assetInputSchema = z.object({
 });
 export type AssetInput = z.infer<typeof assetInputSchema>;
 
-/** `previous` is the asset as the form loaded it. The update applies only while it still is so. */
+/** `previous` is the asset as the form loaded it. The update fails if the stored one differs. */
 export const assetUpdateSchema = assetInputSchema.extend({
   previous: assetSchema.pick({
     tag_code: true,

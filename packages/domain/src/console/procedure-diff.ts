@@ -31,12 +31,6 @@ export const changeSchema = z.object({
 });
 export type Change = z.infer<typeof changeSchema>;
 
-/** A task whose new results would not be comparable with those under the same id. */
-export interface HistoryWarning {
-  taskId: string;
-  message: string;
-}
-
 /** A draft or version, with the assets that its nodes refer to. */
 export interface DraftWithAssets {
   content: ProcedureDraft;
@@ -76,37 +70,6 @@ export function diffFields(before: LabelledValues, after: LabelledValues): Field
   return Object.entries(after)
     .map(([label, value]) => ({ label, before: beforeByLabel.get(label) ?? '', after: value }))
     .filter((field) => field.before !== field.after);
-}
-
-export function findHistoryWarnings(
-  published: ProcedureDraft,
-  draft: ProcedureDraft,
-): HistoryWarning[] {
-  const publishedByTaskId = new Map(
-    published.nodes.flatMap((node) => node.tasks.map((task) => [task.id, { node, task }])),
-  );
-  return normalizeDraft(draft).nodes.flatMap((node) =>
-    node.tasks.flatMap((task) => {
-      const previous = publishedByTaskId.get(task.id);
-      const cause = previous && describeHistoryBreak(previous, { node, task });
-      if (!cause) return [];
-      const message = `“${task.prompt}” ${cause}.`;
-      return [{ taskId: task.id, message }];
-    }),
-  );
-}
-
-function describeHistoryBreak(
-  before: { node: DraftNode; task: DraftTask },
-  after: { node: DraftNode; task: DraftTask },
-): string | undefined {
-  if (before.task.input_type !== after.task.input_type) {
-    return `changes from ${INPUT_TYPE_LABELS[before.task.input_type]} to ${INPUT_TYPE_LABELS[after.task.input_type]}`;
-  }
-  if (before.task.unit !== after.task.unit) {
-    return `changes from ${before.task.unit || 'no unit'} to ${after.task.unit || 'no unit'}`;
-  }
-  return before.node.asset_id === after.node.asset_id ? undefined : 'moves to another asset';
 }
 
 /** The tasks of an added or removed node are reported with the node, not one by one. */

@@ -39,7 +39,7 @@ export function duplicateNode(node: DraftNode, createId: () => string): DraftNod
   return { ...node, id: createId(), tasks: replaceTaskIds(node.tasks, () => createId()) };
 }
 
-/** Renames a choice, or removes it if `text` is null. Abnormal answers and conditions follow. */
+/** Renames a choice, or removes it if `text` is null. Updates the references to it. */
 export function editChoice(
   tasks: readonly DraftTask[],
   { taskId, index, text }: { taskId: string; index: number; text: string | null },
@@ -66,8 +66,8 @@ export function editChoice(
 }
 
 /**
- * While “Low low” is typed it briefly equals the choice “Low”, and must not take over the
- * references to that choice: they follow only if `values` has one for each equal choice.
+ * While “Low low” is typed it briefly equals the choice “Low”, and must not change the
+ * references to that choice: they are updated only if `values` has one for each equal choice.
  */
 function findValueIndex(values: readonly string[], choices: string[], index: number): number {
   const isEqual = (text: string): boolean => text === choices[index];

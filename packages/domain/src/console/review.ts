@@ -4,7 +4,7 @@ import { remoteNoteSchema } from '../schemas/downloads';
 import { countSchema, idSchema, timestampSchema, versionSchema } from '../schemas/primitives';
 import { taskSchema } from '../schemas/procedure';
 
-/** Counts of open items stop here, so that their cost does not depend on the backlog. */
+/** The upper bound of a count of open items, so that its cost does not depend on the backlog. */
 export const MAX_OPEN_COUNT = 100;
 
 const filterDateSchema = z.iso

@@ -30,7 +30,7 @@ export function AssetDialog({ asset, onClose }: AssetDialogProps): ReactNode {
   const showToast = useToast();
   const queryClient = useQueryClient();
   // A refetch changes `asset`, but not the form's values.
-  const [previous] = useState(asset);
+  const [initialAsset] = useState(asset);
   const { register, control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(assetFormSchema),
     defaultValues: getAssetFormValues(asset),
@@ -38,10 +38,10 @@ export function AssetDialog({ asset, onClose }: AssetDialogProps): ReactNode {
   const { errors, isDirty } = formState;
   const attributes = useFieldArray({ control, name: 'attributes' });
   const tagCode = useWatch({ control, name: 'tag_code' });
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (input: AssetInput) =>
       asset
-        ? sendRequest('PUT', `/assets/${asset.id}`, { ...input, previous })
+        ? sendRequest('PUT', `/assets/${asset.id}`, { ...input, previous: initialAsset })
         : sendRequest('POST', '/assets', input),
     onSuccess: (_response, input) => {
       showToast(`${input.name} ${asset ? 'saved' : 'added'}`);
@@ -57,10 +57,10 @@ export function AssetDialog({ asset, onClose }: AssetDialogProps): ReactNode {
     <FormDialog
       title={asset ? 'Edit asset' : 'Add asset'}
       submitLabel={asset ? 'Save' : 'Add asset'}
-      onSubmit={handleSubmit((input) => save.mutate(input))}
+      onSubmit={handleSubmit((input) => saveMutation.mutate(input))}
       isDirty={isDirty}
-      isPending={save.isPending}
-      error={omitFieldError(save.error, 'tag_code_taken')}
+      isPending={saveMutation.isPending}
+      error={omitFieldError(saveMutation.error, 'tag_code_taken')}
       onClose={onClose}
     >
       <TextField label="Name" error={errors.name?.message} {...register('name')} />

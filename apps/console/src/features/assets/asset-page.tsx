@@ -21,6 +21,7 @@ import { DescriptionList } from '../../components/description-list';
 import { Menu } from '../../components/menu';
 import { Page } from '../../components/page';
 import { RecordPage } from '../../components/record-page';
+import { LinkRow, RowList } from '../../components/row-list';
 import { EmptyState } from '../../components/states';
 import { CellText, RowLink } from '../../components/table';
 import { useToast } from '../../components/toast';
@@ -94,7 +95,7 @@ function AssetContent({ asset }: { asset: AssetDetail }): ReactNode {
 
 function RetiredBanner({ asset }: { asset: AssetDetail }): ReactNode {
   const showToast = useToast();
-  const restore = useMutation({
+  const restoreMutation = useMutation({
     mutationFn: () => sendRequest('POST', `/assets/${asset.id}/restore`),
     onSuccess: () => showToast(`${asset.name} restored`),
     onError: (error) => showToast(getErrorMessage(error), 'danger'),
@@ -107,8 +108,8 @@ function RetiredBanner({ asset }: { asset: AssetDetail }): ReactNode {
         <Button
           variant="primary"
           size="small"
-          isPending={restore.isPending}
-          onClick={() => restore.mutate()}
+          isPending={restoreMutation.isPending}
+          onClick={() => restoreMutation.mutate()}
         >
           Restore
         </Button>
@@ -148,12 +149,9 @@ function LinkedNodesCard({ asset }: { asset: AssetDetail }): ReactNode {
           description="Add a node for it to a procedure, then publish."
         />
       ) : (
-        <ul className="divide-muted divide-y">
+        <RowList>
           {asset.nodes.map((node) => (
-            <li
-              key={node.id}
-              className="hover:bg-primary-soft/50 relative flex items-center justify-between gap-3 px-4 py-2.5"
-            >
+            <LinkRow key={node.id}>
               <CellText
                 title={<RowLink to={`/procedures/${node.procedure_id}`}>{node.title}</RowLink>}
                 detail={`${node.procedure_code} ${node.procedure_title} · ${formatCount(node.task_count, 'task')}`}
@@ -164,9 +162,9 @@ function LinkedNodesCard({ asset }: { asset: AssetDetail }): ReactNode {
                   <TagCode code={node.tag_code} />
                 </span>
               )}
-            </li>
+            </LinkRow>
           ))}
-        </ul>
+        </RowList>
       )}
     </Card>
   );

@@ -11,18 +11,16 @@ import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import { SearchField } from '../../components/search-field';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
 import { RowLink, type Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { AssetDialog } from './asset-dialog';
 import { AssetIcon } from './asset-icon';
 import { TagCode } from './tag-code';
 
-const STATUS_OPTIONS = [
-  { value: 'active', label: 'In service' },
-  { value: 'retired', label: 'Retired' },
-];
+const STATUS_OPTIONS = buildOptions({ active: 'In service', retired: 'Retired' });
 
 const COLUMNS: Column<Asset>[] = [
   {
@@ -40,14 +38,16 @@ const COLUMNS: Column<Asset>[] = [
 ];
 
 export function AssetsPage(): ReactNode {
-  const [filters, setFilters] = useUrlFilters({ search: '', status: 'active' });
+  const { filters, bindFilter } = useListFilters({ search: '', status: 'active' });
   const list = usePagedList(assetPageSchema, '/assets', filters);
   const [isAdding, setIsAdding] = useState(false);
   const { search, status } = filters;
 
   function renderEmptyState(): ReactNode {
     if (search !== '') {
-      return <NoMatchesState title="No assets match" onClear={() => setFilters({ search: '' })} />;
+      return (
+        <NoMatchesState title="No assets match" onClear={() => bindFilter('search').onChange('')} />
+      );
     }
     if (status === 'retired') {
       return (
@@ -96,24 +96,15 @@ export function AssetsPage(): ReactNode {
       }
     >
       <Toolbar>
-        <SearchField
-          label="Search name, tag, type or location"
-          value={search}
-          onChange={(text) => setFilters({ search: text })}
-        />
-        <SegmentedControl
-          label="Status"
-          value={status}
-          options={STATUS_OPTIONS}
-          onChange={(value) => setFilters({ status: value })}
-        />
+        <SearchField label="Search name, tag, type or location" {...bindFilter('search')} />
+        <SegmentedControl label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
       </Toolbar>
       <PagedTable
         label="Assets"
         list={list}
         columns={COLUMNS}
         getRowKey={(asset) => asset.id}
-        empty={renderEmptyState()}
+        emptyState={renderEmptyState()}
       />
       {isAdding && <AssetDialog onClose={() => setIsAdding(false)} />}
     </Page>

@@ -16,7 +16,7 @@ interface RetireAssetDialogProps {
 
 export function RetireAssetDialog({ asset, onClose }: RetireAssetDialogProps): ReactNode {
   const showToast = useToast();
-  const retire = useMutation({
+  const retireMutation = useMutation({
     mutationFn: () => sendRequest('POST', `/assets/${asset.id}/retire`),
     onSuccess: () => {
       showToast(`${asset.name} retired`);
@@ -42,9 +42,9 @@ export function RetireAssetDialog({ asset, onClose }: RetireAssetDialogProps): R
       title={`Retire ${asset.name}?`}
       confirmLabel="Retire asset"
       isDestructive
-      isPending={retire.isPending}
-      error={retire.error}
-      onConfirm={() => retire.mutate()}
+      isPending={retireMutation.isPending}
+      error={retireMutation.error}
+      onConfirm={() => retireMutation.mutate()}
       onClose={onClose}
     >
       It can no longer be chosen for procedures, requests or logs. Its history and its tag are kept,

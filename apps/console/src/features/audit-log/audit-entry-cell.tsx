@@ -1,9 +1,8 @@
 import type { AuditedRecordType, AuditEntry } from '@gaugewalk/domain/console/audit-log';
-import { mdiArrowRight } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
-import { Icon } from '../../components/icon';
+import { FieldChangeLine } from '../../components/field-change-line';
 import { useSiteTime } from '../../hooks/use-site-time';
 import {
   describeAction,
@@ -37,7 +36,14 @@ export function AuditEntryCell({ entry }: { entry: AuditEntry }): ReactNode {
         )}
       </p>
       {entry.old_content && entry.new_content ? (
-        <ChangeList changes={changes} />
+        changes.map(({ label, before, after }, changeIndex) => (
+          <FieldChangeLine
+            key={changeIndex}
+            label={label}
+            before={before ?? ''}
+            after={after ?? ''}
+          />
+        ))
       ) : (
         <p className="text-muted-foreground text-sm">{summarizeFields(changes, recordName)}</p>
       )}
@@ -54,21 +60,4 @@ function summarizeFields(changes: FieldChange[], recordName: string): string {
     )
     .map(({ label, value }) => `${label}: ${value}`)
     .join(' · ');
-}
-
-function ChangeList({ changes }: { changes: FieldChange[] }): ReactNode {
-  return (
-    <ul className="text-muted-foreground text-sm/6">
-      {changes.map(({ label, before, after }, changeIndex) => (
-        <li key={changeIndex}>
-          {label}: {before ? <del>{before}</del> : 'none'}
-          <Icon path={mdiArrowRight} className="mx-1.5 inline size-4" />
-          <span className="sr-only"> changed to </span>
-          <ins className="bg-primary-soft text-foreground rounded-md box-decoration-clone px-1.5 py-0.5 no-underline">
-            {after || 'none'}
-          </ins>
-        </li>
-      ))}
-    </ul>
-  );
 }

@@ -11,8 +11,8 @@ import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import type { Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { useUrlFilters } from '../../hooks/use-url-filters';
 import { UserFilter } from '../users/user-filter';
 import { AuditEntryCell } from './audit-entry-cell';
 import { RECORD_TYPE_NOUNS } from './describe-audit-entry';
@@ -29,7 +29,7 @@ const RECORD_TYPE_OPTIONS = [
 
 export function AuditLogPage(): ReactNode {
   const { formatDateTime } = useSiteTime();
-  const [filters, setFilters] = useUrlFilters(DEFAULT_FILTERS);
+  const { filters, bindFilter, clearFilters } = useListFilters(DEFAULT_FILTERS);
   const list = usePagedList(auditPageSchema, '/audit-log', filters);
 
   const columns: Column<AuditEntry>[] = [
@@ -55,14 +55,17 @@ export function AuditLogPage(): ReactNode {
       <Toolbar>
         <FilterSelect
           label="Kind of record"
-          value={filters.record_type}
           options={RECORD_TYPE_OPTIONS}
-          onChange={(record_type) => setFilters({ record_type })}
+          {...bindFilter('record_type')}
         />
-        <UserFilter value={filters.user_id} onChange={(user_id) => setFilters({ user_id })} />
-        <DateRangeFilter range={filters} onChange={setFilters} />
+        <UserFilter {...bindFilter('user_id')} />
+        <DateRangeFilter from={bindFilter('from')} to={bindFilter('to')} />
         {filters.record_id !== '' && (
-          <Button variant="ghost" icon={mdiClose} onClick={() => setFilters({ record_id: '' })}>
+          <Button
+            variant="ghost"
+            icon={mdiClose}
+            onClick={() => bindFilter('record_id').onChange('')}
+          >
             Show all records
           </Button>
         )}
@@ -72,9 +75,7 @@ export function AuditLogPage(): ReactNode {
         list={list}
         columns={columns}
         getRowKey={(entry) => entry.id}
-        empty={
-          <NoMatchesState title="No changes match" onClear={() => setFilters(DEFAULT_FILTERS)} />
-        }
+        emptyState={<NoMatchesState title="No changes match" onClear={clearFilters} />}
       />
     </Page>
   );

@@ -43,7 +43,6 @@ export function AcknowledgeDialog({
     <CommentDialog
       title="Acknowledge"
       submitLabel="Acknowledge"
-      label="Comment"
       hint="Optional. Say what was done about it. It is kept with the run."
       item={exception}
       getVersion={getVersion}

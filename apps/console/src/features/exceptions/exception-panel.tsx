@@ -14,10 +14,10 @@ import { Button, ButtonLink } from '../../components/button';
 import { QueryState } from '../../components/query-state';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { NoteList } from '../review/annotation';
+import { DetailPanel } from '../review/detail-panel';
 import { isOpenException } from '../review/open-exception';
 import { AUTO_REFRESH } from '../review/refresh';
 import { ResultValue } from '../review/result-value';
-import { DetailPanel } from '../review/split-view';
 import type { Selection } from '../review/use-selection';
 import { WrongClockBanner } from '../review/wrong-clock';
 import { UNLOCK_PHRASES } from '../runs/run-labels';
@@ -134,11 +134,7 @@ function TaskHistory({ exception }: { exception: ExceptionDetail }): ReactNode {
               point.out_of_limit ? 'bg-danger-soft' : 'bg-background',
             )}
           >
-            <ResultValue
-              task={task}
-              result={{ ...point, skipped: false }}
-              className="line-clamp-2"
-            />
+            <ResultValue task={task} result={point} className="line-clamp-2" />
             <div className="text-muted-foreground text-sm">{formatTime(point.recorded_at)}</div>
           </li>
         ))}

@@ -4,11 +4,11 @@ import { mdiCheckCircleOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../components/icon';
+import { RowList } from '../../components/row-list';
 import { CellText } from '../../components/table';
 import { ResultValue } from '../review/result-value';
-import { RowList } from '../review/row-list';
+import { SelectableRow } from '../review/selectable-row';
 import { ShortTime } from '../review/short-time';
-import { SelectableRow } from '../review/split-view';
 import type { Selection } from '../review/use-selection';
 
 interface ExceptionRowsProps {
@@ -20,11 +20,7 @@ export function ExceptionRows({ exceptions, selection }: ExceptionRowsProps): Re
   return (
     <RowList>
       {exceptions.map((exception) => (
-        <SelectableRow
-          key={exception.id}
-          isSelected={exception.id === selection.selectedId}
-          onSelect={() => selection.select(exception.id)}
-        >
+        <SelectableRow key={exception.id} id={exception.id} selection={selection}>
           <div className="min-w-0 flex-1">
             <CellText
               title={<span className="line-clamp-2">{exception.task.prompt}</span>}

@@ -7,32 +7,33 @@ import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
-import { PagedList } from '../../components/paged-table';
+import { PagedList } from '../../components/paged-list';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
 import { Toolbar } from '../../components/toolbar';
-import { buildFilterOptions } from '../review/filter-options';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';
 import { SplitView } from '../review/split-view';
-import { useListFilters } from '../review/use-list-filters';
 import { useSelection } from '../review/use-selection';
 import { ExceptionPanel } from './exception-panel';
 import { ExceptionRows } from './exception-rows';
 import { NoExceptionsState } from './no-exceptions-state';
 
-const STATUS_OPTIONS = [
-  { value: 'open', label: 'To review' },
-  { value: 'acknowledged', label: 'Acknowledged' },
-  { value: 'all', label: 'All' },
-];
+const STATUS_OPTIONS = buildOptions({
+  open: 'To review',
+  acknowledged: 'Acknowledged',
+  all: 'All',
+});
 
-const KIND_OPTIONS = buildFilterOptions('All kinds', {
+const KIND_OPTIONS = buildOptions({
+  '': 'All kinds',
   out_of_limit: 'Out of limit',
   skipped: 'Skipped',
 });
 
 export function ExceptionsPage(): ReactNode {
-  const { filters, setFilters, isFiltered, clearFilters } = useListFilters({
+  const { filters, bindFilter, isFiltered, clearFilters } = useListFilters({
     status: 'open',
     kind: '',
     from: '',
@@ -48,19 +49,9 @@ export function ExceptionsPage(): ReactNode {
       actions={<ExportLink path="/exceptions" filters={filters} />}
     >
       <Toolbar>
-        <SegmentedControl
-          label="Status"
-          value={filters.status}
-          options={STATUS_OPTIONS}
-          onChange={(status) => setFilters({ status })}
-        />
-        <FilterSelect
-          label="Kind"
-          value={filters.kind}
-          options={KIND_OPTIONS}
-          onChange={(kind) => setFilters({ kind })}
-        />
-        <DateRangeFilter range={filters} onChange={setFilters} />
+        <SegmentedControl label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
+        <FilterSelect label="Kind" options={KIND_OPTIONS} {...bindFilter('kind')} />
+        <DateRangeFilter from={bindFilter('from')} to={bindFilter('to')} />
       </Toolbar>
       <SplitView
         isLoading={selection.isPending}
@@ -68,7 +59,7 @@ export function ExceptionsPage(): ReactNode {
           <Card>
             <PagedList
               list={list}
-              empty={
+              emptyState={
                 isFiltered ? (
                   <NoMatchesState title="No exceptions match" onClear={clearFilters} />
                 ) : (

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/use-api-query';
 import { Page } from '../../components/page';
 import { CardQueryState } from '../../components/query-state';
+import { LinkRow } from '../../components/row-list';
 import { StaleDataBanner } from '../../components/stale-data-banner';
 import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
@@ -19,7 +20,6 @@ import { formatLastSync } from '../review/format';
 import { PrintButton } from '../review/page-actions';
 import { PrintFooter } from '../review/print-footer';
 import { AUTO_REFRESH } from '../review/refresh';
-import { LinkRow } from '../review/row-list';
 import { HandoverSection } from './handover-section';
 import { RoundSections } from './round-sections';
 
@@ -46,7 +46,7 @@ export function HandoverPage(): ReactNode {
                 <RoundSections report={report} />
               </div>
               <div className="flex min-w-0 flex-col gap-4">
-                <ReportSections report={report} />
+                <RequestAndLogSections report={report} />
               </div>
             </div>
             <PrintFooter loadedAtMs={query.dataUpdatedAt} />
@@ -57,8 +57,7 @@ export function HandoverPage(): ReactNode {
   );
 }
 
-/** What operators reported: requests and logs. */
-function ReportSections({ report }: { report: HandoverReport }): ReactNode {
+function RequestAndLogSections({ report }: { report: HandoverReport }): ReactNode {
   const { formatTime } = useSiteTime();
   return (
     <>

@@ -4,8 +4,8 @@ import { Link } from 'react-router';
 
 import { Badge } from '../../components/badge';
 import { Card } from '../../components/card';
+import { EmptyRow, RowList } from '../../components/row-list';
 import type { Tone } from '../../components/tone';
-import { EmptyRow, RowList } from '../review/row-list';
 
 interface HandoverSectionProps<Item> {
   title: string;

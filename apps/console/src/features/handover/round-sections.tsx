@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { appendQuery } from '../../api/client';
 import { Badge } from '../../components/badge';
+import { LinkRow } from '../../components/row-list';
 import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { ResultValue } from '../review/result-value';
-import { LinkRow } from '../review/row-list';
 import { ShortTime } from '../review/short-time';
 import { RunStatusBadge } from '../runs/run-status-badge';
 import { HandoverSection } from './handover-section';
@@ -16,7 +16,6 @@ function CommentText({ text }: { text: string | null }): ReactNode {
   return text && <p className="wrap-anywhere whitespace-pre-line">{text}</p>;
 }
 
-/** What happened on the period's rounds. */
 export function RoundSections({ report }: { report: HandoverReport }): ReactNode {
   const { formatTime } = useSiteTime();
   return (

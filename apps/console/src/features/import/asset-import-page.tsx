@@ -42,7 +42,7 @@ export function AssetImportPage(): ReactNode {
 function AssetPreview({ form, preview }: Upload<AssetImport>): ReactNode {
   const navigate = useNavigate();
   const showToast = useToast();
-  const assetImport = useMutation({
+  const importMutation = useMutation({
     mutationFn: () => requestJson(assetImportSchema, 'POST', '/import/assets', form),
     onSuccess: (result) => {
       showToast(`Imported ${formatCount(result.added_count + result.changed_count, 'asset')}`);
@@ -61,15 +61,15 @@ function AssetPreview({ form, preview }: Upload<AssetImport>): ReactNode {
           changeCount > 0 && (
             <Button
               variant="primary"
-              isPending={assetImport.isPending}
-              onClick={() => assetImport.mutate()}
+              isPending={importMutation.isPending}
+              onClick={() => importMutation.mutate()}
             >
               Import {formatCount(changeCount, 'asset')}
             </Button>
           )
         }
       >
-        <ErrorBanner error={assetImport.error} />
+        <ErrorBanner error={importMutation.error} />
         {changeCount > 0 && attribute_names.length > 0 && (
           <Banner>These columns become attributes: {attribute_names.join(', ')}.</Banner>
         )}

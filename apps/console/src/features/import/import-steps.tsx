@@ -21,7 +21,7 @@ interface ImportStepsProps<Preview> {
   children: (upload: Upload<Preview>) => ReactNode;
 }
 
-/** Takes a file, has the server check it, and shows its errors or its preview. */
+/** Uploads a file for validation, and renders its errors or its preview. */
 export function ImportSteps<Preview extends ImportErrors>({
   kind,
   previewSchema,

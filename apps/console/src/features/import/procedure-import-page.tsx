@@ -57,7 +57,7 @@ function ProcedurePreview({ form, preview }: Upload<ProcedureImport>): ReactNode
   const navigate = useNavigate();
   const showToast = useToast();
   const path = appendQuery('/import/procedure', { revision: existing?.revision });
-  const procedureImport = useMutation({
+  const importMutation = useMutation({
     mutationFn: () => requestJson(idParamsSchema, 'POST', path, form),
     onSuccess: ({ id }) => {
       showToast('Imported as a draft');
@@ -78,21 +78,21 @@ function ProcedurePreview({ form, preview }: Upload<ProcedureImport>): ReactNode
           !isUnchanged && (
             <Button
               variant={draftAuthorName ? 'danger' : 'primary'}
-              isPending={procedureImport.isPending}
-              onClick={() => procedureImport.mutate()}
+              isPending={importMutation.isPending}
+              onClick={() => importMutation.mutate()}
             >
               {draftAuthorName ? 'Replace the draft' : 'Import as draft'}
             </Button>
           )
         }
       >
-        {hasErrorCode(procedureImport.error, 'draft_conflict') ? (
+        {hasErrorCode(importMutation.error, 'draft_conflict') ? (
           <Banner tone="danger" title="Nothing was imported">
             Someone changed {code} after this preview. Choose the file again to see what it would
             change now.
           </Banner>
         ) : (
-          <ErrorBanner error={procedureImport.error} />
+          <ErrorBanner error={importMutation.error} />
         )}
         {draftAuthorName && !isUnchanged && (
           <Banner tone="warning" title={`${draftAuthorName} has an unpublished draft of ${code}`}>

@@ -9,23 +9,23 @@ import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
-import { PagedList } from '../../components/paged-table';
+import { PagedList } from '../../components/paged-list';
+import { RowList } from '../../components/row-list';
 import { SearchField } from '../../components/search-field';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
 import { Toolbar } from '../../components/toolbar';
-import { buildFilterOptions } from '../review/filter-options';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';
-import { RowList } from '../review/row-list';
-import { useListFilters } from '../review/use-list-filters';
 import { UserFilter } from '../users/user-filter';
 import { LogEntry } from './log-entry';
 
 const DEFAULT_FILTERS = { search: '', category: '', user_id: '', from: '', to: '' };
-const CATEGORY_OPTIONS = buildFilterOptions('All categories', LOG_CATEGORY_LABELS);
+const CATEGORY_OPTIONS = buildOptions({ '': 'All categories', ...LOG_CATEGORY_LABELS });
 
 export function LogsPage(): ReactNode {
-  const { filters, setFilters, isFiltered, clearFilters } = useListFilters(DEFAULT_FILTERS);
+  const { filters, bindFilter, isFiltered, clearFilters } = useListFilters(DEFAULT_FILTERS);
   const list = usePagedList(logPageSchema, '/logs', filters, AUTO_REFRESH);
 
   return (
@@ -35,24 +35,15 @@ export function LogsPage(): ReactNode {
       actions={<ExportLink path="/logs" filters={filters} />}
     >
       <Toolbar>
-        <SearchField
-          label="Search logs"
-          value={filters.search}
-          onChange={(search) => setFilters({ search })}
-        />
-        <FilterSelect
-          label="Category"
-          value={filters.category}
-          options={CATEGORY_OPTIONS}
-          onChange={(category) => setFilters({ category })}
-        />
-        <UserFilter value={filters.user_id} onChange={(user_id) => setFilters({ user_id })} />
-        <DateRangeFilter range={filters} onChange={setFilters} />
+        <SearchField label="Search logs" {...bindFilter('search')} />
+        <FilterSelect label="Category" options={CATEGORY_OPTIONS} {...bindFilter('category')} />
+        <UserFilter {...bindFilter('user_id')} />
+        <DateRangeFilter from={bindFilter('from')} to={bindFilter('to')} />
       </Toolbar>
       <Card>
         <PagedList
           list={list}
-          empty={
+          emptyState={
             isFiltered ? (
               <NoMatchesState title="No logs match" onClear={clearFilters} />
             ) : (

@@ -1,37 +1,33 @@
 import { joinDetails } from '@gaugewalk/domain';
 import { exceptionPageSchema } from '@gaugewalk/domain/console/exceptions';
 import type { Overview } from '@gaugewalk/domain/console/rounds';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
-import { appendQuery } from '../../api/client';
 import { usePagedList } from '../../api/use-paged-list';
 import { Card } from '../../components/card';
 import { Page } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { StaleDataBanner } from '../../components/stale-data-banner';
 import { ErrorState } from '../../components/states';
-import { CellText, RowLink } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useUrlFilters } from '../../hooks/use-url-filters';
-import { AssetIcon } from '../assets/asset-icon';
 import { ExceptionPanel } from '../exceptions/exception-panel';
 import { ExceptionRows } from '../exceptions/exception-rows';
 import { NoExceptionsState } from '../exceptions/no-exceptions-state';
 import { formatLastSync, formatOpenCount } from '../review/format';
 import { AUTO_REFRESH } from '../review/refresh';
-import { EmptyRow, LinkRow, RowList } from '../review/row-list';
 import { SplitView } from '../review/split-view';
 import { useOpenCounts } from '../review/use-open-counts';
 import { useSelection } from '../review/use-selection';
-import { DueBadge, LatestActivity } from '../rounds/due-status';
 import { PeriodControl } from '../rounds/period-control';
 import { useOverview } from '../rounds/use-overview';
 import { DriftWarnings } from '../trends/drift-warnings';
 import { GettingStarted } from './getting-started';
 import { OverviewStats } from './overview-stats';
+import { RoundsDueCard } from './rounds-due-card';
 
 const LISTED_EXCEPTION_COUNT = 4;
 
@@ -110,43 +106,5 @@ export function OverviewPage(): ReactNode {
         detail={selection.selectedId && <ExceptionPanel selection={selection} />}
       />
     </Page>
-  );
-}
-
-function RoundsDueCard({ query }: { query: UseQueryResult<Overview> }): ReactNode {
-  return (
-    <Card
-      title="Rounds due"
-      actions={
-        <Link to="/rounds" className="link text-sm">
-          All rounds
-        </Link>
-      }
-    >
-      <QueryState query={query}>
-        {({ due_procedures }) =>
-          due_procedures.length === 0 ? (
-            <EmptyRow>No procedure has a schedule. Add one in the procedure editor.</EmptyRow>
-          ) : (
-            <RowList>
-              {due_procedures.map((procedure) => (
-                <LinkRow key={procedure.id}>
-                  <AssetIcon assetType={procedure.asset_type} />
-                  <CellText
-                    title={
-                      <RowLink to={appendQuery('/runs', { search: procedure.code })}>
-                        {procedure.title}
-                      </RowLink>
-                    }
-                    detail={<LatestActivity procedure={procedure} />}
-                  />
-                  <DueBadge due={procedure.due} />
-                </LinkRow>
-              ))}
-            </RowList>
-          )
-        }
-      </QueryState>
-    </Card>
   );
 }

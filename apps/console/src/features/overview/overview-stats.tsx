@@ -31,7 +31,7 @@ export function OverviewStats({ period, overview, openCounts }: OverviewStatsPro
         to="/exceptions?kind=out_of_limit"
         value={openCounts && formatOpenCount(openCounts.out_of_limit_count)}
         detail="not yet acknowledged"
-        isAlarming={Boolean(openCounts?.out_of_limit_count)}
+        isDanger={Boolean(openCounts?.out_of_limit_count)}
       />
       <StatCard
         label="New requests"

@@ -11,24 +11,21 @@ import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import { SearchField } from '../../components/search-field';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
 import { CellText, RowLink, type Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { useUrlFilters } from '../../hooks/use-url-filters';
 import { NewProcedureDialog } from './components/new-procedure-dialog';
 import { VersionBadge } from './components/version-badge';
 
 const DEFAULT_FILTERS = { search: '', status: 'active' };
 
-const STATUS_OPTIONS = [
-  { value: 'active', label: 'Active' },
-  { value: 'draft', label: 'Drafts' },
-  { value: 'retired', label: 'Retired' },
-];
+const STATUS_OPTIONS = buildOptions({ active: 'Active', draft: 'Drafts', retired: 'Retired' });
 
 export function ProceduresPage(): ReactNode {
-  const [filters, setFilters] = useUrlFilters(DEFAULT_FILTERS);
+  const { filters, bindFilter, clearFilters } = useListFilters(DEFAULT_FILTERS);
   const list = usePagedList(procedurePageSchema, '/procedures', filters);
   const [isCreating, setIsCreating] = useState(false);
   const { formatTime } = useSiteTime();
@@ -70,29 +67,16 @@ export function ProceduresPage(): ReactNode {
       }
     >
       <Toolbar>
-        <SearchField
-          label="Search code or title"
-          value={filters.search}
-          onChange={(search) => setFilters({ search })}
-        />
-        <SegmentedControl
-          label="Status"
-          value={filters.status}
-          options={STATUS_OPTIONS}
-          onChange={(status) => setFilters({ status })}
-        />
+        <SearchField label="Search code or title" {...bindFilter('search')} />
+        <SegmentedControl label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
       </Toolbar>
       <PagedTable
         label="Procedures"
         list={list}
         columns={columns}
         getRowKey={(procedure) => procedure.id}
-        empty={
-          <NoProcedures
-            {...filters}
-            onClear={() => setFilters(DEFAULT_FILTERS)}
-            onCreate={() => setIsCreating(true)}
-          />
+        emptyState={
+          <NoProcedures {...filters} onClear={clearFilters} onCreate={() => setIsCreating(true)} />
         }
       />
       {isCreating && <NewProcedureDialog onClose={() => setIsCreating(false)} />}

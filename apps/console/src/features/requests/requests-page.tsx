@@ -1,10 +1,5 @@
-import {
-  formatWorkOrderNumber,
-  joinDetails,
-  PRIORITY_LABELS,
-  REVIEW_STATUS_LABELS,
-} from '@gaugewalk/domain';
-import { workOrderPageSchema, type WorkOrderListItem } from '@gaugewalk/domain/console/work-orders';
+import { PRIORITY_LABELS, REVIEW_STATUS_LABELS } from '@gaugewalk/domain';
+import { workOrderPageSchema } from '@gaugewalk/domain/console/work-orders';
 import { mdiWrenchOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 
@@ -14,32 +9,29 @@ import { DateRangeFilter } from '../../components/date-range-filter';
 import { FilterSelect } from '../../components/filter-select';
 import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
-import { PagedList } from '../../components/paged-table';
+import { PagedList } from '../../components/paged-list';
 import { SearchField } from '../../components/search-field';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
-import { CellText } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
-import { useSiteTime } from '../../hooks/use-site-time';
-import { buildFilterOptions } from '../review/filter-options';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';
-import { RowList } from '../review/row-list';
-import { SelectableRow, SplitView } from '../review/split-view';
-import { useListFilters } from '../review/use-list-filters';
-import { useSelection, type Selection } from '../review/use-selection';
-import { PriorityBadge, ReviewStatusBadge } from './request-badges';
+import { SplitView } from '../review/split-view';
+import { useSelection } from '../review/use-selection';
 import { RequestPanel } from './request-panel';
+import { RequestRows } from './request-rows';
 
-const STATUS_OPTIONS = Object.entries({
+const STATUS_OPTIONS = buildOptions({
   open: 'Open requests',
   ...REVIEW_STATUS_LABELS,
   all: 'All requests',
-}).map(([value, label]) => ({ value, label }));
+});
 
-const PRIORITY_OPTIONS = buildFilterOptions('Any priority', PRIORITY_LABELS);
+const PRIORITY_OPTIONS = buildOptions({ '': 'Any priority', ...PRIORITY_LABELS });
 
 export function RequestsPage(): ReactNode {
-  const { filters, setFilters, isFiltered, clearFilters } = useListFilters({
+  const { filters, bindFilter, isFiltered, clearFilters } = useListFilters({
     search: '',
     status: 'open',
     priority: '',
@@ -56,24 +48,10 @@ export function RequestsPage(): ReactNode {
       actions={<ExportLink path="/work-orders" filters={filters} />}
     >
       <Toolbar>
-        <SearchField
-          label="Search title or number"
-          value={filters.search}
-          onChange={(search) => setFilters({ search })}
-        />
-        <FilterSelect
-          label="Status"
-          value={filters.status}
-          options={STATUS_OPTIONS}
-          onChange={(status) => setFilters({ status })}
-        />
-        <FilterSelect
-          label="Priority"
-          value={filters.priority}
-          options={PRIORITY_OPTIONS}
-          onChange={(priority) => setFilters({ priority })}
-        />
-        <DateRangeFilter range={filters} onChange={setFilters} />
+        <SearchField label="Search title or number" {...bindFilter('search')} />
+        <FilterSelect label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
+        <FilterSelect label="Priority" options={PRIORITY_OPTIONS} {...bindFilter('priority')} />
+        <DateRangeFilter from={bindFilter('from')} to={bindFilter('to')} />
       </Toolbar>
       <SplitView
         isLoading={selection.isPending}
@@ -81,7 +59,7 @@ export function RequestsPage(): ReactNode {
           <Card>
             <PagedList
               list={list}
-              empty={
+              emptyState={
                 isFiltered ? (
                   <NoMatchesState title="No requests match" onClear={clearFilters} />
                 ) : (
@@ -100,40 +78,5 @@ export function RequestsPage(): ReactNode {
         detail={selection.selectedId && <RequestPanel id={selection.selectedId} />}
       />
     </Page>
-  );
-}
-
-interface RequestRowsProps {
-  requests: readonly WorkOrderListItem[];
-  selection: Selection;
-}
-
-function RequestRows({ requests, selection }: RequestRowsProps): ReactNode {
-  const { formatTime } = useSiteTime();
-  return (
-    <RowList>
-      {requests.map((request) => (
-        <SelectableRow
-          key={request.id}
-          isSelected={request.id === selection.selectedId}
-          onSelect={() => selection.select(request.id)}
-        >
-          <div className="min-w-0 flex-1">
-            <CellText
-              title={request.title}
-              detail={joinDetails(
-                formatWorkOrderNumber(request.work_order_number),
-                request.asset.name,
-                formatTime(request.created_at),
-              )}
-            />
-          </div>
-          <div className="flex flex-col items-end gap-1">
-            <PriorityBadge priority={request.priority} />
-            <ReviewStatusBadge status={request.review_status} />
-          </div>
-        </SelectableRow>
-      ))}
-    </RowList>
   );
 }

@@ -46,7 +46,6 @@ export function ReviewDialog({ request, decision, onClose }: ReviewDialogProps):
     <CommentDialog
       title={decision === 'done' ? `Mark ${requestNumber} done` : `${action} ${requestNumber}`}
       submitLabel={action}
-      label="Comment"
       hint={`${isRejection ? '' : 'Optional. '}${request.display_name} sees it on the phone after the next sync.`}
       commentSchema={isRejection ? rejectionCommentSchema : undefined}
       item={request}

@@ -14,8 +14,7 @@ import { FormDialog } from '../../components/form-dialog';
 interface CommentDialogProps<Item> {
   title: string;
   submitLabel: string;
-  label: string;
-  hint?: string;
+  hint: string;
   commentSchema?: z.ZodString;
   /** The latest copy, which a refresh can replace while the dialog is open. */
   item: Item;
@@ -29,7 +28,6 @@ interface CommentDialogProps<Item> {
 
 /** Asks for a comment on a record. The decision applies only to the copy that it shows. */
 export function CommentDialog<Item>({
-  label,
   hint,
   commentSchema = textSchema,
   item,
@@ -82,7 +80,7 @@ export function CommentDialog<Item>({
         {children(displayedItem)}
       </div>
       <TextAreaField
-        label={label}
+        label="Comment"
         hint={hint}
         autoFocus
         error={formState.errors.comment?.message}

@@ -6,7 +6,7 @@ import { Button, DownloadLink } from '../../components/button';
 import { Dialog } from '../../components/dialog';
 import { EmptyState } from '../../components/states';
 
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+const INDEX_OFFSETS_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 interface PhotoViewerProps {
   photoIds: readonly string[];
@@ -19,11 +19,11 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
   const [failedUrl, setFailedUrl] = useState<string>();
   const url = buildApiUrl(`/photos/${photoIds[index]}`);
   const title = `Photo ${index + 1} of ${photoIds.length}`;
-  const advanceIndex = (step: number): void =>
-    setIndex((current) => (current + step + photoIds.length) % photoIds.length);
+  const advanceIndex = (offset: number): void =>
+    setIndex((current) => (current + offset + photoIds.length) % photoIds.length);
 
   const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) =>
-    advanceIndex(KEY_STEPS[key] ?? 0),
+    advanceIndex(INDEX_OFFSETS_BY_KEY[key] ?? 0),
   );
   useEffect(() => {
     document.addEventListener('keydown', handleKeyDown);

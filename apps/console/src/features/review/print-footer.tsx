@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useSiteTime } from '../../hooks/use-site-time';
 import { useSession } from '../../session/session-context';
+import { formatTimeZone } from '../settings/format-time-zone';
 
 /** A print-only footer with the site, its time zone and the time of `loadedAtMs`. */
 export function PrintFooter({ loadedAtMs }: { loadedAtMs: number }): ReactNode {
@@ -14,7 +15,7 @@ export function PrintFooter({ loadedAtMs }: { loadedAtMs: number }): ReactNode {
         'Gaugewalk',
         site.name,
         `as of ${formatDateTime(loadedAtMs)}`,
-        `times in ${site.time_zone}`,
+        `times in ${formatTimeZone(site.time_zone)}`,
       )}
     </p>
   );

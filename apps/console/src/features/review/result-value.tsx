@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 interface ResultValueProps {
   task: Pick<Task, 'input_type' | 'unit'>;
-  result: { value: string; skipped: boolean; out_of_limit: boolean };
+  result: { value: string; skipped?: boolean; out_of_limit: boolean };
   className?: string;
 }
 
@@ -19,7 +19,7 @@ export function ResultValue({ task, result, className }: ResultValueProps): Reac
         className,
       )}
     >
-      {formatResultValue(task, result)}
+      {formatResultValue(task, { skipped: false, ...result })}
     </span>
   );
 }

@@ -7,11 +7,11 @@ interface StatCardProps {
   /** Undefined while it loads. */
   value: string | number | undefined;
   detail?: string;
-  isAlarming?: boolean;
+  isDanger?: boolean;
   to?: string;
 }
 
-export function StatCard({ label, value, detail, isAlarming, to }: StatCardProps): ReactNode {
+export function StatCard({ label, value, detail, isDanger, to }: StatCardProps): ReactNode {
   const content = (
     <>
       <div className="text-muted-foreground text-sm font-semibold">{label}</div>
@@ -21,7 +21,7 @@ export function StatCard({ label, value, detail, isAlarming, to }: StatCardProps
         <div
           className={clsx(
             'font-display text-[1.875rem]/10 font-bold tracking-tight print:text-xl',
-            isAlarming && 'text-danger',
+            isDanger && 'text-danger',
           )}
         >
           {value}

@@ -1,20 +1,16 @@
 import type { Period } from '@gaugewalk/domain/console/rounds';
 import type { ReactNode } from 'react';
 
-import type { SelectOption } from '../../components/fields';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
+import type { FilterProps } from '../../hooks/use-list-filters';
 
-const PERIOD_OPTIONS: SelectOption<Period>[] = [
-  { value: '12h', label: '12 hours' },
-  { value: '24h', label: '24 hours' },
-  { value: '7d', label: '7 days' },
-];
+const PERIOD_OPTIONS = buildOptions<Period>({
+  '12h': '12 hours',
+  '24h': '24 hours',
+  '7d': '7 days',
+});
 
-interface PeriodControlProps {
-  value: string;
-  onChange: (period: string) => void;
-}
-
-export function PeriodControl(props: PeriodControlProps): ReactNode {
+export function PeriodControl(props: FilterProps): ReactNode {
   return <SegmentedControl label="Period" options={PERIOD_OPTIONS} {...props} />;
 }

@@ -14,12 +14,12 @@ import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
 import { CellText, type Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { useUrlFilters } from '../../hooks/use-url-filters';
-import { buildFilterOptions } from '../review/filter-options';
 import { formatPercentage } from '../review/format';
 import { AUTO_REFRESH } from '../review/refresh';
 import { StatCard, StatGrid } from '../review/stat-card';
@@ -28,7 +28,8 @@ import { PeriodControl } from './period-control';
 import { RoundLegend, RoundStrip } from './round-strip';
 import { useOverview } from './use-overview';
 
-const STATUS_OPTIONS = buildFilterOptions('All', {
+const STATUS_OPTIONS = buildOptions({
+  '': 'All',
   overdue: 'Overdue',
   due: 'Due now',
   missed: 'Missed',
@@ -90,7 +91,7 @@ function formatClosedRounds({ completed, missed }: RoundCounts): string {
 }
 
 export function RoundsPage(): ReactNode {
-  const [filters, setFilters] = useUrlFilters({ period: '7d', status: '' });
+  const { filters, bindFilter } = useListFilters({ period: '7d', status: '' });
   const list = usePagedList(scheduledProcedurePageSchema, '/rounds', filters, AUTO_REFRESH);
   const counts = useOverview(filters.period).data?.round_counts;
 
@@ -98,9 +99,7 @@ export function RoundsPage(): ReactNode {
     <Page
       title="Rounds"
       subtitle="Scheduled procedures, most urgent first"
-      actions={
-        <PeriodControl value={filters.period} onChange={(period) => setFilters({ period })} />
-      }
+      actions={<PeriodControl {...bindFilter('period')} />}
     >
       <StatGrid>
         <StatCard
@@ -112,18 +111,13 @@ export function RoundsPage(): ReactNode {
           label="Missed"
           value={counts?.missed}
           detail="not completed in their window"
-          isAlarming={Boolean(counts?.missed)}
+          isDanger={Boolean(counts?.missed)}
         />
         <StatCard label="Overdue" value={counts?.overdue} detail="late, but can still count" />
         <StatCard label="Due now" value={counts?.due} detail="ready to be walked" />
       </StatGrid>
       <Toolbar>
-        <SegmentedControl
-          label="Status"
-          value={filters.status}
-          options={STATUS_OPTIONS}
-          onChange={(status) => setFilters({ status })}
-        />
+        <SegmentedControl label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
         <RoundLegend />
       </Toolbar>
       <PagedTable
@@ -131,9 +125,12 @@ export function RoundsPage(): ReactNode {
         list={list}
         columns={COLUMNS}
         getRowKey={(procedure) => procedure.id}
-        empty={
+        emptyState={
           filters.status ? (
-            <NoMatchesState title="No rounds match" onClear={() => setFilters({ status: '' })} />
+            <NoMatchesState
+              title="No rounds match"
+              onClear={() => bindFilter('status').onChange('')}
+            />
           ) : (
             <EmptyState
               icon={mdiCalendarClockOutline}

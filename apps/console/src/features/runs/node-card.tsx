@@ -6,7 +6,7 @@ import { Link } from 'react-router';
 
 import { Badge } from '../../components/badge';
 import { Card } from '../../components/card';
-import { RowList } from '../review/row-list';
+import { RowList } from '../../components/row-list';
 import type { NodeReport } from './run-report';
 import { TaskRow } from './task-row';
 import { useRunTime } from './use-run-time';

@@ -90,7 +90,7 @@ function RunStats({ run, counts }: { run: RunDetail; counts: RunReport['counts']
       <StatCard
         label="Out of limit"
         value={counts.outOfLimitCount}
-        isAlarming={counts.outOfLimitCount > 0}
+        isDanger={counts.outOfLimitCount > 0}
       />
       <StatCard label="Skipped" value={counts.skippedCount} />
       <StatCard

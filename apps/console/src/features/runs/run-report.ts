@@ -14,7 +14,7 @@ import { countAwaitedPhotos } from '../review/awaited-photos';
 export interface TaskReport {
   task: Task;
   status: TaskStatus | 'not_applicable';
-  /** The result that counts. */
+  /** The latest result, which no correction supersedes. */
   result: RunResult | undefined;
   /** The results that it superseded, newest first. */
   earlierResults: RunResult[];

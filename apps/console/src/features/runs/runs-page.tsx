@@ -13,25 +13,25 @@ import { NoMatchesState } from '../../components/no-matches-state';
 import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import { SearchField } from '../../components/search-field';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
 import { CellText, RowLink, type Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { buildFilterOptions } from '../review/filter-options';
 import { ExportLink } from '../review/page-actions';
 import { AUTO_REFRESH } from '../review/refresh';
-import { useListFilters } from '../review/use-list-filters';
 import { WrongClockBadge } from '../review/wrong-clock';
 import { UserFilter } from '../users/user-filter';
 import { formatRunDuration, RUN_STATUS_LABELS } from './run-labels';
 import { RunStatusBadge } from './run-status-badge';
 
 const DEFAULT_FILTERS = { search: '', status: '', user_id: '', from: '', to: '' };
-const STATUS_OPTIONS = buildFilterOptions('Any status', RUN_STATUS_LABELS);
+const STATUS_OPTIONS = buildOptions({ '': 'Any status', ...RUN_STATUS_LABELS });
 
 export function RunsPage(): ReactNode {
   const { formatTime } = useSiteTime();
-  const { filters, setFilters, isFiltered, clearFilters } = useListFilters(DEFAULT_FILTERS);
+  const { filters, bindFilter, isFiltered, clearFilters } = useListFilters(DEFAULT_FILTERS);
   const list = usePagedList(runPageSchema, '/runs', filters, AUTO_REFRESH);
 
   const columns: Column<RunListItem>[] = [
@@ -69,19 +69,10 @@ export function RunsPage(): ReactNode {
       actions={<ExportLink path="/results" filters={filters} label="Export results" />}
     >
       <Toolbar>
-        <SearchField
-          label="Search procedures"
-          value={filters.search}
-          onChange={(search) => setFilters({ search })}
-        />
-        <FilterSelect
-          label="Status"
-          value={filters.status}
-          options={STATUS_OPTIONS}
-          onChange={(status) => setFilters({ status })}
-        />
-        <UserFilter value={filters.user_id} onChange={(user_id) => setFilters({ user_id })} />
-        <DateRangeFilter range={filters} onChange={setFilters} />
+        <SearchField label="Search procedures" {...bindFilter('search')} />
+        <FilterSelect label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
+        <UserFilter {...bindFilter('user_id')} />
+        <DateRangeFilter from={bindFilter('from')} to={bindFilter('to')} />
       </Toolbar>
       {filters.status !== 'awaited' && <AwaitedRunsBanner />}
       <PagedTable
@@ -89,7 +80,7 @@ export function RunsPage(): ReactNode {
         list={list}
         columns={columns}
         getRowKey={(run) => run.id}
-        empty={
+        emptyState={
           isFiltered ? (
             <NoMatchesState title="No runs match" onClear={clearFilters} />
           ) : (

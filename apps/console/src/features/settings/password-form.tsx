@@ -20,7 +20,7 @@ export function PasswordForm(): ReactNode {
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { current_password: '', new_password: '' },
   });
-  const change = useMutation({
+  const changeMutation = useMutation({
     mutationFn: (values: PasswordChange) => sendRequest('PUT', '/password', values),
     onSuccess: () => {
       showToast('Password changed');
@@ -39,7 +39,7 @@ export function PasswordForm(): ReactNode {
   return (
     <form
       noValidate
-      onSubmit={handleSubmit((values) => change.mutate(values))}
+      onSubmit={handleSubmit((values) => changeMutation.mutate(values))}
       className="space-y-4"
     >
       {/* Tells password managers which account to update. */}
@@ -56,11 +56,11 @@ export function PasswordForm(): ReactNode {
         error={formState.errors.new_password?.message}
         {...register('new_password')}
       />
-      <ErrorBanner error={omitFieldError(change.error, 'invalid_credentials')} />
+      <ErrorBanner error={omitFieldError(changeMutation.error, 'invalid_credentials')} />
       <Button
         type="submit"
         variant={formState.isDirty ? 'primary' : 'secondary'}
-        isPending={change.isPending}
+        isPending={changeMutation.isPending}
       >
         Change password
       </Button>

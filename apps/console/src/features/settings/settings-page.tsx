@@ -3,15 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { readAppearance, saveAppearance, type Appearance } from '../../appearance';
 import { Page } from '../../components/page';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
 import { useSession } from '../../session/session-context';
 import { PasswordForm } from './password-form';
 import { SiteForm } from './site-form';
 
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
+const APPEARANCE_OPTIONS = buildOptions({ system: 'System', light: 'Light', dark: 'Dark' });
 
 export function SettingsPage(): ReactNode {
   const { user } = useSession();

@@ -8,14 +8,16 @@ import { sendRequest } from '../../api/client';
 import { pickDirtyValues } from '../../api/dirty-values';
 import { Banner, ErrorBanner } from '../../components/banner';
 import { Button } from '../../components/button';
-import { SelectField, TextField, type SelectOption } from '../../components/fields';
+import { SelectField, TextField } from '../../components/fields';
+import type { SelectOption } from '../../components/select-options';
 import { useToast } from '../../components/toast';
 import { useSession } from '../../session/session-context';
+import { formatTimeZone } from './format-time-zone';
 
 /** The browser's list lacks UTC and aliases, and `currentTimeZone` may be one. */
 function getTimeZoneOptions(currentTimeZone: string): SelectOption[] {
   const timeZones = new Set([currentTimeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')]);
-  return [...timeZones].sort().map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+  return [...timeZones].sort().map((value) => ({ value, label: formatTimeZone(value) }));
 }
 
 export function SiteForm(): ReactNode {
@@ -28,7 +30,7 @@ export function SiteForm(): ReactNode {
   });
   const { errors, isDirty, dirtyFields } = formState;
   const timeZone = useWatch({ control, name: 'time_zone' });
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (changes: SiteUpdate) => sendRequest('PUT', '/site', changes),
     onSuccess: () => {
       showToast('Site saved');
@@ -39,7 +41,7 @@ export function SiteForm(): ReactNode {
   return (
     <form
       noValidate
-      onSubmit={handleSubmit((values) => save.mutate(pickDirtyValues(values, dirtyFields)))}
+      onSubmit={handleSubmit((values) => saveMutation.mutate(pickDirtyValues(values, dirtyFields)))}
       className="space-y-4"
     >
       <TextField label="Site name" error={errors.name?.message} {...register('name')} />
@@ -55,8 +57,12 @@ export function SiteForm(): ReactNode {
           new time zone.
         </Banner>
       )}
-      <ErrorBanner error={save.error} />
-      <Button type="submit" variant={isDirty ? 'primary' : 'secondary'} isPending={save.isPending}>
+      <ErrorBanner error={saveMutation.error} />
+      <Button
+        type="submit"
+        variant={isDirty ? 'primary' : 'secondary'}
+        isPending={saveMutation.isPending}
+      >
         Save site
       </Button>
     </form>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { usePagedList } from '../../api/use-paged-list';
 import { Banner } from '../../components/banner';
 import { Card } from '../../components/card';
-import { PagedList } from '../../components/paged-table';
+import { PagedList } from '../../components/paged-list';
 import { EmptyState } from '../../components/states';
 import { CellText } from '../../components/table';
 import { useSiteTime } from '../../hooks/use-site-time';
@@ -20,7 +20,7 @@ export function AssetTrends({ assetId }: { assetId: string }): ReactNode {
     <Card title="Readings">
       <PagedList
         list={list}
-        empty={
+        emptyState={
           <EmptyState
             icon={mdiChartLine}
             title="No readings to chart"
@@ -54,11 +54,7 @@ function TrendItem({ trend }: { trend: Trend }): ReactNode {
         />
         {latestPoint && (
           <div className="shrink-0 text-right">
-            <ResultValue
-              task={task}
-              result={{ ...latestPoint, skipped: false }}
-              className="text-lg/5.5"
-            />
+            <ResultValue task={task} result={latestPoint} className="text-lg/5.5" />
             <div className="text-muted-foreground text-sm">
               {formatTime(latestPoint.recorded_at)}
             </div>

@@ -7,9 +7,9 @@ import { usePagedList } from '../../api/use-paged-list';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { IconTile } from '../../components/icon';
+import { LinkRow, RowList } from '../../components/row-list';
 import { ErrorState } from '../../components/states';
 import { CellText, RowLink } from '../../components/table';
-import { LinkRow, RowList } from '../review/row-list';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -101,7 +101,7 @@ export function TrendChart({ task, points, highlightedId, height }: TrendChartPr
               return (
                 point && (
                   <div className="bg-card rounded-xl border px-3 py-1.5 text-sm shadow-lg">
-                    <ResultValue task={task} result={{ ...point, skipped: false }} />
+                    <ResultValue task={task} result={point} />
                     <div className="text-muted-foreground">{formatTime(point.recorded_at)}</div>
                   </div>
                 )

@@ -16,7 +16,7 @@ interface DeactivateUserDialogProps {
 export function DeactivateUserDialog({ user, onClose }: DeactivateUserDialogProps): ReactNode {
   const showToast = useToast();
   const { formatTime } = useSiteTime();
-  const deactivate = useMutation({
+  const deactivateMutation = useMutation({
     mutationFn: () => sendRequest('POST', `/users/${user.id}/deactivate`),
     onSuccess: () => {
       showToast(`${user.display_name} deactivated`);
@@ -29,9 +29,9 @@ export function DeactivateUserDialog({ user, onClose }: DeactivateUserDialogProp
       title={`Deactivate ${user.display_name}?`}
       confirmLabel="Deactivate"
       isDestructive
-      isPending={deactivate.isPending}
-      error={deactivate.error}
-      onConfirm={() => deactivate.mutate()}
+      isPending={deactivateMutation.isPending}
+      error={deactivateMutation.error}
+      onConfirm={() => deactivateMutation.mutate()}
       onClose={onClose}
     >
       <p>Their sessions end at once and they cannot sign in. Everything they have sent is kept.</p>

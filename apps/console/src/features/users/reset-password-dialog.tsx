@@ -22,7 +22,7 @@ export function ResetPasswordDialog({
     resolver: zodResolver(passwordResetSchema),
     defaultValues: { password: '' },
   });
-  const reset = useMutation({
+  const resetMutation = useMutation({
     mutationFn: (values: PasswordReset) => sendRequest('PUT', `/users/${user.id}/password`, values),
     onSuccess: () => {
       showToast(`Password reset for ${user.display_name}`);
@@ -35,10 +35,10 @@ export function ResetPasswordDialog({
       title={`Reset password for ${user.display_name}`}
       description="They will have to sign in again with the new password. Unsynced work stays on their phone and uploads once they do."
       submitLabel="Reset password"
-      onSubmit={handleSubmit((values) => reset.mutate(values))}
+      onSubmit={handleSubmit((values) => resetMutation.mutate(values))}
       isDirty={formState.isDirty}
-      isPending={reset.isPending}
-      error={reset.error}
+      isPending={resetMutation.isPending}
+      error={resetMutation.error}
       onClose={onClose}
     >
       <NewPasswordField

@@ -23,7 +23,7 @@ export function UserActions({ user }: { user: UserListItem }): ReactNode {
   const showToast = useToast();
   const [openDialog, setOpenDialog] = useState<'edit' | 'password' | 'deactivate' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
-  const reactivate = useMutation({
+  const reactivateMutation = useMutation({
     mutationFn: () => sendRequest('POST', `/users/${user.id}/reactivate`),
     onSuccess: () => showToast(`${user.display_name} can sign in again`),
     onError: (error) => showToast(getErrorMessage(error), 'danger'),
@@ -37,7 +37,11 @@ export function UserActions({ user }: { user: UserListItem }): ReactNode {
     }
     if (user.deactivated_at !== null) {
       return [
-        { label: 'Reactivate', icon: mdiAccountCheckOutline, onSelect: () => reactivate.mutate() },
+        {
+          label: 'Reactivate',
+          icon: mdiAccountCheckOutline,
+          onSelect: () => reactivateMutation.mutate(),
+        },
       ];
     }
     return [

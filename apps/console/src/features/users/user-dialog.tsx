@@ -1,4 +1,4 @@
-import { roleSchema, type Role, type User } from '@gaugewalk/domain';
+import type { Role, User } from '@gaugewalk/domain';
 import {
   ROLE_LABELS,
   userInputSchema,
@@ -18,12 +18,13 @@ import { Banner } from '../../components/banner';
 import { SelectField, TextField } from '../../components/fields';
 import { FormDialog } from '../../components/form-dialog';
 import { NewPasswordField } from '../../components/new-password-field';
+import { buildOptions } from '../../components/select-options';
 import { useToast } from '../../components/toast';
 import { useSession } from '../../session/session-context';
 
 type UserFormValues = UserProfile & Partial<UserInput>;
 
-const ROLE_OPTIONS = roleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
+const ROLE_OPTIONS = buildOptions(ROLE_LABELS);
 
 const ROLE_HINTS: Record<Role, string> = {
   operator: 'Walks rounds, raises requests and writes logs in the phone app.',
@@ -45,7 +46,7 @@ export function UserDialog({ user, onClose }: UserDialogProps): ReactNode {
   });
   const { errors, isDirty, dirtyFields } = formState;
   const role = useWatch({ control, name: 'role' });
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (values: UserFormValues) =>
       user
         ? sendRequest('PUT', `/users/${user.id}`, pickDirtyValues(values, dirtyFields))
@@ -62,10 +63,10 @@ export function UserDialog({ user, onClose }: UserDialogProps): ReactNode {
       title={user ? 'Edit user' : 'Add user'}
       description={!user && 'No email is sent. Give them the password yourself.'}
       submitLabel={user ? 'Save' : 'Add user'}
-      onSubmit={handleSubmit((values) => save.mutate(values))}
+      onSubmit={handleSubmit((values) => saveMutation.mutate(values))}
       isDirty={isDirty}
-      isPending={save.isPending}
-      error={omitFieldError(save.error, 'email_taken')}
+      isPending={saveMutation.isPending}
+      error={omitFieldError(saveMutation.error, 'email_taken')}
       onClose={onClose}
     >
       <TextField label="Name" error={errors.display_name?.message} {...register('display_name')} />

@@ -3,14 +3,10 @@ import { useEffect, type ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
 import { FilterSelect } from '../../components/filter-select';
+import type { FilterProps } from '../../hooks/use-list-filters';
 
-interface UserFilterProps {
-  /** A user's id, or empty for everyone. */
-  value: string;
-  onChange: (userId: string) => void;
-}
-
-export function UserFilter({ value, onChange }: UserFilterProps): ReactNode {
+/** `value` is a user's id, or empty for everyone. */
+export function UserFilter(props: FilterProps): ReactNode {
   const { items, query } = usePagedList(userPageSchema, '/users', { status: 'all' });
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
 
@@ -23,9 +19,9 @@ export function UserFilter({ value, onChange }: UserFilterProps): ReactNode {
   return (
     <FilterSelect
       label="User"
-      value={value}
+
       options={[{ value: '', label: 'Everyone' }, ...options]}
-      onChange={onChange}
+      {...props}
     />
   );
 }

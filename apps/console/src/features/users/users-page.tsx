@@ -10,23 +10,21 @@ import { Page } from '../../components/page';
 import { PagedTable } from '../../components/paged-table';
 import { SearchField } from '../../components/search-field';
 import { SegmentedControl } from '../../components/segmented-control';
+import { buildOptions } from '../../components/select-options';
 import { EmptyState } from '../../components/states';
 import { CellText, type Column } from '../../components/table';
 import { Toolbar } from '../../components/toolbar';
+import { useListFilters } from '../../hooks/use-list-filters';
 import { useSiteTime } from '../../hooks/use-site-time';
-import { useUrlFilters } from '../../hooks/use-url-filters';
 import { useSession } from '../../session/session-context';
 import { UserActions } from './user-actions';
 import { UserDialog } from './user-dialog';
 
-const STATUS_OPTIONS = [
-  { value: 'active', label: 'Active' },
-  { value: 'deactivated', label: 'Deactivated' },
-];
+const STATUS_OPTIONS = buildOptions({ active: 'Active', deactivated: 'Deactivated' });
 
 export function UsersPage(): ReactNode {
   const { formatTime } = useSiteTime();
-  const [filters, setFilters] = useUrlFilters({ search: '', status: 'active' });
+  const { filters, bindFilter } = useListFilters({ search: '', status: 'active' });
   const list = usePagedList(userPageSchema, '/users', filters);
   const [isAdding, setIsAdding] = useState(false);
 
@@ -68,24 +66,15 @@ export function UsersPage(): ReactNode {
       }
     >
       <Toolbar>
-        <SearchField
-          label="Search name or email"
-          value={filters.search}
-          onChange={(search) => setFilters({ search })}
-        />
-        <SegmentedControl
-          label="Status"
-          value={filters.status}
-          options={STATUS_OPTIONS}
-          onChange={(status) => setFilters({ status })}
-        />
+        <SearchField label="Search name or email" {...bindFilter('search')} />
+        <SegmentedControl label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
       </Toolbar>
       <PagedTable
         label="Users"
         list={list}
         columns={columns}
         getRowKey={(user) => user.id}
-        empty={
+        emptyState={
           filters.search === '' ? (
             <EmptyState
               icon={mdiAccountOffOutline}
@@ -93,7 +82,10 @@ export function UsersPage(): ReactNode {
               description="When someone leaves, deactivate them. Their records are kept."
             />
           ) : (
-            <NoMatchesState title="No users match" onClear={() => setFilters({ search: '' })} />
+            <NoMatchesState
+              title="No users match"
+              onClear={() => bindFilter('search').onChange('')}
+            />
           )
         }
       />

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { diffDrafts, findHistoryWarnings } from '../procedure-diff';
-import type { DraftTask, ProcedureDraft } from '../procedure-draft';
+import { diffDrafts } from '../procedure-diff';
+import type { ProcedureDraft } from '../procedure-draft';
 import { buildDraft, buildNode, buildTask, PUMP } from './procedure-builders';
 
 const pressure = buildTask('Pressure', { unit: 'psi', max: '50' });
@@ -43,20 +43,5 @@ describe('diffDrafts', () => {
     expect(getChanges(published, [{ ...PUMP, tag_code: 'P-99' }])).toMatchObject([
       { fields: [{ label: 'Asset', after: 'Feed pump (P-99)' }] },
     ]);
-  });
-});
-
-describe('findHistoryWarnings', () => {
-  it.each<[Partial<DraftTask>, string]>([
-    [{ unit: 'bar' }, '“Pressure” changes from psi to bar.'],
-    [{ input_type: 'text' }, '“Pressure” changes from Number to Text.'],
-  ])('warns about %o', (changes, message) => {
-    const warnings = findHistoryWarnings(published, buildDraft([{ ...pressure, ...changes }]));
-
-    expect(warnings).toEqual([{ taskId: pressure.id, message }]);
-  });
-
-  it('does not warn about a changed limit', () => {
-    expect(findHistoryWarnings(published, buildDraft([{ ...pressure, max: '40' }]))).toEqual([]);
   });
 });

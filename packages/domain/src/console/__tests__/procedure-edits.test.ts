@@ -37,9 +37,9 @@ describe('editChoice', () => {
   });
 
   it('leaves the references of another choice that briefly has the same text', () => {
-    const typing = { ...level, choices: ['Low', 'Low'] };
+    const withEqualChoices = { ...level, choices: ['Low', 'Low'] };
 
-    const [edited] = editChoice([typing], { taskId: 'Level', index: 1, text: 'Lower' });
+    const [edited] = editChoice([withEqualChoices], { taskId: 'Level', index: 1, text: 'Lower' });
 
     expect(edited?.abnormal_values).toEqual(['Low']);
   });

@@ -1,10 +1,9 @@
-import type { FieldChange, Change } from '@gaugewalk/domain/console/procedure-diff';
-import { mdiArrowRight } from '@mdi/js';
+import type { Change } from '@gaugewalk/domain/console/procedure-diff';
 import { useState, type ReactNode } from 'react';
 
 import { Badge } from '../../../components/badge';
 import { Button } from '../../../components/button';
-import { Icon } from '../../../components/icon';
+import { FieldChangeLine } from '../../../components/field-change-line';
 
 const INITIAL_CHANGE_COUNT = 20;
 
@@ -40,21 +39,5 @@ export function ChangeList({ changes }: { changes: readonly Change[] }): ReactNo
         </Button>
       )}
     </div>
-  );
-}
-
-function FieldChangeLine({ label, before, after }: FieldChange): ReactNode {
-  return (
-    <p className="mt-0.5">
-      <span className="text-muted-foreground">{label}: </span>
-      {before && (
-        <>
-          <del className="text-muted-foreground">{before}</del>
-          <Icon path={mdiArrowRight} className="text-muted-foreground mx-1.5 inline size-4" />
-          <span className="sr-only"> becomes </span>
-        </>
-      )}
-      <ins className="font-semibold no-underline">{after || 'None'}</ins>
-    </p>
   );
 }

@@ -17,7 +17,7 @@ export function NewProcedureDialog({ onClose }: { onClose: () => void }): ReactN
     resolver: zodResolver(newProcedureSchema),
     defaultValues: { code: '', title: '' },
   });
-  const creation = useMutation({
+  const createMutation = useMutation({
     mutationFn: (input: NewProcedure) => requestJson(idParamsSchema, 'POST', '/procedures', input),
     onSuccess: ({ id }) => navigate(`/procedures/${id}/edit`),
     onError: (error) => setFieldError(setError, error, 'procedure_code_taken', 'code'),
@@ -28,10 +28,10 @@ export function NewProcedureDialog({ onClose }: { onClose: () => void }): ReactN
       title="New procedure"
       description="It stays a draft until you publish it."
       submitLabel="Create draft"
-      onSubmit={handleSubmit((input) => creation.mutate(input))}
+      onSubmit={handleSubmit((input) => createMutation.mutate(input))}
       isDirty={formState.isDirty}
-      isPending={creation.isPending}
-      error={omitFieldError(creation.error, 'procedure_code_taken')}
+      isPending={createMutation.isPending}
+      error={omitFieldError(createMutation.error, 'procedure_code_taken')}
       onClose={onClose}
     >
       <TextField

@@ -16,7 +16,7 @@ export function RetireDialog({ procedure, onClose }: RetireDialogProps): ReactNo
   // `procedure` is refetched before the dialog closes.
   const [isRetiring] = useState(!procedure.retired);
   const showToast = useToast();
-  const change = useMutation({
+  const changeMutation = useMutation({
     mutationFn: () =>
       sendRequest('PUT', `/procedures/${procedure.id}/retired`, { retired: isRetiring }),
     onSuccess: () => {
@@ -31,9 +31,9 @@ export function RetireDialog({ procedure, onClose }: RetireDialogProps): ReactNo
       title={`${action} ${procedure.code}?`}
       confirmLabel={action}
       isDestructive={isRetiring}
-      isPending={change.isPending}
-      error={change.error}
-      onConfirm={() => change.mutate()}
+      isPending={changeMutation.isPending}
+      error={changeMutation.error}
+      onConfirm={() => changeMutation.mutate()}
       onClose={onClose}
     >
       {isRetiring

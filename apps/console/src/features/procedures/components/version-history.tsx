@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import { usePagedList } from '../../../api/use-paged-list';
 import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
-import { PagedList } from '../../../components/paged-table';
+import { PagedList } from '../../../components/paged-list';
 import { CellText } from '../../../components/table';
 import { useSiteTime } from '../../../hooks/use-site-time';
 
@@ -21,7 +21,7 @@ export function VersionHistory({ procedureId, selectedVersion }: VersionHistoryP
 
   return (
     <Card title="Versions" className="print:hidden">
-      <PagedList list={list} empty={null}>
+      <PagedList list={list} emptyState={null}>
         {(versions) => (
           <ul>
             {versions.map(({ version, retired, author_name, published_at }) => (

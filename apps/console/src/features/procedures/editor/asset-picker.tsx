@@ -8,7 +8,7 @@ import { ButtonLink } from '../../../components/button';
 import { Dialog } from '../../../components/dialog';
 import { Field } from '../../../components/fields';
 import { Icon } from '../../../components/icon';
-import { PagedList } from '../../../components/paged-table';
+import { PagedList } from '../../../components/paged-list';
 import { SearchField } from '../../../components/search-field';
 import { EmptyState } from '../../../components/states';
 import { AssetIcon } from '../../assets/asset-icon';
@@ -16,14 +16,14 @@ import { AssetIcon } from '../../assets/asset-icon';
 interface AssetPickerProps {
   asset: Asset | undefined;
   error: string | undefined;
-  onPick: (asset: Asset) => void;
+  onSelect: (asset: Asset) => void;
 }
 
-export function AssetPicker({ asset, error, onPick }: AssetPickerProps): ReactNode {
+export function AssetPicker({ asset, error, onSelect }: AssetPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function pickAsset(pickedAsset: Asset): void {
-    onPick(pickedAsset);
+  function selectAsset(selectedAsset: Asset): void {
+    onSelect(selectedAsset);
     setIsOpen(false);
   }
 
@@ -49,14 +49,14 @@ export function AssetPicker({ asset, error, onPick }: AssetPickerProps): ReactNo
       </Field>
       {isOpen && (
         <Dialog title="Choose an asset" onClose={() => setIsOpen(false)}>
-          <AssetSearch onPick={pickAsset} />
+          <AssetSearch onSelect={selectAsset} />
         </Dialog>
       )}
     </>
   );
 }
 
-function AssetSearch({ onPick }: Pick<AssetPickerProps, 'onPick'>): ReactNode {
+function AssetSearch({ onSelect }: Pick<AssetPickerProps, 'onSelect'>): ReactNode {
   const [search, setSearch] = useState('');
   const list = usePagedList(assetPageSchema, '/assets', { search });
 
@@ -78,14 +78,14 @@ function AssetSearch({ onPick }: Pick<AssetPickerProps, 'onPick'>): ReactNode {
         />
       </div>
       <div className="-mx-2 h-96 overflow-y-auto">
-        <PagedList list={list} empty={emptyState}>
+        <PagedList list={list} emptyState={emptyState}>
           {(assets) => (
             <ul>
               {assets.map((asset) => (
                 <li key={asset.id}>
                   <button
                     type="button"
-                    onClick={() => onPick(asset)}
+                    onClick={() => onSelect(asset)}
                     className="hover:bg-primary-soft flex w-full items-center gap-3 rounded-xl p-2 text-left -outline-offset-2"
                   >
                     <AssetIcon assetType={asset.type} />

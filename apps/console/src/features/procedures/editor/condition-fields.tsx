@@ -7,7 +7,8 @@ import {
 } from '@gaugewalk/domain/console/procedure-normalization';
 import type { ReactNode } from 'react';
 
-import { SelectField, type SelectOption } from '../../../components/fields';
+import { SelectField } from '../../../components/fields';
+import type { SelectOption } from '../../../components/select-options';
 import { ToggleGroup } from './draft-fields';
 
 interface ConditionFieldsProps {

@@ -56,7 +56,7 @@ export function ConflictDialog({ conflict }: { conflict: DraftConflict }): React
 }
 
 function ChangeColumn({ title, changes }: { title: string; changes: Change[] }): ReactNode {
-  // Focusable, so that it takes the dialog's initial focus: a space being typed presses no button.
+  // Focusable, so that the initial focus is not on a button, which a typed space would activate.
   return (
     <section tabIndex={0} aria-label={title} className="rounded-xl border p-4">
       <h3 className="font-display mb-3 font-semibold">{title}</h3>

@@ -17,7 +17,7 @@ export function DiscardDialog({
   const { id, revision, published } = draft;
   const navigate = useNavigate();
   const showToast = useToast();
-  const discard = useMutation({
+  const discardMutation = useMutation({
     mutationFn: () => sendRequest('DELETE', appendQuery(`/procedures/${id}/draft`, { revision })),
     onSuccess: () => {
       showToast('Draft discarded');
@@ -31,9 +31,9 @@ export function DiscardDialog({
       title="Discard this draft?"
       confirmLabel="Discard draft"
       isDestructive
-      isPending={discard.isPending || draft.hasUnsavedChanges}
-      error={discard.error ?? draft.saveError}
-      onConfirm={() => discard.mutate()}
+      isPending={discardMutation.isPending || draft.hasUnsavedChanges}
+      error={discardMutation.error ?? draft.saveError}
+      onConfirm={() => discardMutation.mutate()}
       onClose={onClose}
     >
       {published

@@ -104,7 +104,7 @@ export function Editor({ initialState }: { initialState: ProcedureState }): Reac
                 errors={getFieldErrors(visibleIssues, { nodeId: node.id })}
                 editNodes={editNodes}
                 onSelect={setSelection}
-                onAssetPicked={(asset) => draft.addAssets([asset])}
+                onAssetSelected={(asset) => draft.addAssets([asset])}
               />
               <TaskList
                 node={node}

@@ -55,9 +55,12 @@ export function IssuesDialog({ nodes, issues, onSelect, onClose }: IssuesDialogP
   );
 }
 
-function describeLocation({ nodeId, taskId }: DraftIssue, nodes: readonly DraftNode[]): string {
+function describeLocation(
+  { nodeId, taskId, field }: DraftIssue,
+  nodes: readonly DraftNode[],
+): string {
   const node = nodes.find(({ id }) => id === nodeId);
-  if (node === undefined) return 'Details and schedule';
+  if (node === undefined) return field === 'nodes' ? 'Nodes' : 'Details and schedule';
   const nodeName = node.title || `Node ${nodes.indexOf(node) + 1}`;
   const task = node.tasks.find(({ id }) => id === taskId);
   if (task === undefined) return nodeName;

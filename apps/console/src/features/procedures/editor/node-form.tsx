@@ -19,7 +19,7 @@ interface NodeFormProps {
   errors: FieldErrors;
   editNodes: EditList<DraftNode>;
   onSelect: (selection: Selection) => void;
-  onAssetPicked: (asset: Asset) => void;
+  onAssetSelected: (asset: Asset) => void;
 }
 
 export function NodeForm({
@@ -29,7 +29,7 @@ export function NodeForm({
   errors,
   editNodes,
   onSelect,
-  onAssetPicked,
+  onAssetSelected,
 }: NodeFormProps): ReactNode {
   const [isDeleting, setIsDeleting] = useState(false);
   const showToast = useToast();
@@ -39,9 +39,9 @@ export function NodeForm({
     editNodes((current) => updateItem(current, node.id, (item) => ({ ...item, ...changes })));
   }
 
-  function pickAsset(newAsset: Asset): void {
+  function selectAsset(newAsset: Asset): void {
     const hasDefaultTitle = node.title === '' || node.title === asset?.name;
-    onAssetPicked(newAsset);
+    onAssetSelected(newAsset);
     updateNode({ asset_id: newAsset.id, title: hasDefaultTitle ? newAsset.name : node.title });
   }
 
@@ -74,7 +74,7 @@ export function NodeForm({
       }
     >
       <div className="grid gap-4 xl:grid-cols-3">
-        <AssetPicker asset={asset} error={errors.asset_id} onPick={pickAsset} />
+        <AssetPicker asset={asset} error={errors.asset_id} onSelect={selectAsset} />
         <DraftTextField
           label="Node title"
           value={node.title}

@@ -1,19 +1,18 @@
 import { formatCount } from '@gaugewalk/domain';
-import {
-  convertToDraftWithAssets,
-  diffDrafts,
-  findHistoryWarnings,
-  type HistoryWarning,
-} from '@gaugewalk/domain/console/procedure-diff';
+import { convertToDraftWithAssets, diffDrafts } from '@gaugewalk/domain/console/procedure-diff';
 import { EMPTY_DRAFT, type DraftNode } from '@gaugewalk/domain/console/procedure-draft';
 import { replaceTaskIds } from '@gaugewalk/domain/console/procedure-edits';
+import {
+  findHistoryWarnings,
+  type HistoryWarning,
+} from '@gaugewalk/domain/console/procedure-history';
 import { publishedVersionSchema } from '@gaugewalk/domain/console/procedures';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 
 import { hasErrorCode, requestJson } from '../../../api/client';
-import { Banner, ErrorBanner } from '../../../components/banner';
+import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Dialog } from '../../../components/dialog';
 import { useToast } from '../../../components/toast';
@@ -31,7 +30,7 @@ export function PublishDialog({ draft, editNodes, onClose }: PublishDialogProps)
   const { id, revision, published } = draft;
   const navigate = useNavigate();
   const showToast = useToast();
-  const publication = useMutation({
+  const publishMutation = useMutation({
     mutationFn: () =>
       requestJson(publishedVersionSchema, 'POST', `/procedures/${id}/versions`, { revision }),
     onSuccess: ({ version }) => {
@@ -73,19 +72,17 @@ export function PublishDialog({ draft, editNodes, onClose }: PublishDialogProps)
   return (
     <Dialog
       size="large"
+      error={publishMutation.error ?? draft.saveError}
       title={`Publish version ${version}?`}
       description="Phones get it at their next sync, and runs in progress keep their version. A published version cannot be changed."
       onClose={onClose}
       footer={
         <>
-          <div className="w-full pb-2 empty:hidden">
-            <ErrorBanner error={publication.error ?? draft.saveError} />
-          </div>
           <Button onClick={onClose}>Keep editing</Button>
           <Button
             variant="primary"
-            isPending={publication.isPending || draft.hasUnsavedChanges}
-            onClick={() => publication.mutate()}
+            isPending={publishMutation.isPending || draft.hasUnsavedChanges}
+            onClick={() => publishMutation.mutate()}
           >
             Publish version {version}
           </Button>
@@ -93,7 +90,9 @@ export function PublishDialog({ draft, editNodes, onClose }: PublishDialogProps)
       }
     >
       {published?.retired && <Banner>This procedure is retired. Publishing restores it.</Banner>}
-      {warnings.length > 0 && <HistoryWarnings warnings={warnings} onSplit={startNewHistories} />}
+      {warnings.length > 0 && (
+        <HistoryWarnings warnings={warnings} onStartNewHistories={startNewHistories} />
+      )}
       <section tabIndex={0} aria-label="Changes" className="rounded-xl border p-4">
         <h3 className="font-display mb-3 font-semibold">{formatCount(changes.length, 'change')}</h3>
         <ChangeList changes={changes} />
@@ -104,16 +103,16 @@ export function PublishDialog({ draft, editNodes, onClose }: PublishDialogProps)
 
 interface HistoryWarningsProps {
   warnings: HistoryWarning[];
-  onSplit: () => void;
+  onStartNewHistories: () => void;
 }
 
-function HistoryWarnings({ warnings, onSplit }: HistoryWarningsProps): ReactNode {
+function HistoryWarnings({ warnings, onStartNewHistories }: HistoryWarningsProps): ReactNode {
   return (
     <Banner
       tone="warning"
       title="Old and new results would share one history"
       action={
-        <Button size="small" variant="primary" onClick={onSplit}>
+        <Button size="small" variant="primary" onClick={onStartNewHistories}>
           Start a new history
         </Button>
       }

@@ -21,7 +21,7 @@ export function SaveErrorBanner({ draft }: { draft: Draft }): ReactNode {
 
 function DeletedDraftBanner({ draft }: { draft: Draft }): ReactNode {
   const navigate = useNavigate();
-  const recreation = useMutation({
+  const recreateMutation = useMutation({
     mutationFn: draft.recreate,
     onSuccess: (id) => navigate(`/procedures/${id}/edit`, { replace: true }),
   });
@@ -33,14 +33,16 @@ function DeletedDraftBanner({ draft }: { draft: Draft }): ReactNode {
         <Button
           size="small"
           variant="primary"
-          isPending={recreation.isPending}
-          onClick={() => recreation.mutate()}
+          isPending={recreateMutation.isPending}
+          onClick={() => recreateMutation.mutate()}
         >
           Save as a new draft
         </Button>
       }
     >
-      {recreation.error ? getErrorMessage(recreation.error) : 'Your work is still on this page.'}
+      {recreateMutation.error
+        ? getErrorMessage(recreateMutation.error)
+        : 'Your work is still on this page.'}
     </StickyBanner>
   );
 }

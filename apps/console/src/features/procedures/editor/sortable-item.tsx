@@ -8,7 +8,7 @@ interface SortableItemProps {
   /** Items can only be dropped on items of the same kind. */
   kind: 'node' | 'task';
   id: string;
-  /** Called when the item `draggedId` is to take this item's index. */
+  /** Called when the item `draggedId` is dropped, to move it to this item's index. */
   onDropItem: (draggedId: string) => void;
   className?: string;
   children: ReactNode;

@@ -1,21 +1,18 @@
-import { INPUT_TYPE_LABELS, inputTypeSchema } from '@gaugewalk/domain';
-import { MAX_LIST_LENGTH, type DraftTask } from '@gaugewalk/domain/console/procedure-draft';
+import { INPUT_TYPE_LABELS } from '@gaugewalk/domain';
+import type { DraftTask } from '@gaugewalk/domain/console/procedure-draft';
 import { editChoice } from '@gaugewalk/domain/console/procedure-edits';
-import { mdiClose, mdiPlus } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Button, IconButton } from '../../../components/button';
 import { CheckboxField } from '../../../components/fields';
 import { SegmentedControl } from '../../../components/segmented-control';
+import { buildOptions } from '../../../components/select-options';
+import { ChoiceFields } from './choice-fields';
 import { ConditionFields, getAnswerOptions } from './condition-fields';
 import { DraftTextArea, DraftTextField, FieldGroup, ToggleGroup } from './draft-fields';
 import { updateItem, type EditList } from './list-edits';
 import type { FieldErrors } from './selection';
 
-const INPUT_TYPE_OPTIONS = inputTypeSchema.options.map((value) => ({
-  value,
-  label: INPUT_TYPE_LABELS[value],
-}));
+const INPUT_TYPE_OPTIONS = buildOptions(INPUT_TYPE_LABELS);
 
 interface TaskFormProps {
   task: DraftTask;
@@ -123,51 +120,5 @@ export function TaskForm({ task, tasks, errors, editTasks }: TaskFormProps): Rea
         onChange={(visibility_condition) => updateTask({ visibility_condition })}
       />
     </div>
-  );
-}
-
-interface ChoiceFieldsProps {
-  choices: readonly string[];
-  error: string | undefined;
-  onAdd: () => void;
-  /** `text` is null to remove the choice. */
-  onEdit: (index: number, text: string | null) => void;
-}
-
-function ChoiceFields({ choices, error, onAdd, onEdit }: ChoiceFieldsProps): ReactNode {
-  const [addedIndex, setAddedIndex] = useState<number | null>(null);
-
-  function addChoice(): void {
-    setAddedIndex(choices.length);
-    onAdd();
-  }
-
-  return (
-    <FieldGroup label="Choices" error={error}>
-      <div className="grid gap-2 sm:grid-cols-2 xl:grid-cols-3">
-        {choices.map((choice, index) => (
-          <div key={index} className="flex">
-            <DraftTextField
-              label={`Choice ${index + 1}`}
-              hideLabel
-              className="flex-1"
-              autoFocus={index === addedIndex}
-              value={choice}
-              onChange={(text) => onEdit(index, text)}
-            />
-            <IconButton
-              icon={mdiClose}
-              label={`Remove choice ${index + 1}`}
-              onClick={() => onEdit(index, null)}
-            />
-          </div>
-        ))}
-        {choices.length < MAX_LIST_LENGTH && (
-          <Button variant="ghost" icon={mdiPlus} className="justify-self-start" onClick={addChoice}>
-            Add choice
-          </Button>
-        )}
-      </div>
-    </FieldGroup>
   );
 }

@@ -104,7 +104,7 @@ export function useDraft(initialState: ProcedureState): Draft {
     }
   }
 
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: saveContent,
     onSettled: (_data, error) => setSaveError(error),
     meta: { skipInvalidation: true },
@@ -112,9 +112,11 @@ export function useDraft(initialState: ProcedureState): Draft {
 
   // A request without a response may have been stored, so it is repeated before any newer one.
   const startSave = useEffectEvent(() =>
-    save.mutate((hasErrorCode(saveError, 'unreachable') && save.variables) || content),
+    saveMutation.mutate(
+      (hasErrorCode(saveError, 'unreachable') && saveMutation.variables) || content,
+    ),
   );
-  const shouldSave = hasUnsavedChanges && !save.isPending && remote === null;
+  const shouldSave = hasUnsavedChanges && !saveMutation.isPending && remote === null;
   useEffect(() => {
     if (!shouldSave) return;
     const timeoutId = setTimeout(startSave, saveError ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);

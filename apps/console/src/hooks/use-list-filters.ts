@@ -1,8 +1,14 @@
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { useUrlFilters } from './use-url-filters';
+
+export interface FilterProps {
+  value: string;
+  onChange: (value: string) => void;
+}
 
 interface ListFilters<Name extends string> {
   filters: Record<Name, string>;
-  setFilters: (changes: Partial<Record<Name, string>>) => void;
+  /** Returns the props that connect a control to the filter `name`. */
+  bindFilter: (name: Name) => FilterProps;
   isFiltered: boolean;
   clearFilters: () => void;
 }
@@ -13,13 +19,14 @@ export function useListFilters<Name extends string>(
 ): ListFilters<Name> {
   const [filters] = useUrlFilters(defaults);
   const [, setParameters] = useUrlFilters<string>({ ...defaults, id: '' });
-  const setFilters: ListFilters<Name>['setFilters'] = (changes) =>
-    setParameters({ ...changes, id: '' });
 
   return {
     filters,
-    setFilters,
+    bindFilter: (name) => ({
+      value: filters[name],
+      onChange: (value) => setParameters({ [name]: value, id: '' }),
+    }),
     isFiltered: JSON.stringify(filters) !== JSON.stringify(defaults),
-    clearFilters: () => setFilters(defaults),
+    clearFilters: () => setParameters({ ...defaults, id: '' }),
   };
 }
