@@ -32,14 +32,14 @@ export function getRangeBand({ min, max }: Limits): { start: number; end: number
  * so the band does not move while a value is being typed.
  */
 export function getRangePosition(value: number, limits: Limits): number {
-  const { min, max } = closeLimits(limits);
+  const { min, max } = fillMissingLimits(limits);
   if (min === max) return value === min ? 0.5 : Number(value > max);
   const position = MIN_POSITION + ((value - min) / (max - min)) * (MAX_POSITION - MIN_POSITION);
   return getFraction(position, { min: 0, max: 1 });
 }
 
 /** Replaces a missing limit with one as far from the other as that is from zero, and at least 1. */
-function closeLimits({ min, max }: Limits): ChartDomain {
+function fillMissingLimits({ min, max }: Limits): ChartDomain {
   const limit = min ?? max ?? 0;
   const span = Math.max(Math.abs(limit), 1);
   return { min: min ?? limit - span, max: max ?? limit + span };

@@ -16,15 +16,9 @@ interface RangeBarProps {
   limits: Limits;
   value: number | null;
   isOutOfLimit?: boolean;
-  className?: string;
 }
 
-export function RangeBar({
-  limits,
-  value,
-  isOutOfLimit = false,
-  className,
-}: RangeBarProps): ReactNode {
+export function RangeBar({ limits, value, isOutOfLimit = false }: RangeBarProps): ReactNode {
   const colors = useThemeColors();
   const { width, onLayout } = useMeasuredWidth();
   if (limits.min === null && limits.max === null) return null;
@@ -38,7 +32,7 @@ export function RangeBar({
     );
 
   return (
-    <View className={className} onLayout={onLayout}>
+    <View onLayout={onLayout}>
       <View aria-hidden>
         <Svg width="100%" height={HEIGHT}>
           <Rect {...trackProps} width={width} fill={colors.muted} />

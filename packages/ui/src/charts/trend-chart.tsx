@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { Text } from '../primitives/text';
-import { cn } from '../theme/class-names';
 import { useThemeColors } from '../theme/colors';
 import { buildPlot, formatPolyline, getAxisTicks } from './geometry';
 import { useMeasuredWidth } from './use-measured-width';
@@ -22,7 +21,6 @@ interface TrendChartProps {
   endLabel?: string;
   /** The accessible description of the chart. */
   label: string;
-  className?: string;
 }
 
 export function TrendChart({
@@ -31,7 +29,6 @@ export function TrendChart({
   startLabel,
   endLabel,
   label,
-  className,
 }: TrendChartProps): ReactNode {
   const colors = useThemeColors();
   const { width, onLayout } = useMeasuredWidth();
@@ -52,7 +49,7 @@ export function TrendChart({
   const axisWidth = tickLength * TICK_CHARACTER_WIDTH + AXIS_GAP;
 
   return (
-    <View accessible role="img" aria-label={label} className={cn('flex-row', className)}>
+    <View accessible role="img" aria-label={label} className="flex-row">
       <View style={{ width: axisWidth }}>
         {ticks.map((tick) => (
           <Text

@@ -22,7 +22,7 @@ export function Chip({ label, isAdded, onPress }: ChipProps): ReactNode {
       accessibilityHint={isAdded ? 'Added' : undefined}
       onPress={() => onPress()}
       className={cn(
-        'min-h-12 max-w-full flex-row items-center gap-1 rounded-3xl border py-2 pr-3.5 pl-2.5 active:opacity-70',
+        'min-h-12 max-w-full flex-row items-center gap-1 rounded-3xl border py-2 pr-3 pl-2.5 active:opacity-70',
         isAdded ? 'border-primary bg-primary-soft' : 'border-border bg-card',
       )}
     >

@@ -6,6 +6,7 @@ import { cn } from '../theme/class-names';
 import { useThemeColor } from '../theme/colors';
 import { TONE_STYLES, type Tone } from '../theme/tones';
 
+const RING_SIZE = 132;
 const RING_STROKE_WIDTH = 12;
 
 interface ProgressProps {
@@ -38,7 +39,6 @@ export function ProgressBar({
 }
 
 interface ProgressRingProps extends ProgressProps {
-  size?: number;
   /** Rendered in the centre of the ring. */
   children?: ReactNode;
 }
@@ -48,13 +48,12 @@ export function ProgressRing({
   max,
   label,
   tone = 'primary',
-  size = 132,
   className,
   children,
 }: ProgressRingProps): ReactNode {
   const trackColor = useThemeColor('border');
   const color = useThemeColor(TONE_STYLES[tone].color);
-  const center = size / 2;
+  const center = RING_SIZE / 2;
   const radius = center - RING_STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
   const arcLength = circumference * getFraction(value, { min: 0, max });
@@ -70,10 +69,10 @@ export function ProgressRing({
     <View
       {...getAccessibilityProps({ value, max, label })}
       className={cn('items-center justify-center', className)}
-      style={{ width: size, height: size }}
+      style={{ width: RING_SIZE, height: RING_SIZE }}
     >
       <View className="absolute inset-0 -rotate-90">
-        <Svg width={size} height={size}>
+        <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...circleProps} stroke={trackColor} />
           {arcLength > 0 && (
             <Circle

@@ -19,7 +19,6 @@ interface ScreenProps {
   scroll?: boolean;
   /** The tab bar covers the bottom inset, so the screen does not pad it. */
   hasTabBar?: boolean;
-  className?: string;
   contentClassName?: string;
   children: ReactNode;
 }
@@ -29,7 +28,6 @@ export function Screen({
   footer,
   scroll = true,
   hasTabBar = false,
-  className,
   contentClassName,
   children,
 }: ScreenProps): ReactNode {
@@ -48,7 +46,7 @@ export function Screen({
 
   return (
     <View
-      className={cn('flex-1 bg-background', className)}
+      className="flex-1 bg-background"
       style={{
         paddingTop: insets.top,
         paddingRight: insets.right,

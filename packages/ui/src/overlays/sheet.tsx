@@ -36,7 +36,7 @@ export function Sheet({
       {/* Reanimated skips the animation when the system's reduced motion setting is on. */}
       <Animated.View
         entering={FadeInDown.duration(ENTER_DURATION_MS)}
-        style={[styles.panel, !scroll && styles.tall]}
+        style={[styles.panel, !scroll && styles.fullHeight]}
       >
         <View
           className="shrink grow rounded-t-3xl border border-b-0 border-muted bg-background"
@@ -77,5 +77,5 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   panel: { marginTop: 'auto', maxHeight: '96%', width: '100%', maxWidth: 640, alignSelf: 'center' },
-  tall: { height: '96%' },
+  fullHeight: { height: '96%' },
 });

@@ -1,8 +1,9 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
 import { ReasonSheet } from '../reason-sheet';
 
-function renderSheet() {
+function renderSheet(): Omit<ComponentProps<typeof ReasonSheet>, 'visible'> {
   const props = {
     title: 'Skip this task',
     reasons: ['Out of service', 'Gauge unreadable'],
@@ -14,11 +15,11 @@ function renderSheet() {
   return props;
 }
 
-function pressButton(name: string) {
+function pressButton(name: string): void {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-function typeReason(text: string) {
+function typeReason(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Reason'), text);
 }
 
