@@ -88,7 +88,7 @@ function HistoryList({ task }: { task: Task }): ReactNode {
           {task.input_type === 'number' && <TrendCard task={task} items={items} />}
         </View>
       }
-      ListFooterComponent={<FreshnessNote />}
+      ListFooterComponent={status === 'loaded' ? <LastDownloadCaption /> : null}
       renderItem={({ item, index }) => (
         <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
           <HistoryRow task={task} item={item} isCorrected={correctedIds.has(item.id)} />
@@ -98,7 +98,7 @@ function HistoryList({ task }: { task: Task }): ReactNode {
   );
 }
 
-function FreshnessNote(): ReactNode {
+function LastDownloadCaption(): ReactNode {
   const now = useNow();
   const isConnected = useIsConnected();
   const { last_download_at } = useAppSelector(selectSyncTimes);

@@ -64,12 +64,12 @@ function listBlockingTaskRows(progress: RunNodeProgress, isUnlocked: boolean): S
 }
 
 /** A node that was skipped whole is one row. */
-function listAttentionRows(progress: RunNodeProgress, includesMissingNotes: boolean): SummaryRow[] {
+function listExceptionRows(progress: RunNodeProgress, includesMissingNotes: boolean): SummaryRow[] {
   const rows = progress.tasks
     .filter(({ result }) => result?.out_of_limit || result?.skipped)
     .filter(({ status }) => includesMissingNotes || status !== 'needs_note')
     .map((task): SummaryRow => ({
-      ...createTaskRow('attention', progress, task),
+      ...createTaskRow('exception', progress, task),
       ...(task.result?.skipped ? SKIPPED : OUT_OF_LIMIT),
       resultId: task.result?.id,
     }));
@@ -86,7 +86,7 @@ function createUnsavedRow({ node, task, text }: UnsavedInput): SummaryRow {
     details: [node.title, 'typed, not saved'],
     icon: 'pencil-outline',
     tone: 'warning',
-    value: text,
+    value: formatResultValue(task, { value: text, skipped: false }),
   };
 }
 
@@ -133,14 +133,15 @@ export function buildSummarySections(
   blockingRows: SummaryRow[],
 ): Section<SummaryRow>[] {
   const isBlocked = blockingRows.length > 0;
-  const attentionSection = {
+  const exceptionSection = {
     title: 'Worth a second look',
-    rows: nodes.flatMap((progress) => listAttentionRows(progress, !isBlocked)),
+    rows: nodes.flatMap((progress) => listExceptionRows(progress, !isBlocked)),
   };
-  if (isBlocked)
-    return [{ title: 'Before you can complete', rows: blockingRows }, attentionSection];
+  if (isBlocked) {
+    return [{ title: 'Before you can complete', rows: blockingRows }, exceptionSection];
+  }
   return [
-    attentionSection,
+    exceptionSection,
     ...nodes.map((progress) => ({ title: progress.node.title, rows: listReadingRows(progress) })),
   ];
 }

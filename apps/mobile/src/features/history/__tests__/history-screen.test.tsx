@@ -4,6 +4,14 @@ import { createStableId } from '../../../../test/builders';
 import { renderSignedInApp } from '../../../../test/render-app';
 import { GUARD_TASK, renderTaskEntry, typeReading } from '../../../../test/render-task-entry';
 
+const ORIGINAL_ID = createStableId('original');
+const HISTORY_WITH_CORRECTION = [
+  '41',
+  { id: ORIGINAL_ID, value: '465' },
+  { value: '46.5', corrected_result_id: ORIGINAL_ID },
+];
+const HISTORY_IN_TWO_UNITS = [{ value: '2.8', unit: 'bar' }, '41', '43'];
+
 function getValues(): string[] {
   return screen.getAllByTestId('history-value').map((text) => text.props.children);
 }
@@ -41,24 +49,27 @@ describe('History', () => {
     expect(getValues()).toEqual(['30 psi', '41 psi']);
   });
 
-  it('lists a correction and its original, and charts only the correction', async () => {
-    const originalId = createStableId('original');
-    const app = await renderTaskEntry({
-      history: [
-        '41',
-        { id: originalId, value: '465' },
-        { value: '46.5', corrected_result_id: originalId },
-      ],
-    });
+  it('lists a correction and its original', async () => {
+    const app = await renderTaskEntry({ history: HISTORY_WITH_CORRECTION });
     await app.tap('History');
     expect(getValues()).toEqual(['46.5 psi', '465 psi', '41 psi']);
+  });
+
+  it('charts a correction instead of its original', async () => {
+    const app = await renderTaskEntry({ history: HISTORY_WITH_CORRECTION });
+    await app.tap('History');
     expect(screen.getByLabelText('Last 2 readings, from 41 psi to 46.5 psi')).toBeOnTheScreen();
   });
 
-  it('lists a reading in another unit and leaves it out of the chart', async () => {
-    const app = await renderTaskEntry({ history: [{ value: '2.8', unit: 'bar' }, '41', '43'] });
+  it('lists a reading in another unit', async () => {
+    const app = await renderTaskEntry({ history: HISTORY_IN_TWO_UNITS });
     await app.tap('History');
     expect(getValues()).toEqual(['43 psi', '41 psi', '2.8 bar']);
+  });
+
+  it('does not chart a reading in another unit', async () => {
+    const app = await renderTaskEntry({ history: HISTORY_IN_TWO_UNITS });
+    await app.tap('History');
     expect(screen.getByText('Last 2 readings')).toBeOnTheScreen();
   });
 

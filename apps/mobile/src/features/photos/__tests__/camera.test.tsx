@@ -106,11 +106,19 @@ test('on a full disk a shot is reported as not saved and leaves no file', async 
   expect(app.services.photoFiles.listFiles()).toEqual([]);
 });
 
-test('without permission the viewfinder starts only after it is granted', async () => {
+test('without permission the viewfinder does not start', async () => {
+  const app = await renderNoteEditor();
+  app.services.camera.permission = 'undetermined';
+
+  await app.tap('Take photo');
+
+  expect(screen.queryByTestId('photo-viewfinder')).toBeNull();
+});
+
+test('granting the permission starts the viewfinder', async () => {
   const app = await renderNoteEditor();
   app.services.camera.permission = 'undetermined';
   await app.tap('Take photo');
-  expect(screen.queryByTestId('photo-viewfinder')).toBeNull();
 
   await app.tap('Allow camera');
 

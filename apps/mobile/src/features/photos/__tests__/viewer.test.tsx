@@ -24,6 +24,12 @@ function getImages(): ReturnType<typeof screen.queryAllByTestId> {
   return screen.queryAllByTestId('photo-image', { includeHiddenElements: true });
 }
 
+async function fireImageEvents(eventName: 'load' | 'error', data: object): Promise<void> {
+  for (const image of getImages()) {
+    await runAndSettle(() => fireEvent(image, eventName, { nativeEvent: { ...data } }));
+  }
+}
+
 function dragLeft(): Promise<void> {
   return runAndSettle(() =>
     fireGestureHandler(getByGestureTestId('photo-pan'), [
@@ -47,12 +53,26 @@ test('offline, a remote photo says that it needs a connection', async () => {
   expect(screen.getAllByText('Needs a connection')).toHaveLength(2);
 });
 
+test('a photo that fails to load is replaced by a placeholder', async () => {
+  await renderRemotePhotos();
+
+  await fireImageEvents('error', { error: 'timeout' });
+
+  expect(getImages()).toHaveLength(0);
+  expect(screen.getAllByText('Not available')).toHaveLength(2);
+});
+
+test('while a photo is loading, the viewer has no zoom button', async () => {
+  const app = await renderRemotePhotos();
+
+  await app.tap('View photo 1');
+
+  expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
+});
+
 test('a photo that failed to load is loaded again after a reconnection', async () => {
   const app = await renderRemotePhotos();
-  for (const image of getImages()) {
-    await runAndSettle(() => fireEvent(image, 'error', { nativeEvent: { error: 'timeout' } }));
-  }
-  expect(getImages()).toHaveLength(0);
+  await fireImageEvents('error', { error: 'timeout' });
 
   await runAndSettle(() => app.services.setOnline(false));
   await runAndSettle(() => app.services.setOnline(true));
@@ -72,6 +92,7 @@ test('a drag to the left shows the next photo', async () => {
 test('a drag on a zoomed photo stays on that photo', async () => {
   const app = await renderRemotePhotos();
   await app.tap('View photo 1');
+  await fireImageEvents('load', { source: {} });
   await app.tap('Zoom in');
 
   await dragLeft();

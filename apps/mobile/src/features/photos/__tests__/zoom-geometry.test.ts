@@ -8,6 +8,10 @@ test('content at scale 2 moves by at most half of its length', () => {
   expect([-500, 50, 500].map((offset) => clampOffset(offset, 400, 2))).toEqual([-200, 50, 200]);
 });
 
-test('a long drag steps against its direction, and a short one does not step', () => {
-  expect([-120, 20, 120].map(getSwipeStep)).toEqual([1, 0, -1]);
+test('a long drag steps against its direction', () => {
+  expect([-120, 120].map(getSwipeStep)).toEqual([1, -1]);
+});
+
+test('a short drag does not step', () => {
+  expect(getSwipeStep(20)).toBe(0);
 });

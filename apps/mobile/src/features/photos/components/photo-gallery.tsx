@@ -92,7 +92,7 @@ function FullPhoto({
   const isLoading = status === 'loading' || (status === 'ready' && !isLoaded);
 
   return (
-    <ZoomableView onSwipe={onSwipe} hasZoomButton={status === 'ready'}>
+    <ZoomableView onSwipe={onSwipe} hasZoomButton={status === 'ready' && isLoaded}>
       {status === 'offline' && (
         <EmptyState
           icon="cloud-off-outline"

@@ -95,6 +95,16 @@ test('text typed for an optional task and not saved blocks Complete', async () =
   expect(getRunStatus(app)).toBe('in_progress');
 });
 
+test('a yes/no answer that is not saved is listed in words', async () => {
+  const taskId = findTask(PUMP_ROUND, 'Any leaks?').id;
+
+  await renderSummary(PUMP_ROUND_VALUES, ({ execute }, runId) =>
+    execute(setTaskInput({ runId, taskId, text: 'true' })),
+  );
+
+  expect(screen.getByText('Yes')).toBeOnTheScreen();
+});
+
 test('Complete tapped three times completes once and stays on the summary', async () => {
   const app = await renderSummary(PUMP_ROUND_VALUES);
   const completeButton = screen.getByRole('button', { name: 'Complete' });
@@ -105,14 +115,22 @@ test('Complete tapped three times completes once and stays on the summary', asyn
   expect(app.services.haptics.played).toEqual(['success']);
 });
 
-test('a run completed offline says that it is on this phone until it uploads', async () => {
+test('a run completed offline says that it is on this phone', async () => {
   const app = await renderSummary(PUMP_ROUND_VALUES);
   await runAndSettle(() => app.services.setOnline(false));
 
   await app.tap('Complete');
+
   expect(screen.getByText('Run completed and saved on this phone')).toBeOnTheScreen();
+});
+
+test('a run completed offline says that it is uploaded after a reconnection', async () => {
+  const app = await renderSummary(PUMP_ROUND_VALUES);
+  await runAndSettle(() => app.services.setOnline(false));
+  await app.tap('Complete');
 
   await runAndSettle(() => app.services.setOnline(true));
+
   expect(await screen.findByText('Run completed and uploaded')).toBeOnTheScreen();
 });
 

@@ -23,7 +23,7 @@ export function SummaryFooter({ run, firstBlockingRow }: SummaryFooterProps): Re
   const [hasTappedWhileBlocked, setHasTappedWhileBlocked] = useState(false);
   const { openRunTarget } = useRunNavigation();
   const isBlocked = firstBlockingRow !== undefined;
-  const showsComplete = isRunOpen(run) || command.isRunning;
+  const isCompleteVisible = isRunOpen(run) || command.isRunning;
 
   function requestCompletion(): void {
     if (isBlocked) {
@@ -38,7 +38,7 @@ export function SummaryFooter({ run, firstBlockingRow }: SummaryFooterProps): Re
   }
 
   return (
-    <RepeatedTapGuard stateKey={showsComplete ? 'open' : 'finished'}>
+    <RepeatedTapGuard stateKey={isCompleteVisible ? 'open' : 'finished'}>
       {hasTappedWhileBlocked && isBlocked && (
         <Banner
           tone="warning"
@@ -54,7 +54,7 @@ export function SummaryFooter({ run, firstBlockingRow }: SummaryFooterProps): Re
         />
       )}
       {command.error && <Banner tone="danger" title={command.error.message} />}
-      {showsComplete ? (
+      {isCompleteVisible ? (
         <Button
           icon="check"
           label="Complete"

@@ -26,14 +26,14 @@ export function UploadState({ run }: { run: Run }): ReactNode {
   const isConnected = useAppSelector(selectIsConnected);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const isAbandoned = run.abandoned_at !== null;
-  const ending = isAbandoned ? 'Run abandoned' : 'Run completed';
+  const outcomeLabel = isAbandoned ? 'Run abandoned' : 'Run completed';
 
   if (isUploaded) {
     return (
       <Banner
         tone={isAbandoned ? 'info' : 'success'}
         icon="cloud-check-outline"
-        title={`${ending} and uploaded`}
+        title={`${outcomeLabel} and uploaded`}
         message="Everything has reached the server."
       />
     );
@@ -42,7 +42,7 @@ export function UploadState({ run }: { run: Run }): ReactNode {
     return (
       <Banner
         tone="danger"
-        title={`${ending}, but part of it was not sent`}
+        title={`${outcomeLabel}, but part of it was not sent`}
         message="It is safe on this phone. Open Sync to see why."
         onPress={openSync}
       />
@@ -53,7 +53,7 @@ export function UploadState({ run }: { run: Run }): ReactNode {
     <Banner
       tone={isSessionExpired ? 'warning' : 'info'}
       icon="cloud-upload-outline"
-      title={`${ending} and saved on this phone`}
+      title={`${outcomeLabel} and saved on this phone`}
       message={isSessionExpired ? 'Sign in again to upload it.' : nextStep}
       onPress={openSync}
     />
