@@ -43,8 +43,9 @@ async function measureStoredFiles(phone: Phone): Promise<object[]> {
 async function expectLoadedThumbnails(phone: Phone): Promise<void> {
   const images = phone.getButton(/^View photo \d$/).locator('img');
   await expect(images).toHaveCount(2);
-  for (const image of await images.all())
+  for (const image of await images.all()) {
     await expect(image).not.toHaveJSProperty('naturalWidth', 0);
+  }
 }
 
 test('acceptance 8: a note with 2 photos shows both, stored upright at 1600 px', async ({
@@ -61,16 +62,22 @@ test('acceptance 8: a note with 2 photos shows both, stored upright at 1600 px',
   );
 });
 
-test('an unsaved note survives a restart, and its photos reach the database', async ({
-  phone,
-  runSql,
-}) => {
+test('an unsaved note has its photos after a restart', async ({ phone }) => {
   await writeNoteWithPhotos(phone);
 
   await phone.restart();
   await phone.tap('Resume Pump round');
   await phone.tap('Finish your unsaved note');
+
   await expectLoadedThumbnails(phone);
+});
+
+test('the photos of a note that was saved offline reach the database', async ({
+  phone,
+  runSql,
+}) => {
+  await writeNoteWithPhotos(phone);
+
   await phone.tap('Save note');
   await phone.getButton('Next').waitFor();
   await phone.goOnline();

@@ -1,6 +1,6 @@
 import { expect, SECOND_OPERATOR, test } from './support';
 import { publishPumpRoundNodes } from './support/publish';
-import { downloadProcedures, startRun } from './support/rounds';
+import { downloadAndReopen, downloadProcedures, startRun } from './support/rounds';
 import { syncNow } from './support/sync';
 
 test('a search finds a downloaded procedure offline by its asset', async ({ phone }) => {
@@ -15,28 +15,30 @@ test('a search finds a downloaded procedure offline by its asset', async ({ phon
   await expect(phone.getButton(/^Pump round/)).toBeHidden();
 });
 
-test('an open run keeps its version and the next run uses the new one', async ({
-  phone,
-  server,
-}) => {
-  await phone.signIn();
-  await downloadProcedures(phone);
-  await startRun(phone, 'Pump round');
-  await publishPumpRoundNodes(server.database, (nodes) => nodes.slice(0, -1));
+test.describe('a version that is published during a run', () => {
+  test.beforeEach(async ({ phone, server }) => {
+    await phone.signIn();
+    await downloadProcedures(phone);
+    await startRun(phone, 'Pump round');
+    await publishPumpRoundNodes(server.database, (nodes) => nodes.slice(0, -1));
+    await downloadAndReopen(phone, 'Pump round');
+    await expect(phone.getText('Newer version available')).toBeVisible();
+  });
 
-  await phone.tap('Back');
-  await phone.tap('Download latest');
-  await phone.tap(/^Pump round/);
-  await expect(phone.getText('Newer version available')).toBeVisible();
-  await expect(phone.getText('0 of 22 tasks')).toBeVisible();
+  test('leaves the open run on its version', async ({ phone }) => {
+    await expect(phone.getText('0 of 22 tasks')).toBeVisible();
+  });
 
-  await phone.tap('More');
-  await phone.tap(/^Abandon run/);
-  await phone.tap('Started by mistake');
-  await phone.tap('Abandon run');
-  await phone.tap('Start run');
-  await expect(phone.getText(/^Version 4 · /)).toBeVisible();
-  await expect(phone.getText('0 of 19 tasks')).toBeVisible();
+  test('applies to the next run', async ({ phone }) => {
+    await phone.tap('More');
+    await phone.tap(/^Abandon run/);
+    await phone.tap('Started by mistake');
+    await phone.tap('Abandon run');
+    await phone.tap('Start run');
+
+    await expect(phone.getText(/^Version 4 · /)).toBeVisible();
+    await expect(phone.getText('0 of 19 tasks')).toBeVisible();
+  });
 });
 
 test('a round that one operator has started is shown to another', async ({

@@ -1,6 +1,7 @@
 import { expect, OPERATOR, type Phone, test } from './support';
-import { downloadProcedures, startRun, typeReading } from './support/rounds';
+import { downloadProcedures, getRunId, startRun, typeReading } from './support/rounds';
 import { syncNow } from './support/sync';
+import { selectAnswer } from './support/task-entry';
 
 async function recordReading(phone: Phone, prompt: string, reading: string): Promise<void> {
   await expect(phone.getText(prompt)).toBeVisible();
@@ -10,7 +11,7 @@ async function recordReading(phone: Phone, prompt: string, reading: string): Pro
 
 async function recordAnswer(phone: Phone, prompt: string, answer: string): Promise<void> {
   await expect(phone.getText(prompt)).toBeVisible();
-  await phone.page.getByRole('radio', { name: answer, exact: true }).click();
+  await selectAnswer(phone, answer);
   await phone.tap('Next');
 }
 
@@ -44,7 +45,7 @@ test('a round recorded offline across a restart reaches PostgreSQL', async ({ ph
     await phone.tap(/^P-12 inlet/);
     await phone.scanWithCamera('P-12');
     await typeReading(phone, '44.5');
-    runId = /\/runs\/([^/]+)/.exec(phone.page.url())?.[1];
+    runId = getRunId(phone);
     await expect(phone.getText('In range')).toBeVisible();
   });
 

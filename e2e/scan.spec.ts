@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { downloadProcedures, startRun } from './support/rounds';
+import { downloadProcedures, getRunId, startRun } from './support/rounds';
 
 const FIRST_PROMPT = 'Read the suction pressure';
 
@@ -41,7 +41,7 @@ test('with the camera denied, a typed code reaches the server as a manual unlock
   await phone.getField('Tag code').fill('P-12');
   await phone.tap('Unlock');
   await expect(phone.getText(FIRST_PROMPT)).toBeVisible();
-  const runId = /\/runs\/([^/]+)/.exec(phone.page.url())?.[1];
+  const runId = getRunId(phone);
   await phone.open('/sync');
   await phone.tap('Sync now');
 

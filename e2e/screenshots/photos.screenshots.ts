@@ -19,6 +19,8 @@ test.beforeEach(async ({ phone, runSql }) => {
 async function capturePhoto(phone: Phone, state: string, viewerText: string): Promise<void> {
   await phone.open(requestPath);
   const thumbnail = phone.getButton(/^View photo 1/).first();
+  // A thumbnail that is in view on the smaller screen is in view on both.
+  await phone.page.setViewportSize({ width: 360, height: 640 });
   await thumbnail.scrollIntoViewIfNeeded();
   await captureScreen(phone.page, `photo-${state}`);
   await thumbnail.click();

@@ -1,6 +1,6 @@
 import { test } from '../support';
 import { publishPumpRound, publishPumpRoundNodes } from '../support/publish';
-import { downloadProcedures, startRun } from '../support/rounds';
+import { downloadAndReopen, downloadProcedures, startRun } from '../support/rounds';
 import { captureScreen } from './capture';
 import { corruptProcedureWrites } from './database-faults';
 
@@ -53,9 +53,7 @@ test('Procedure detail with a newer version', async ({ phone, server }) => {
   await downloadProcedures(phone);
   await startRun(phone, 'Pump round');
   await publishPumpRoundNodes(server.database, (nodes) => nodes.slice(0, -1));
-  await phone.tap('Back');
-  await phone.tap('Download latest');
-  await phone.tap(/^Pump round/);
+  await downloadAndReopen(phone, 'Pump round');
   await phone.getText('Newer version available').waitFor();
   await captureScreen(phone.page, 'procedure-newer-version');
 });
@@ -66,6 +64,8 @@ test('A run whose procedure version is unreadable', async ({ phone, server }) =>
   await downloadProcedures(phone);
   await startRun(phone, 'Pump round');
   await publishPumpRoundNodes(server.database, (nodes) => nodes.slice(0, -1));
+  await downloadAndReopen(phone, 'Pump round');
+  await phone.getText('Newer version available').waitFor();
   await phone.restart();
   await phone.tap(/^Pump round/);
   await phone.getButton('Abandon this run').waitFor();
@@ -83,9 +83,7 @@ test('Procedure detail of a retired procedure', async ({ phone, server }) => {
   await downloadProcedures(phone);
   await startRun(phone, 'Pump round');
   await publishPumpRound(server.database, () => ({ retired: true }));
-  await phone.tap('Back');
-  await phone.tap('Download latest');
-  await phone.tap(/^Pump round/);
+  await downloadAndReopen(phone, 'Pump round');
   await phone.getText('This procedure has been retired').waitFor();
   await captureScreen(phone.page, 'procedure-retired');
 });

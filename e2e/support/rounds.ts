@@ -24,6 +24,18 @@ export async function typeReading(phone: Phone, reading: string): Promise<void> 
   for (const key of reading) await phone.tap(key === '.' ? 'Decimal point' : key);
 }
 
+/** Reads the run's id from the URL of Scan, Task entry or Run summary. */
+export function getRunId(phone: Phone): string | undefined {
+  return /\/runs\/([^/]+)/.exec(phone.page.url())?.[1];
+}
+
+/** Leaves Procedure detail, downloads the latest procedures, and opens it again. */
+export async function downloadAndReopen(phone: Phone, procedureTitle: string): Promise<void> {
+  await phone.tap('Back');
+  await phone.tap('Download latest');
+  await phone.tap(new RegExp(`^${procedureTitle}`));
+}
+
 export async function downloadProcedures(phone: Phone): Promise<void> {
   await phone.tap('Download latest');
   await phone.getText(/procedures? downloaded$|^Procedures are up to date$/).waitFor();

@@ -48,7 +48,7 @@ function describeNode(progress: NodeProgress<TaskResult>): string {
   );
 }
 
-function getAppearance(
+function getNodeAppearance(
   progress: NodeProgress<TaskResult>,
   isUnlocked: boolean,
   isNext: boolean,
@@ -60,29 +60,35 @@ function getAppearance(
   if (progress.outOfLimitCount > 0 || countMissingNotes(progress) > 0) {
     return { icon: 'alert-outline', tone: 'danger' };
   }
-  if (!isNodeFinished(progress, true))
+  if (!isNodeFinished(progress, true)) {
     return { icon: 'lock-open-variant-outline', tone: 'primary' };
+  }
   return progress.doneCount === 0 && progress.skippedCount > 0
     ? { icon: 'debug-step-over', tone: 'warning' }
     : { icon: 'check', tone: 'success' };
 }
 
 /** Keeps the route's order, so an asset that the route visits twice has two sections. */
-export function buildNodeSections(route: {
+export function buildNodeSections({
+  procedure,
+  nodes,
+  run,
+  nextNodeId,
+}: {
   procedure: Procedure;
   nodes: NodeProgress<TaskResult>[];
   run: Run | undefined;
   nextNodeId: string | undefined;
 }): Section<NodeRow>[] {
-  const assetsById = indexById(route.procedure.assets);
-  const unlockedNodeIds = new Set(route.run?.node_unlocks.map((unlock) => unlock.node_id));
+  const assetsById = indexById(procedure.assets);
+  const unlockedNodeIds = new Set(run?.node_unlocks.map((unlock) => unlock.node_id));
   const sections: (Section<NodeRow> & { assetId: string })[] = [];
 
-  for (const progress of route.nodes) {
+  for (const progress of nodes) {
     const { id, title, asset_id } = progress.node;
     const isUnlocked = unlockedNodeIds.has(id);
-    const isNext = id === route.nextNodeId;
-    const appearance = getAppearance(progress, isUnlocked, isNext);
+    const isNext = id === nextNodeId;
+    const appearance = getNodeAppearance(progress, isUnlocked, isNext);
     const row = { key: id, title, subtitle: describeNode(progress), isUnlocked, isNext };
 
     if (sections.at(-1)?.assetId !== asset_id) {

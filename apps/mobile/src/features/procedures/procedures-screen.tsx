@@ -23,14 +23,14 @@ export function ProceduresScreen(): ReactNode {
   const download = useDownload();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // The list's spinner is for a pull only: showing it for the button would shift the rows.
-  const [isPulled, setIsPulled] = useState(false);
+  const [isRefreshGesture, setIsRefreshGesture] = useState(false);
 
-  function startDownload(isPull: boolean): void {
-    setIsPulled(isPull);
+  function startDownload(isGesture: boolean): void {
+    setIsRefreshGesture(isGesture);
     download.start();
   }
 
-  function showAll(): void {
+  function clearFilters(): void {
     setQuery('');
     setFilter('all');
   }
@@ -81,7 +81,7 @@ export function ProceduresScreen(): ReactNode {
           isDownloading={download.isRunning}
           query={query}
           filter={filter}
-          onShowAll={showAll}
+          onClearFilters={clearFilters}
         />
       ) : (
         <VirtualList
@@ -89,7 +89,7 @@ export function ProceduresScreen(): ReactNode {
           data={matches}
           estimatedItemSize={90}
           keyExtractor={({ item }) => item.procedure.id}
-          refreshing={isPulled && download.isRunning}
+          refreshing={isRefreshGesture && download.isRunning}
           onRefresh={() => startDownload(true)}
           renderItem={({ item: { item, matchedAssetName } }) => (
             <ProcedureCard status={item} filter={filter} matchedAssetName={matchedAssetName} />

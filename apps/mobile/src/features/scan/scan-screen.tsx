@@ -52,7 +52,7 @@ interface NodeScannerProps {
 }
 
 function NodeScanner({ procedure, nodes, target }: NodeScannerProps): ReactNode {
-  const { problem, choice, handleScan, openNode, closeChoice } = useNodeScan(procedure, target);
+  const { error, choice, handleScan, openNode, closeChoice } = useNodeScan(procedure, target);
   const { advanceToRunTarget } = useRunNavigation();
   const [isSkipping, setIsSkipping] = useState(false);
 
@@ -69,7 +69,7 @@ function NodeScanner({ procedure, nodes, target }: NodeScannerProps): ReactNode 
         instruction={progress ? 'Scan this node’s tag to unlock it' : 'Scan the tag of any node'}
         manualSubmitLabel="Unlock"
         manualHint="The unlock is recorded as typed by hand."
-        problem={problem}
+        error={error}
         isPaused={isSkipping || choice !== null}
         secondaryAction={progress && hasOpenTasks(progress) ? skipAction : undefined}
         onScan={handleScan}

@@ -5,7 +5,7 @@ import { useAccount, useServices } from '../../shell';
 import { unlockNode } from '../../state';
 import type { RunTarget } from '../runs/run-route';
 import { useRunNavigation } from '../runs/use-run-navigation';
-import type { ScanProblem } from './components/scan-view';
+import type { ScanError } from './components/scan-view';
 import type { Scan } from './scan-decoder';
 import { describeUnknownTag, selectTagOwner } from './tag-owner';
 
@@ -16,7 +16,7 @@ interface NodeChoice {
 }
 
 interface NodeScan {
-  problem: ScanProblem | null;
+  error: ScanError | null;
   choice: NodeChoice | null;
   handleScan(scan: Scan): void;
   openNode(node: ProcedureNode, scan: Scan): void;
@@ -28,22 +28,22 @@ export function useNodeScan(procedure: Procedure, target: RunTarget): NodeScan {
   const { store } = useAccount();
   const { haptics } = useServices();
   const { advanceToRunTarget } = useRunNavigation();
-  const [problem, setProblem] = useState<ScanProblem | null>(null);
+  const [error, setError] = useState<ScanError | null>(null);
   const [choice, setChoice] = useState<NodeChoice | null>(null);
   // Stays true after an unlock, as scans can still arrive while the next screen opens.
   const isUnlockingRef = useRef(false);
   const { runId } = target;
 
-  function showProblem(newProblem: ScanProblem): void {
+  function showError(scanError: ScanError): void {
     haptics.play('error');
-    setProblem(newProblem);
+    setError(scanError);
   }
 
   async function openNode(node: ProcedureNode, scan: Scan): Promise<void> {
     const nodeId = node.id;
     if (isUnlockingRef.current) return;
     isUnlockingRef.current = true;
-    setProblem(null);
+    setError(null);
     const result = await store.dispatch(unlockNode({ runId, nodeId, ...scan }));
     if (result.isOk) {
       haptics.play('success');
@@ -52,7 +52,7 @@ export function useNodeScan(procedure: Procedure, target: RunTarget): NodeScan {
     }
     isUnlockingRef.current = false;
     const action = { label: 'Try again', onPress: () => void openNode(node, scan) };
-    showProblem({ title: result.error.message, action });
+    showError({ title: result.error.message, action });
   }
 
   function openOrChooseNode(nodes: ProcedureNode[], scan: Scan): void {
@@ -60,7 +60,7 @@ export function useNodeScan(procedure: Procedure, target: RunTarget): NodeScan {
     else setChoice({ scan, nodes });
   }
 
-  function describeMismatch(scan: Scan, taggedNodes: ProcedureNode[]): ScanProblem {
+  function describeMismatch(scan: Scan, taggedNodes: ProcedureNode[]): ScanError {
     const [firstNode] = taggedNodes;
     const asset =
       procedure.assets.find(({ id }) => id === firstNode?.asset_id) ??
@@ -82,11 +82,11 @@ export function useNodeScan(procedure: Procedure, target: RunTarget): NodeScan {
     const taggedNodes = procedure.nodes.filter((node) => matchesTagCode(scan.code, node.tag_code));
     const acceptedNodes = taggedNodes.filter(({ id }) => !target.nodeId || id === target.nodeId);
     if (acceptedNodes.length > 0) openOrChooseNode(acceptedNodes, scan);
-    else showProblem(describeMismatch(scan, taggedNodes));
+    else showError(describeMismatch(scan, taggedNodes));
   }
 
   return {
-    problem,
+    error,
     choice,
     handleScan,
     openNode: (node, scan) => void openNode(node, scan),

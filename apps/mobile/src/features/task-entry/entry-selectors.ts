@@ -44,6 +44,10 @@ export function selectInputStatus(state: RootState, target: EntryTarget): InputS
   return getInputStatus(target.task, selectEntryText(state, target), isFinal);
 }
 
+export function selectIsEntryOutOfLimit(state: RootState, target: EntryTarget): boolean {
+  return selectInputStatus(state, target) === 'out_of_limit';
+}
+
 /** The id that the task's result has, or will have once its input is saved. */
 export function selectEntryResultId(
   state: RootState,
@@ -62,7 +66,7 @@ export function selectEntryNotes(state: RootState, target: EntryTarget): NoteVie
 export function selectIsNoteMissing(state: RootState, target: EntryTarget): boolean {
   return (
     selectIsRunOpen(state, target.runId) &&
-    selectInputStatus(state, target) === 'out_of_limit' &&
+    selectIsEntryOutOfLimit(state, target) &&
     selectEntryNotes(state, target).length === 0
   );
 }

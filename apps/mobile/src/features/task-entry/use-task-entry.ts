@@ -15,14 +15,14 @@ import {
   type EntryTarget,
   selectEntryMode,
   selectEntryText,
-  selectInputStatus,
+  selectIsEntryOutOfLimit,
   selectIsNoteMissing,
 } from './entry-selectors';
 import type { NodeNavigation } from './use-node-navigation';
 import { type PastValues, usePastValues } from './use-past-values';
 import { type TaskInputActions, useTaskInput } from './use-task-input';
 
-export type EntryOverlay =
+type EntryOverlay =
   | 'unusual_reading'
   | 'skip_menu'
   | 'skip_task'
@@ -79,7 +79,7 @@ export function useTaskEntry(target: EntryTarget, navigation: NodeNavigation): T
   }
 
   /** Returns whether it opened the dialog. */
-  function askIfUnusual(text: string): boolean {
+  function openDialogIfUnusual(text: string): boolean {
     const reading = parseReading(text);
     if (!reading.isValid || text === checkedTextRef.current) return false;
     if (!isUnusualReading(reading.value, pastValues.recentReadings)) return false;
@@ -93,7 +93,7 @@ export function useTaskEntry(target: EntryTarget, navigation: NodeNavigation): T
     setOverlay(null);
   }
 
-  function continueUnlessNoteMissing(): void {
+  function advanceUnlessNoteMissing(): void {
     if (selectIsNoteMissing(store.getState(), target)) {
       haptics.play('warning');
       setHasRequestedInstructions(true);
@@ -108,18 +108,18 @@ export function useTaskEntry(target: EntryTarget, navigation: NodeNavigation): T
     input.clearError();
 
     if (mode === 'correcting') {
-      if (input.validateText() && !askIfUnusual(value)) setOverlay('correction_reason');
+      if (input.validateText() && !openDialogIfUnusual(value)) setOverlay('correction_reason');
     } else if (mode === 'editing' && isOptionalAndEmpty && result) {
       setOverlay('delete_result');
     } else if (mode === 'read_only' || isOptionalAndEmpty) {
       void nextCommand.run(
         () => store.dispatch(discardTaskInput(reference)),
-        continueUnlessNoteMissing,
+        advanceUnlessNoteMissing,
       );
-    } else if (!askIfUnusual(value)) {
+    } else if (!openDialogIfUnusual(value)) {
       void nextCommand.run(
         () => store.dispatch(saveResult({ ...reference, value })),
-        continueUnlessNoteMissing,
+        advanceUnlessNoteMissing,
       );
     }
   }
@@ -130,7 +130,7 @@ export function useTaskEntry(target: EntryTarget, navigation: NodeNavigation): T
    */
   function saveIfOutOfLimit(): void {
     const state = store.getState();
-    if (mode !== 'editing' || selectInputStatus(state, target) !== 'out_of_limit') return;
+    if (mode !== 'editing' || !selectIsEntryOutOfLimit(state, target)) return;
     void store.dispatch(saveResult({ ...reference, value: selectEntryText(state, target) }));
   }
 

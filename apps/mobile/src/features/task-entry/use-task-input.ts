@@ -7,7 +7,7 @@ import {
   type EntryTarget,
   selectEntryMode,
   selectEntryText,
-  selectInputStatus,
+  selectIsEntryOutOfLimit,
 } from './entry-selectors';
 import { getValidationMessage } from './input-status';
 import { applyKeypadKey, type KeypadKey } from './keypad-input';
@@ -36,7 +36,7 @@ export function useTaskInput(target: EntryTarget, onChange: () => void): TaskInp
   const reference = { runId: target.runId, taskId: target.task.id };
 
   function isOutOfLimit(): boolean {
-    return selectInputStatus(store.getState(), target) === 'out_of_limit';
+    return selectIsEntryOutOfLimit(store.getState(), target);
   }
 
   function reportOutcome(result: CommandResult<unknown>): void {

@@ -15,7 +15,7 @@ export interface TaskLinks {
   error: CommandError | null;
   addNote(): void;
   openHistory(): void;
-  raiseRequest(): void;
+  openRequestForm(): void;
 }
 
 /** Opens the screens that Task entry leads to and returns from. */
@@ -37,7 +37,7 @@ export function useTaskLinks(target: EntryTarget): TaskLinks {
     return store.dispatch(saveResult({ ...reference, value: selectEntryText(state, target) }));
   }
 
-  async function prepareNoteParent(): Promise<CommandResult<string>> {
+  async function saveOrReserveResult(): Promise<CommandResult<string>> {
     const outcome = await saveCompleteValue();
     return outcome.isOk ? store.dispatch(reserveResultId(reference)) : outcome;
   }
@@ -45,8 +45,9 @@ export function useTaskLinks(target: EntryTarget): TaskLinks {
   return {
     error: error ?? noteOpener.error ?? requestOpener.error,
     addNote: () =>
-      void run(prepareNoteParent, (resultId) => noteOpener.openNewNote('task_result', resultId)),
+      void run(saveOrReserveResult, (resultId) => noteOpener.openNewNote('task_result', resultId)),
     openHistory: () => router.navigate({ pathname: '/tasks/[taskId]/history', params: reference }),
-    raiseRequest: () => void run(saveCompleteValue, () => requestOpener.openTaskRequest(reference)),
+    openRequestForm: () =>
+      void run(saveCompleteValue, () => requestOpener.openTaskRequest(reference)),
   };
 }

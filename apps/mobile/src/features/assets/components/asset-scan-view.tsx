@@ -30,7 +30,7 @@ export function AssetScanView({ onFound, ...scanViewProps }: AssetScanViewProps)
       title="Scan an asset"
       instruction="Point the camera at an asset’s tag"
       manualSubmitLabel="Find asset"
-      problem={unknownCode === null ? null : describeUnknownTag(unknownCode)}
+      error={unknownCode === null ? null : describeUnknownTag(unknownCode)}
       onScan={findAsset}
       {...scanViewProps}
     />

@@ -42,12 +42,19 @@ test('an empty note is refused beside its field', async () => {
   expect(screen.getByText('Write a note or add a photo.')).toBeOnTheScreen();
 });
 
-test('closing an untouched editor asks nothing and leaves no draft', async () => {
+test('closing an untouched editor needs no confirmation', async () => {
   const app = await renderNoteEditor();
 
   await app.tap('Close');
 
   expect(screen.queryByLabelText(NOTE_FIELD_LABEL)).toBeNull();
+});
+
+test('closing an untouched editor leaves no draft', async () => {
+  const app = await renderNoteEditor();
+
+  await app.tap('Close');
+
   expect(selectDrafts(app.store.getState(), 'note')).toEqual([]);
 });
 

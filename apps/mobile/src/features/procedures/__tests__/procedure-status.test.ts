@@ -2,12 +2,17 @@ import type { Procedure, RemoteRun } from '@gaugewalk/domain';
 
 import { buildProcedure, buildRemoteRun, OPERATOR, SITE } from '../../../../test/builders';
 import type { SiteRunView } from '../../../state';
-import { getStatusBadge, listProcedureStatuses, matchesFilter } from '../procedure-status';
+import {
+  getProcedureStatus,
+  getStatusBadge,
+  listProcedureStatuses,
+  matchesFilter,
+} from '../procedure-status';
 
 const NOW = new Date('2026-03-10T12:00:00Z');
 const CONTEXT = { site: SITE, userId: OPERATOR.id, now: NOW };
 
-function buildScheduled(code: string, time: string): Procedure {
+function buildScheduledProcedure(code: string, time: string): Procedure {
   const weekdays = [1, 2, 3, 4, 5, 6, 7];
   const schedule = { times: [time], weekdays, minutes_before: 60, minutes_after: 120 };
   return buildProcedure({ code, schedule });
@@ -23,9 +28,9 @@ function buildRun(procedure: Procedure, overrides: Partial<SiteRunView> = {}): S
 }
 
 const UNSCHEDULED = buildProcedure({ code: 'PR-1' });
-const UPCOMING = buildScheduled('PR-2', '18:00');
-const DUE = buildScheduled('PR-3', '12:30');
-const OVERDUE = buildScheduled('PR-4', '11:00');
+const UPCOMING = buildScheduledProcedure('PR-2', '18:00');
+const DUE = buildScheduledProcedure('PR-3', '12:30');
+const OVERDUE = buildScheduledProcedure('PR-4', '11:00');
 
 function listLabels(procedures: Procedure[], runs: SiteRunView[] = []): string[] {
   return listProcedureStatuses(procedures, runs, CONTEXT).map(
@@ -62,15 +67,16 @@ test('another operator’s open run is named and cannot be resumed', () => {
   expect(status).toMatchObject({ otherOperatorName: 'Night Operator', openRunId: undefined });
 });
 
-test('Completed today leaves out a run completed two days ago and an abandoned one', () => {
-  const runs = [
-    buildRun(DUE, { completed_at: NOW.toISOString() }),
-    buildRun(UPCOMING, { completed_at: '2026-03-08T12:00:00Z' }),
-    buildRun(OVERDUE, { abandoned_at: NOW.toISOString() }),
-  ];
+test.each([
+  { outcome: 'completed today', times: { completed_at: NOW.toISOString() }, expected: true },
+  {
+    outcome: 'completed earlier',
+    times: { completed_at: '2026-03-08T12:00:00Z' },
+    expected: false,
+  },
+  { outcome: 'abandoned today', times: { abandoned_at: NOW.toISOString() }, expected: false },
+])('a run that was $outcome matches Completed today: $expected', ({ times, expected }) => {
+  const status = getProcedureStatus(DUE, [buildRun(DUE, times)], CONTEXT);
 
-  const statuses = listProcedureStatuses([UPCOMING, DUE, OVERDUE], runs, CONTEXT);
-
-  const completed = statuses.filter((status) => matchesFilter(status, 'completed_today'));
-  expect(completed.map(({ procedure }) => procedure.code)).toEqual([DUE.code]);
+  expect(matchesFilter(status, 'completed_today')).toBe(expected);
 });

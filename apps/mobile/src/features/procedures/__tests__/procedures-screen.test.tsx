@@ -87,14 +87,26 @@ test('a download offline says so and keeps the list', async () => {
   expect(screen.getByText('Pump round')).toBeOnTheScreen();
 });
 
-test('a retired procedure leaves the list only when its open run ends', async () => {
-  const app = await renderWithOpenRun();
-  app.services.server.publishProcedure(buildPumpRound({ version: 4, retired: true }));
-  await app.tap('Download latest');
-  expect(screen.getByText('Pump round')).toBeOnTheScreen();
+describe('a procedure that is retired during a run', () => {
+  async function renderRetiredProcedure(): Promise<RenderedApp> {
+    const app = await renderWithOpenRun();
+    app.services.server.publishProcedure(buildPumpRound({ version: 4, retired: true }));
+    await app.tap('Download latest');
+    return app;
+  }
 
-  const runId = selectRuns(app.store.getState())[0]?.id ?? '';
-  await runAndSettle(() => app.store.dispatch(abandonRun({ runId, reason: 'Retired' })));
+  test('stays in the list while the run is open', async () => {
+    await renderRetiredProcedure();
 
-  expect(screen.queryByText('Pump round')).toBeNull();
+    expect(screen.getByText('Pump round')).toBeOnTheScreen();
+  });
+
+  test('leaves the list when the run ends', async () => {
+    const app = await renderRetiredProcedure();
+    const runId = selectRuns(app.store.getState())[0]?.id ?? '';
+
+    await runAndSettle(() => app.store.dispatch(abandonRun({ runId, reason: 'Retired' })));
+
+    expect(screen.queryByText('Pump round')).toBeNull();
+  });
 });

@@ -40,7 +40,7 @@ export function ProcedureCard({ status, filter, matchedAssetName }: ProcedureCar
   const { id, title, code, version, assets } = runProcedure ?? status.procedure;
   const isLargeText = useIsLargeText();
   const badge = getStatusBadge(status, filter);
-  const completerName = filter === 'completed_today' && todaysCompletion?.operatorName;
+  const completedByName = filter === 'completed_today' && todaysCompletion?.operatorName;
 
   function openDetail(): void {
     router.navigate(`/procedures/${id}`);
@@ -73,11 +73,11 @@ export function ProcedureCard({ status, filter, matchedAssetName }: ProcedureCar
           {matchedAssetName ? (
             <CardNote icon="magnify" text={`Asset: ${matchedAssetName}`} />
           ) : null}
-          {otherOperatorName && !completerName ? (
+          {otherOperatorName && !completedByName ? (
             <CardNote icon="walk" text={formatOtherOperator(otherOperatorName)} />
           ) : null}
-          {completerName ? (
-            <CardNote icon="account-check-outline" text={`Completed by ${completerName}`} />
+          {completedByName ? (
+            <CardNote icon="account-check-outline" text={`Completed by ${completedByName}`} />
           ) : null}
         </View>
       </Pressable>

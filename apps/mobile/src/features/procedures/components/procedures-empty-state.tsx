@@ -9,7 +9,7 @@ interface ProceduresEmptyStateProps {
   isDownloading: boolean;
   query: string;
   filter: ProcedureFilter;
-  onShowAll(): void;
+  onClearFilters(): void;
 }
 
 function getContent({
@@ -17,7 +17,7 @@ function getContent({
   isDownloading,
   query,
   filter,
-  onShowAll,
+  onClearFilters,
 }: ProceduresEmptyStateProps): ComponentProps<typeof EmptyState> {
   if (!hasProcedures) {
     return {
@@ -30,7 +30,7 @@ function getContent({
     label: 'Show all procedures',
     variant: 'secondary',
     size: 'sm',
-    onPress: onShowAll,
+    onPress: onClearFilters,
   } as const;
   if (query.trim() !== '') {
     const message = 'Try part of a title, a code or an asset’s name.';

@@ -2,6 +2,7 @@ import type { Procedure } from '@gaugewalk/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProcedure, buildPumpRound } from '../../../../test/builders';
+import type { FakeCamera } from '../../../../test/fake-camera';
 import {
   createTestServices,
   type RenderedApp,
@@ -37,6 +38,12 @@ function renderScan({
 
 function getUnlocks(app: RenderedApp): unknown[] {
   return Object.values(app.store.getState().runs).flatMap((run) => run.node_unlocks);
+}
+
+async function skipUnreachableNode(app: RenderedApp): Promise<void> {
+  await app.tap('Can’t reach it');
+  await app.tap('Out of service');
+  await app.tap('Skip node');
 }
 
 describe('Unlock node', () => {
@@ -137,29 +144,42 @@ describe('Unlock node', () => {
     expect(screen.queryByRole('button', { name: /^Go to/ })).toBeNull();
   });
 
+  test('an unlock whose write fails leaves the node locked', async () => {
+    const app = await renderScan();
+    app.services.databaseFiles.failNextWrite();
+
+    await app.scanWithCamera('P-12');
+
+    expect(getUnlocks(app)).toEqual([]);
+  });
+
   test('an unlock whose write fails can be retried without scanning again', async () => {
     const app = await renderScan();
     app.services.databaseFiles.failNextWrite();
     await app.scanWithCamera('P-12');
-    expect(getUnlocks(app)).toEqual([]);
 
     await app.tap('Try again');
 
     expect(getUnlocks(app)).toHaveLength(1);
   });
 
-  test('skipping an unreachable node unlocks nothing and moves to the next node', async () => {
+  test('skipping an unreachable node skips its tasks without an unlock', async () => {
     const app = await renderScan();
 
-    await app.tap('Can’t reach it');
-    await app.tap('Out of service');
-    await app.tap('Skip node');
+    await skipUnreachableNode(app);
 
     const results = Object.values(app.store.getState().results).flatMap((runResults) =>
       Object.values(runResults),
     );
     expect(results.map(({ skipped }) => skipped)).toEqual([true, true, true]);
     expect(getUnlocks(app)).toEqual([]);
+  });
+
+  test('skipping an unreachable node opens Scan for the next node', async () => {
+    const app = await renderScan();
+
+    await skipUnreachableNode(app);
+
     expect(screen.getByRole('heading', { name: 'P-13 inlet' })).toBeOnTheScreen();
   });
 
@@ -194,7 +214,7 @@ describe('Scan any tag', () => {
 });
 
 describe('without the camera', () => {
-  function renderScanWithCamera(camera: object): Promise<RenderedApp> {
+  function renderScanWithCamera(camera: Partial<FakeCamera>): Promise<RenderedApp> {
     const services = createTestServices();
     Object.assign(services.camera, camera);
     return renderScan({ services });
@@ -208,13 +228,16 @@ describe('without the camera', () => {
     expect(screen.getByTestId('scan-viewfinder')).toBeOnTheScreen();
   });
 
-  test.each(['denied', 'blocked'])('permission %s links to system settings', async (permission) => {
-    const app = await renderScanWithCamera({ permission });
+  test.each(['denied', 'blocked'] as const)(
+    'permission %s links to system settings',
+    async (permission) => {
+      const app = await renderScanWithCamera({ permission });
 
-    await app.tap('Open system settings');
+      await app.tap('Open system settings');
 
-    expect(app.services.camera.openedSettingsCount).toBe(1);
-  });
+      expect(app.services.camera.openedSettingsCount).toBe(1);
+    },
+  );
 
   test('with permission blocked a scanner still unlocks the node', async () => {
     const app = await renderScanWithCamera({ permission: 'blocked' });

@@ -15,7 +15,7 @@ import { ScanFrame } from './scan-frame';
 import { ScannerField } from './scanner-field';
 import { TorchButton } from './torch-button';
 
-export type ScanProblem = Pick<ComponentProps<typeof Banner>, 'title' | 'message' | 'action'>;
+export type ScanError = Pick<ComponentProps<typeof Banner>, 'title' | 'message' | 'action'>;
 
 interface ScanViewProps {
   title: string;
@@ -25,7 +25,7 @@ interface ScanViewProps {
   manualSubmitLabel: string;
   manualHint?: string;
   /** Why the last scan was refused. */
-  problem?: ScanProblem | null;
+  error?: ScanError | null;
   /** Ignores scans while a sheet covers the view. */
   isPaused?: boolean;
   secondaryAction?: Pick<ComponentProps<typeof Button>, 'label' | 'onPress'>;
@@ -49,7 +49,7 @@ function FocusedScanView({
   instruction,
   manualSubmitLabel,
   manualHint,
-  problem,
+  error,
   isPaused = false,
   secondaryAction,
   onScan,
@@ -115,10 +115,10 @@ function FocusedScanView({
           />
           {!isTyping && (
             <View className="pointer-events-none absolute inset-0 items-center justify-center p-4">
-              <ScanFrame hasError={Boolean(problem)} />
+              <ScanFrame hasError={Boolean(error)} />
             </View>
           )}
-          {!isTyping && !problem && (
+          {!isTyping && !error && (
             <View className="pointer-events-none absolute inset-x-4 bottom-4 items-center">
               <View className="rounded-2xl bg-background px-4 py-2">
                 <Text variant="label" className="text-center">
@@ -129,7 +129,7 @@ function FocusedScanView({
           )}
         </CameraPermissionGate>
       </View>
-      {problem && <Banner tone="danger" className="mx-4 mt-3" {...problem} />}
+      {error && <Banner tone="danger" className="mx-4 mt-3" {...error} />}
     </Screen>
   );
 }

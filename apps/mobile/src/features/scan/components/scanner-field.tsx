@@ -1,30 +1,22 @@
 import { MAX_CONTROL_FONT_SCALE, TextField } from '@gaugewalk/ui';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { type ScannerInputOptions, useScannerInput } from '../use-scanner-input';
+import { useScannerStatus } from '../use-scanner-status';
 
-interface ScannerFieldProps extends ScannerInputOptions {
-  error?: string | null;
-}
-
-export function ScannerField({ error, ...options }: ScannerFieldProps): ReactNode {
-  const { onBlur, ...inputProps } = useScannerInput(options);
-  const [isFocused, setIsFocused] = useState(false);
+export function ScannerField(options: ScannerInputOptions): ReactNode {
+  const scannerProps = useScannerInput(options);
+  const { statusLabel, focusProps } = useScannerStatus(scannerProps);
 
   return (
     <TextField
-      {...inputProps}
+      {...scannerProps}
+      {...focusProps}
       hideLabel
       label="Handheld scanner"
       icon="barcode"
-      placeholder={isFocused ? 'Ready for handheld scanner' : 'Tap for handheld scanner'}
+      placeholder={statusLabel}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      error={error}
-      onFocus={() => setIsFocused(true)}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
     />
   );
 }

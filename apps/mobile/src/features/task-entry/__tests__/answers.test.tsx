@@ -51,7 +51,7 @@ describe('yes/no and pick-list tasks', () => {
 });
 
 describe('an optional task', () => {
-  it('is passed by Next without a result', async () => {
+  it('lets Next advance without a result', async () => {
     const app = await renderTaskEntry({ tasks: [REMARKS_TASK, GUARD_TASK] });
     await app.tap('Next');
     expect(screen.getByText('Task 2 of 2')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ describe('conditional tasks', () => {
     expect(screen.getByText('Task 1 of 3')).toBeOnTheScreen();
   });
 
-  it('are passed over by Next while hidden', async () => {
+  it('are not opened by Next while hidden', async () => {
     const app = await renderTaskEntry({ tasks });
     await selectAnswer('No');
     await app.tap('Next');

@@ -110,7 +110,7 @@ describe('Skip', () => {
     expect(screen.getByText(/What you typed for “.+” will be lost/)).toBeOnTheScreen();
   });
 
-  it('does not let its reason stand as the note of a later out-of-limit reading', async () => {
+  it('does not count its reason as the note of a later out-of-limit reading', async () => {
     const app = await renderTaskEntry();
     await skipRequiredTask(app);
     await app.tap('Previous');

@@ -17,9 +17,13 @@ describe('a number task', () => {
     expect(screen.getByText('Is the guard secure?')).toBeOnTheScreen();
   });
 
-  it('shows the previous value with its age and does not pre-fill it', async () => {
+  it('shows the previous value with its age', async () => {
     await renderTaskEntry({ history: ['43', '44.5'] });
     expect(screen.getByText(/^Previous 44\.5 psi\s+(· )?yesterday/)).toBeOnTheScreen();
+  });
+
+  it('does not pre-fill the previous value', async () => {
+    await renderTaskEntry({ history: ['43', '44.5'] });
     expect(screen.getByLabelText('No reading yet')).toBeOnTheScreen();
   });
 
@@ -80,7 +84,7 @@ describe('limits', () => {
     expect(app.services.haptics.played.filter((name) => name === 'warning')).toHaveLength(1);
   });
 
-  it('raises no alarm for a value that more digits can bring into range', async () => {
+  it('shows no limit violation for a value that more digits can bring into range', async () => {
     await renderTaskEntry();
     await typeReading('4');
     expect(screen.queryByText(/below min/)).toBeNull();

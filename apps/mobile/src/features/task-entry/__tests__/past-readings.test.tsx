@@ -11,7 +11,7 @@ const STEADY_READINGS = ['46.1', '46.8', '45.9', '46.5', '47.0', '46.2', '46.6',
 const RISING_READINGS = ['36', '38', '40', '42', '44', '46'];
 const TASKS_WITHOUT_LIMITS = [{ unit: 'psi' }, GUARD_TASK];
 
-function setUnit(values: string[], unit: string): { value: string; unit: string }[] {
+function buildHistoryInUnit(values: string[], unit: string): { value: string; unit: string }[] {
   return values.map((value) => ({ value, unit }));
 }
 
@@ -51,8 +51,8 @@ describe('an unusual reading', () => {
     expect(screen.getByText('Task 2 of 2')).toBeOnTheScreen();
   });
 
-  it('is not judged by readings in another unit', async () => {
-    const history = setUnit(STEADY_READINGS, 'bar');
+  it('is not compared with readings in another unit', async () => {
+    const history = buildHistoryInUnit(STEADY_READINGS, 'bar');
     const app = await renderTaskEntry({ tasks: TASKS_WITHOUT_LIMITS, history });
     await typeReading('465');
     await app.tap('Next');
@@ -67,14 +67,14 @@ describe('the drift warning', () => {
   });
 
   it('ignores readings in another unit', async () => {
-    await renderTaskEntry({ history: setUnit(RISING_READINGS, 'bar') });
+    await renderTaskEntry({ history: buildHistoryInUnit(RISING_READINGS, 'bar') });
     expect(screen.queryByText(/^Rising/)).toBeNull();
   });
 });
 
 describe('the previous value', () => {
   it('keeps the unit that it was recorded in', async () => {
-    await renderTaskEntry({ tasks: [PRESSURE_TASK], history: setUnit(['3.1'], 'bar') });
+    await renderTaskEntry({ tasks: [PRESSURE_TASK], history: buildHistoryInUnit(['3.1'], 'bar') });
     expect(screen.getByText('3.1 bar')).toBeOnTheScreen();
   });
 

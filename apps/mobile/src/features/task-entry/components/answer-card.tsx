@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../../shell';
-import { type EntryTarget, selectEntryText, selectInputStatus } from '../entry-selectors';
+import { type EntryTarget, selectEntryText, selectIsEntryOutOfLimit } from '../entry-selectors';
 import { ValueCard } from './value-card';
 
 const MAX_LARGE_ANSWER_LENGTH = 24;
@@ -12,9 +12,7 @@ const MAX_LARGE_ANSWER_LENGTH = 24;
 /** Shows the answer of a task that is not a number while its control is not on screen. */
 export function AnswerCard({ target }: { target: EntryTarget }): ReactNode {
   const value = useAppSelector((state) => selectEntryText(state, target));
-  const isOutOfLimit = useAppSelector(
-    (state) => selectInputStatus(state, target) === 'out_of_limit',
-  );
+  const isOutOfLimit = useAppSelector((state) => selectIsEntryOutOfLimit(state, target));
   const answer = formatResultValue(target.task, { value, skipped: false });
 
   return (

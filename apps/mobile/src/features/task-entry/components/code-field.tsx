@@ -1,8 +1,9 @@
 import { Icon, IconButton, Text, useAnnouncement } from '@gaugewalk/ui';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type TextInputProps, View } from 'react-native';
 
 import { useAppSelector } from '../../../shell';
+import { useScannerStatus } from '../../scan/use-scanner-status';
 import { type EntryTarget, selectEntryText } from '../entry-selectors';
 import { InputErrorMessage } from './input-error-message';
 import { ScannerOverlay } from './scanner-overlay';
@@ -25,8 +26,7 @@ export function CodeField({
   onClear,
 }: CodeFieldProps): ReactNode {
   const code = useAppSelector((state) => selectEntryText(state, target));
-  const [isFocused, setIsFocused] = useState(false);
-  const scannerState = isFocused ? 'Ready for handheld scanner' : 'Tap for handheld scanner';
+  const { isFocused, statusLabel, focusProps } = useScannerStatus(scannerProps);
   useAnnouncement(code);
 
   return (
@@ -47,17 +47,13 @@ export function CodeField({
                 {code}
               </Text>
             )}
-            <Text variant="caption">{scannerState}</Text>
+            <Text variant="caption">{statusLabel}</Text>
           </View>
           <ScannerOverlay
             {...scannerProps}
+            {...focusProps}
             aria-label="Code"
-            accessibilityHint={code || scannerState}
-            onFocus={() => setIsFocused(true)}
-            onBlur={(event) => {
-              setIsFocused(false);
-              scannerProps.onBlur?.(event);
-            }}
+            accessibilityHint={code || statusLabel}
           />
         </View>
         {code !== '' && (

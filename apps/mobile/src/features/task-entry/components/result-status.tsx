@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useAppSelector, useNow } from '../../../shell';
 import { isUnsynced, selectIsNodeUnlocked, selectIsRunOpen, type TaskResult } from '../../../state';
 import { SyncStateBadge } from '../../sync-status/components/sync-state-badge';
-import { type EntryTarget } from '../entry-selectors';
+import type { EntryTarget } from '../entry-selectors';
 import type { TaskEntry } from '../use-task-entry';
 
 interface ResultStatusProps {

@@ -14,7 +14,7 @@ export function TaskActions({ links, canAddNote, isCompact }: TaskActionsProps):
   const actions: { label: string; icon: IconName; onPress(): void }[] = [
     { label: 'Add note', icon: 'note-plus-outline', onPress: links.addNote },
     { label: 'History', icon: 'history', onPress: links.openHistory },
-    { label: 'Request', icon: 'wrench-outline', onPress: links.raiseRequest },
+    { label: 'Request', icon: 'wrench-outline', onPress: links.openRequestForm },
   ];
 
   return (

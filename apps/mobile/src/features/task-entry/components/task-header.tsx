@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { goBack, useAppSelector } from '../../../shell';
 import type { TaskResult } from '../../../state';
 import { countRecordedTasks } from '../../runs/run-labels';
-import { type EntryTarget, selectInputStatus } from '../entry-selectors';
+import { type EntryTarget, selectIsEntryOutOfLimit } from '../entry-selectors';
 
 /** A node with more tasks than this gets one continuous bar. */
 const MAX_SEGMENT_COUNT = 20;
@@ -68,9 +68,7 @@ export function TaskHeader({ target, progress, currentIndex, onSkip }: TaskHeade
 }
 
 function CurrentSegment({ target }: { target: EntryTarget }): ReactNode {
-  const isOutOfLimit = useAppSelector(
-    (state) => selectInputStatus(state, target) === 'out_of_limit',
-  );
+  const isOutOfLimit = useAppSelector((state) => selectIsEntryOutOfLimit(state, target));
   return <Segment className={isOutOfLimit ? 'bg-danger' : 'bg-primary'} />;
 }
 

@@ -11,7 +11,7 @@ interface TaskLayoutProps {
   isCompact: boolean;
   /** Keeps `value` in view above the keypad: `prompt` and `details` then scroll separately. */
   isValuePinned: boolean;
-  /** The instructions are taller than the keypad, so `details` then give way to `prompt`. */
+  /** The instructions are taller than the keypad, so `details` then have no minimum height. */
   hasInstructions: boolean;
 }
 

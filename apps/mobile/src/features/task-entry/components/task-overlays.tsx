@@ -10,8 +10,10 @@ import { CodeScanner } from '../../scan/components/code-scanner';
 import type { EntryTarget } from '../entry-selectors';
 import type { NodeNavigation } from '../use-node-navigation';
 import type { TaskEntry } from '../use-task-entry';
-import { CorrectionReasonSheet, SkipTaskSheet } from './reason-sheets';
-import { DeleteResultDialog, UnusualReadingDialog } from './task-dialogs';
+import { CorrectionReasonSheet } from './correction-reason-sheet';
+import { DeleteResultDialog } from './delete-result-dialog';
+import { SkipTaskSheet } from './skip-task-sheet';
+import { UnusualReadingDialog } from './unusual-reading-dialog';
 
 interface TaskOverlaysProps {
   target: EntryTarget;

@@ -3,51 +3,17 @@ import { ReasonSheet } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, useCommand } from '../../../shell';
-import { correctResult, skipTask } from '../../../state';
+import { correctResult } from '../../../state';
 import { type EntryTarget, selectEntryText } from '../entry-selectors';
 
-const SKIP_REASONS = ['Not running', 'Out of service', 'Gauge unreadable', 'No safe access'];
 const CORRECTION_REASONS = ['Typing mistake', 'Misread', 'Wrong equipment', 'Checked again'];
 
-interface TaskSheetProps {
+interface CorrectionReasonSheetProps {
   target: EntryTarget;
   onClose(): void;
 }
 
-export function SkipTaskSheet({
-  target: { runId, task },
-  onClose,
-  onSkipped,
-}: TaskSheetProps & { onSkipped(): void }): ReactNode {
-  const dispatch = useAppDispatch();
-  const { run, isRunning, error } = useCommand();
-
-  function submitReason(reason: string): void {
-    void run(
-      () => dispatch(skipTask({ runId, taskId: task.id, reason })),
-      () => {
-        onClose();
-        onSkipped();
-      },
-    );
-  }
-
-  return (
-    <ReasonSheet
-      visible
-      title="Skip this task"
-      message="It is recorded as skipped, with your reason as the note."
-      reasons={SKIP_REASONS}
-      submitLabel="Skip task"
-      loading={isRunning}
-      error={error?.message}
-      onSubmit={submitReason}
-      onClose={onClose}
-    />
-  );
-}
-
-export function CorrectionReasonSheet({ target, onClose }: TaskSheetProps): ReactNode {
+export function CorrectionReasonSheet({ target, onClose }: CorrectionReasonSheetProps): ReactNode {
   const { runId, task } = target;
   const dispatch = useAppDispatch();
   const { run, isRunning, error } = useCommand();
