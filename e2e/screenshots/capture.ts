@@ -62,13 +62,20 @@ export async function captureScreen(
   }
 }
 
-/** Saves the whole console page in both themes once it has loaded, and checks its accessibility. */
-export async function captureConsolePage(page: Page, name: string): Promise<void> {
-  await expect(page.locator('main')).toBeVisible();
-  await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+/** Saves the console page in both themes, and checks its accessibility. */
+export async function captureConsoleState(page: Page, name: string): Promise<void> {
+  // A dialog covers only the viewport.
+  const fullPage = (await page.getByRole('dialog').count()) === 0;
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    await saveScreenshot(page, `console/${name}-${colorScheme}`, true);
+    await saveScreenshot(page, `console/${name}-${colorScheme}`, fullPage);
     expect.soft(await findSeriousViolations(page), `violations on ${name}`).toEqual([]);
   }
+}
+
+/** Like `captureConsoleState`, once the page has loaded. */
+export async function captureConsolePage(page: Page, name: string): Promise<void> {
+  await expect(page.locator('main').first()).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+  await captureConsoleState(page, name);
 }

@@ -1,3 +1,4 @@
+import { MAX_IMPORT_BYTES } from '@gaugewalk/domain/console/import';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support';
@@ -30,6 +31,12 @@ async function openPumpRound(page: Page): Promise<void> {
   await page.getByRole('heading', { name: 'Versions' }).waitFor();
 }
 
+async function createSavedDraft(page: Page): Promise<void> {
+  await createNightRound(page);
+  await addReading(page, SUCTION_PRESSURE);
+  await waitUntilSaved(page);
+}
+
 test('procedures and their versions', async ({ consolePage: page }) => {
   await openSection(page, 'Procedures');
   await captureConsolePage(page, 'procedures');
@@ -40,6 +47,9 @@ test('procedures and their versions', async ({ consolePage: page }) => {
   await clickDialogButton(page, 'Retire');
   await page.getByText('This procedure is retired').waitFor();
   await captureConsolePage(page, 'procedure-retired');
+  await getButton(page, 'Restore').click();
+  await captureConsolePage(page, 'procedure-restore');
+  await clickDialogButton(page, 'Cancel');
   await page.getByRole('link', { name: /^Version 2/ }).click();
   await page.getByText('You are reading version 2').waitFor();
   await captureConsolePage(page, 'procedure-earlier-version');
@@ -50,6 +60,9 @@ test('editing and publishing', async ({ consolePage: page }) => {
   await page.getByRole('link', { name: 'Edit' }).click();
   await getButton(page, /P-12 inlet/).click();
   await captureConsolePage(page, 'editor-node');
+  await getButton(page, 'Publish').click();
+  await captureConsolePage(page, 'editor-nothing-to-publish');
+  await page.keyboard.press('Escape');
   await getButton(page, /^Read the suction pressure/).click();
   await getField(page, 'Unit').fill('bar');
   await getField(page, 'Maximum').fill('3.5');
@@ -64,6 +77,56 @@ test('editing and publishing', async ({ consolePage: page }) => {
   await page.keyboard.press('Escape');
   await getButton(page, /^Details and schedule/).click();
   await captureConsolePage(page, 'editor-schedule');
+  await page.getByRole('link', { name: 'Current version' }).click();
+  await page.getByText('There is an unpublished draft').waitFor();
+  await captureConsolePage(page, 'procedure-with-draft');
+});
+
+test('an empty draft', async ({ consolePage: page }) => {
+  await openSection(page, 'Procedures');
+  await getButton(page, 'New procedure').click();
+  await getField(page, 'Code').fill('PR-700');
+  await getField(page, 'Title').fill('Chiller round');
+  await captureConsolePage(page, 'procedure-new');
+  await clickDialogButton(page, 'Create draft');
+  await getButton(page, 'Add node').waitFor();
+  await captureConsolePage(page, 'editor-empty');
+});
+
+test('deleting from a draft', async ({ consolePage: page }) => {
+  await createSavedDraft(page);
+  for (const [buttonName, name] of [
+    ['Delete task', 'editor-delete-task'],
+    ['Delete node', 'editor-delete-node'],
+    ['Discard draft', 'editor-discard'],
+  ] as const) {
+    await getButton(page, buttonName).click();
+    await captureConsolePage(page, name);
+    await clickDialogButton(page, 'Cancel');
+  }
+});
+
+test('a draft that cannot be saved', async ({ consolePage: page, browserMonitor }) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await createSavedDraft(page);
+  await page.route('**/draft', (route) => route.abort());
+  await getField(page, 'Maximum').fill('45');
+  await page.getByText('Your latest changes are not saved').waitFor();
+  await captureConsolePage(page, 'editor-save-error');
+  await page.getByRole('main').getByRole('link', { name: 'Procedures' }).click();
+  await captureConsolePage(page, 'editor-leave');
+});
+
+test('a draft that someone else discarded', async ({ consolePage: page, browserMonitor }) => {
+  browserMonitor.allowMessage(/status of 404/);
+  await createSavedDraft(page);
+  const secondPage = await openSecondEditor(page);
+  await getButton(page, 'Discard draft').click();
+  await clickDialogButton(page, 'Discard draft');
+  await page.waitForURL('**/procedures');
+  await getField(secondPage, 'Maximum').fill('45');
+  await getButton(secondPage, 'Save as a new draft').waitFor();
+  await captureConsolePage(secondPage, 'editor-discarded');
 });
 
 test('a new procedure', async ({ consolePage: page }) => {
@@ -82,15 +145,15 @@ test('a new procedure', async ({ consolePage: page }) => {
 
 test('two editors of one draft', async ({ consolePage: page, browserMonitor }) => {
   browserMonitor.allowMessage(/status of 409/);
-  await createNightRound(page);
-  await addReading(page, SUCTION_PRESSURE);
-  await waitUntilSaved(page);
+  await createSavedDraft(page);
   const secondPage = await openSecondEditor(page);
   await getField(page, 'Minimum').fill('15');
   await waitUntilSaved(page);
   await getField(secondPage, 'Maximum').fill('45');
   await getButton(secondPage, 'Keep both').waitFor();
   await captureConsolePage(secondPage, 'editor-conflict');
+  await secondPage.keyboard.press('Escape');
+  await captureConsolePage(secondPage, 'editor-conflict-banner');
 });
 
 test('importing assets', async ({ consolePage: page }) => {
@@ -102,6 +165,9 @@ test('importing assets', async ({ consolePage: page }) => {
   await selectSpreadsheet(page, 'Tag,Name,Maker\nCH-7,Chiller 7,Acme\nP-12,Main feed pump,Acme');
   await expect(page.getByText('Ready to import')).toBeVisible();
   await captureConsolePage(page, 'import-assets-preview');
+  await selectSpreadsheet(page, Buffer.alloc(MAX_IMPORT_BYTES + 1));
+  await page.getByRole('alert').waitFor();
+  await captureConsolePage(page, 'import-too-large');
 });
 
 test('importing a procedure', async ({ consolePage: page }) => {
@@ -110,4 +176,10 @@ test('importing a procedure', async ({ consolePage: page }) => {
   await selectSpreadsheet(page, PROCEDURE_CSV);
   await getButton(page, 'Import as draft').waitFor();
   await captureConsolePage(page, 'import-procedure-preview');
+  await getButton(page, 'Import as draft').click();
+  await waitUntilSaved(page);
+  await page.goto('/console/procedures/import');
+  await selectSpreadsheet(page, PROCEDURE_CSV.replace(',5,9,', ',4,9,'));
+  await getButton(page, 'Replace the draft').waitFor();
+  await captureConsolePage(page, 'import-procedure-replace');
 });
