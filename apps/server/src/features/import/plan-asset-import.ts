@@ -12,6 +12,7 @@ import { diffFields, type Change } from '@gaugewalk/domain/console/procedure-dif
 import { MAX_PREVIEW_ITEM_COUNT, summarizeErrors } from './import-errors';
 import { SpreadsheetError } from './spreadsheet/limits';
 import type { Column, Table, TableRow } from './spreadsheet/read-table';
+import { iterateInTimeSlices } from './time-slices';
 
 export const ASSET_COLUMNS = {
   tag_code: { heading: 'Tag', aliases: ['Asset tag'], isRequired: true },
@@ -29,10 +30,10 @@ export interface AssetImportPlan {
   writes: { before: Asset | null; after: Asset }[];
 }
 
-export function planAssetImport(
+export async function planAssetImport(
   table: AssetTable,
   assetsByTagCode: ReadonlyMap<string, Asset>,
-): AssetImportPlan {
+): Promise<AssetImportPlan> {
   assertValidAttributeNames(table.otherHeadings);
   const errors = [...table.errors, ...findDuplicateTags(table)];
   const writes: AssetImportPlan['writes'] = [];
@@ -40,7 +41,7 @@ export function planAssetImport(
   const updates: Change[] = [];
   let unchangedCount = 0;
 
-  for (const row of table.rows) {
+  for await (const row of iterateInTimeSlices(table.rows)) {
     const existing = assetsByTagCode.get(normalizeTagCode(row.cells.tag_code ?? ''));
     const { data: input, error } = assetInputSchema.safeParse(mergeRow(table, row, existing));
     if (input === undefined) {

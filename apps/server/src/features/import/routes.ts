@@ -7,9 +7,9 @@ import {
   procedureImportSchema,
 } from '@gaugewalk/domain/console/import';
 import { revisionSchema } from '@gaugewalk/domain/console/procedures';
+import { Mutex } from 'es-toolkit';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import fastq from 'fastq';
 import { z } from 'zod';
 
 import { createApiError } from '../../errors';
@@ -49,7 +49,7 @@ export const importRoutes: FastifyPluginAsyncZod = async (server) => {
   );
 
   // A table takes far more memory than its file, so the process holds one at a time.
-  const importQueue = fastq.promise((task: () => Promise<unknown>) => task(), 1);
+  const tableMutex = new Mutex();
 
   async function processTable<Key extends string, Result>(
     request: FastifyRequest,
@@ -57,9 +57,12 @@ export const importRoutes: FastifyPluginAsyncZod = async (server) => {
     operation: (table: Table<Key>) => Promise<Result>,
   ): Promise<Result> {
     const file = await readUploadedFile(request);
-    return importQueue.push(async () =>
-      operation(await readTable(file, columns)),
-    ) as Promise<Result>;
+    await tableMutex.acquire();
+    try {
+      return await operation(await readTable(file, columns));
+    } finally {
+      tableMutex.release();
+    }
   }
 
   server.post('/import/assets/preview', assetOptions, (request) =>

@@ -1,7 +1,9 @@
 import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
 
-import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse';
 
+import { iterateChunks } from '../time-slices';
 import {
   MAX_COLUMN_COUNT,
   MAX_HEADER_ROW_NUMBER,
@@ -10,6 +12,7 @@ import {
 } from './limits';
 
 const MAX_CELL_COUNT = 1_000_000;
+const CHUNK_BYTES = 16 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 const PARSE_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -19,10 +22,10 @@ const PARSE_OPTIONS: Options = {
 };
 
 /** The delimiter is the one that gives the highest `scoreHeader` in the first rows. */
-export function readCsv(
+export async function readCsv(
   file: Uint8Array,
   scoreHeader: (cells: string[]) => number,
-): { rows: string[][]; delimiter: string } {
+): Promise<{ rows: string[][]; delimiter: string }> {
   // UTF-16 without a byte order mark is valid UTF-8, but full of NUL bytes.
   if (!isUtf8(file) || file.includes(0)) {
     throw new SpreadsheetError(
@@ -31,21 +34,28 @@ export function readCsv(
   }
   const text = new TextDecoder().decode(file).trimEnd();
 
-  const scores = DELIMITERS.map((delimiter) => {
-    const head = text.split(/\r\n|\n|\r/, MAX_HEADER_ROW_NUMBER);
-    return Math.max(...head.map((line) => scoreHeader(line.split(delimiter, MAX_COLUMN_COUNT))));
-  });
+  const firstLines = text.split(/\r\n|\n|\r/, MAX_HEADER_ROW_NUMBER);
+  const scores = DELIMITERS.map((delimiter) =>
+    Math.max(...firstLines.map((line) => scoreHeader(line.split(delimiter, MAX_COLUMN_COUNT)))),
+  );
   const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 
   if (text.split(delimiter, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT) {
     throw new SpreadsheetError('This file has too many cells. Delete the unused rows and columns.');
   }
+  return { rows: await parseRows(text, delimiter), delimiter };
+}
 
+/** Stops at the first row beyond `MAX_ROW_NUMBER`. */
+async function parseRows(text: string, delimiter: string): Promise<string[][]> {
+  const chunks = Readable.from(iterateChunks(Buffer.from(text), CHUNK_BYTES));
+  const rows: string[][] = [];
   try {
-    return {
-      rows: parse(text, { ...PARSE_OPTIONS, delimiter, to: MAX_ROW_NUMBER + 1 }),
-      delimiter,
-    };
+    for await (const cells of chunks.pipe(parse({ ...PARSE_OPTIONS, delimiter }))) {
+      rows.push(cells);
+      if (rows.length > MAX_ROW_NUMBER) break;
+    }
+    return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new SpreadsheetError(

@@ -1,6 +1,7 @@
 import { MAX_TEXT_LENGTH, removeUnstorableCharacters } from '@gaugewalk/domain';
 import { MAX_IMPORT_ROW_COUNT, type CellError } from '@gaugewalk/domain/console/import';
 
+import { iterateInTimeSlices } from '../time-slices';
 import {
   MAX_COLUMN_COUNT,
   MAX_HEADER_ROW_NUMBER,
@@ -61,8 +62,9 @@ export async function readTable<Key extends string>(
     .map((cells, index) => ({ number: index + 1, cells }))
     .filter(({ number, cells }) => number > headerIndex + 1 && cells.some(Boolean));
   if (dataRows.length > MAX_IMPORT_ROW_COUNT) throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
-  if (dataRows.length === 0)
+  if (dataRows.length === 0) {
     throw new SpreadsheetError('This file has no rows below its headings.');
+  }
 
   const otherIndexes = [...headings.keys()].filter((index) => headings[index] && !keys[index]);
   return {
@@ -108,13 +110,16 @@ async function readRows(
   }
   const { rows, delimiter } = signature.equals(ZIP_SIGNATURE)
     ? { rows: await readXlsx(file), delimiter: undefined }
-    : readCsv(file, scoreHeader);
+    : await readCsv(file, scoreHeader);
 
   if (rows.length > MAX_ROW_NUMBER) throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
   if (rows.some((cells) => cells.length > MAX_COLUMN_COUNT)) {
     throw new SpreadsheetError(TOO_MANY_COLUMNS_MESSAGE);
   }
-  return { rows: rows.map((cells) => cells.map(cleanCell)), delimiter };
+  for await (const [index, cells] of iterateInTimeSlices(rows.entries())) {
+    rows[index] = cells.map(cleanCell);
+  }
+  return { rows, delimiter };
 }
 
 function cleanCell(cell: string): string {

@@ -1,9 +1,11 @@
 import { posix } from 'node:path';
 
 import { formatRoundedDecimal } from '@gaugewalk/domain/console/procedure-normalization';
+import { sumBy } from 'es-toolkit';
 import { zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/universal';
 
+import { iterateInTimeSlices } from '../time-slices';
 import { SpreadsheetError, TOO_MUCH_DATA_MESSAGE } from './limits';
 import {
   assertBoundedCells,
@@ -35,19 +37,20 @@ export async function readXlsx(file: Uint8Array): Promise<string[][]> {
 }
 
 async function readFirstSheet(file: Uint8Array): Promise<string[][]> {
-  const parts = inflateXmlParts(file);
-  assertBoundedCells(parts);
+  const parts = await inflateXmlParts(file);
+  await assertBoundedCells(parts);
 
   // Repacked, so that the reader sees exactly the bytes that were checked.
   const archive = zipSync(Object.fromEntries(parts), { level: 0 });
   const sheet = await readSheet(archive.buffer, { trim: false });
-  const rows = sheet.map((row) => row.map(formatCell));
+  const rows: string[][] = [];
+  for await (const row of iterateInTimeSlices(sheet)) rows.push(row.map(formatCell));
 
-  const characterCount = rows.flat().reduce((sum, cell) => sum + cell.length, 0);
+  const characterCount = sumBy(rows, (cells) => sumBy(cells, (cell) => cell.length));
   if (characterCount > MAX_CHARACTER_COUNT) throw new SpreadsheetError(TOO_MUCH_DATA_MESSAGE);
 
-  const formatsByStyleIndex = readNumberFormats(parts);
-  visitElements(findFirstSheet(parts), (name, getAttributes) => {
+  const formatsByStyleIndex = await readNumberFormats(parts);
+  await visitElements(await findFirstSheet(parts), (name, getAttributes) => {
     if (name !== 'c') return;
     const { r: reference = '', s: styleIndex = '0', t: type = 'n' } = getAttributes();
     if (type === 'e') {
@@ -81,11 +84,11 @@ function applyNumberFormat(text: string, format: string): string {
   return isPadded ? text.padStart(format.length, '0') : text;
 }
 
-function readNumberFormats(parts: XmlParts): string[] {
+async function readNumberFormats(parts: XmlParts): Promise<string[]> {
   const formatsById = new Map(BUILT_IN_PERCENT_FORMATS);
   const formatsByStyleIndex: string[] = [];
   let isInCellStyles = false;
-  visitElements(parts.get('xl/styles.xml'), (name, getAttributes) => {
+  await visitElements(parts.get('xl/styles.xml'), (name, getAttributes) => {
     const { numFmtId: formatId = '', formatCode = '' } = getAttributes();
     if (name === 'numFmt') formatsById.set(formatId, formatCode);
     if (name === 'cellXfs') isInCellStyles = true;
@@ -94,13 +97,13 @@ function readNumberFormats(parts: XmlParts): string[] {
   return formatsByStyleIndex;
 }
 
-function findFirstSheet(parts: XmlParts): Buffer | undefined {
+async function findFirstSheet(parts: XmlParts): Promise<Buffer | undefined> {
   let relationshipId: string | undefined;
-  visitElements(parts.get('xl/workbook.xml'), (name, getAttributes) => {
+  await visitElements(parts.get('xl/workbook.xml'), (name, getAttributes) => {
     if (name === 'sheet') relationshipId ??= getAttributes().id;
   });
   let target = '';
-  visitElements(parts.get('xl/_rels/workbook.xml.rels'), (_, getAttributes) => {
+  await visitElements(parts.get('xl/_rels/workbook.xml.rels'), (_, getAttributes) => {
     if (getAttributes().Id === relationshipId) target = getAttributes().Target ?? '';
   });
   return parts.get(posix.resolve('/xl', target).slice(1));

@@ -9,6 +9,7 @@ declare module 'saxen' {
   export class Parser {
     on(event: 'openTag', listener: OpenTagListener): this;
     on(event: 'closeTag', listener: () => void): this;
-    parse(xml: string): void;
+    write(xml: string): this;
+    end(): void;
   }
 }
