@@ -164,6 +164,18 @@ test('acknowledgement of a reading that has changed', async ({
   await captureConsolePage(page, 'acknowledge-outdated');
 });
 
+test('acknowledgement of a skipped node', async ({ consolePage: page, request }) => {
+  const { procedure, uploadReading } = await connectOperator(request, EYEWASH_CODE);
+  const run_id = crypto.randomUUID();
+  for (const task of procedure.nodes.flatMap((node) => node.tasks)) {
+    await uploadReading({ run_id, task_id: task.id, value: '', skipped: true });
+  }
+  await page.goto('/console/exceptions?kind=skipped');
+  await getButton(getDetails(page), 'Acknowledge').click();
+  await page.getByRole('checkbox').check();
+  await captureConsolePage(page, 'acknowledge-skipped-node');
+});
+
 test('lists on a tablet', async ({ consolePage: page }) => {
   await page.setViewportSize(TABLET_VIEWPORT);
   for (const name of ['rounds', 'runs', 'requests'] as const) {

@@ -81,6 +81,14 @@ test('a list that goes offline', async ({ consolePage: page, browserMonitor }) =
 test('filters without matches', async ({ consolePage: page }) => {
   await page.goto('/console/logs?search=turbine&from=2020-01-01');
   await captureConsolePage(page, 'no-matches');
+  for (const [section, status] of [
+    ['assets', 'retired'],
+    ['procedures', 'draft'],
+    ['users', 'deactivated'],
+  ]) {
+    await page.goto(`/console/${section}?status=${status}`);
+    await captureConsolePage(page, `empty-${section}-${status}`);
+  }
 });
 
 test('a site without data', async ({ page, runSql }) => {

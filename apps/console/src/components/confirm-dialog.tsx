@@ -29,6 +29,7 @@ export function ConfirmDialog({
   return (
     <Dialog
       title={title}
+      size="small"
       error={error}
       onClose={onClose}
       footer={

@@ -6,10 +6,12 @@ import { useState, type ReactNode } from 'react';
 import { ErrorBanner } from './banner';
 import { IconButton } from './button';
 
+const WIDTH_CLASSES = { small: 'max-w-md', medium: 'max-w-lg', large: 'max-w-4xl' };
+
 export interface DialogProps {
   title: string;
   description?: ReactNode;
-  size?: 'medium' | 'large';
+  size?: keyof typeof WIDTH_CLASSES;
   /** The error of the dialog's action, shown above `footer`. */
   error?: unknown;
   footer?: ReactNode;
@@ -21,7 +23,7 @@ export interface DialogProps {
 export function Dialog({
   title,
   description,
-  size,
+  size = 'medium',
   error,
   footer,
   onClose,
@@ -39,7 +41,7 @@ export function Dialog({
             onCloseAutoFocus={() => openerElement instanceof HTMLElement && openerElement.focus()}
             className={clsx(
               'bg-card relative flex max-h-full w-full flex-col rounded-2xl py-6 shadow-2xl outline-none dark:border',
-              size === 'large' ? 'max-w-4xl' : 'max-w-lg',
+              WIDTH_CLASSES[size],
             )}
           >
             <div className="pr-16 pl-6 wrap-break-word">

@@ -14,7 +14,7 @@ export function StaleDataBanner({ query }: StaleDataBannerProps): ReactNode {
   if (!query.isRefetchError) return null;
   return (
     <Banner tone="warning" icon={mdiSyncAlert}>
-      This could not be refreshed and shows the situation at {formatTime(query.dataUpdatedAt)}.
+      This could not be refreshed. Last updated {formatTime(query.dataUpdatedAt)}.
     </Banner>
   );
 }

@@ -146,7 +146,7 @@ function LinkedNodesCard({ asset }: { asset: AssetDetail }): ReactNode {
         <EmptyState
           icon={mdiMapMarkerPath}
           title="No procedure visits this asset"
-          description="Add a node for it to a procedure, then publish."
+          description={!asset.retired && 'Add a node for it to a procedure, then publish.'}
         />
       ) : (
         <RowList>

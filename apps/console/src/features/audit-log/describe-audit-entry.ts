@@ -7,6 +7,8 @@ import {
 import type { AuditedRecordType, AuditEntry } from '@gaugewalk/domain/console/audit-log';
 import { ROLE_LABELS } from '@gaugewalk/domain/console/users';
 
+import { formatTimeZone } from '../settings/format-time-zone';
+
 type Content = AuditEntry['old_content'];
 type FormatTime = (timestamp: string) => string;
 
@@ -124,6 +126,7 @@ function formatField(field: string, value: unknown, formatTime: FormatTime): str
   if (value === null || value === undefined) return '';
   const text = String(value);
   if (field.endsWith('_at')) return formatTime(text);
+  if (field === 'time_zone') return formatTimeZone(text);
   if (typeof value === 'boolean' || field === 'value') return formatAnswer(text);
   return ENUM_LABELS[field]?.[text] ?? text;
 }

@@ -1,9 +1,7 @@
 import { joinDetails } from '@gaugewalk/domain';
 import type { DescribedResult } from '@gaugewalk/domain/console/review';
-import { mdiCheckCircleOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../components/icon';
 import { RowList } from '../../components/row-list';
 import { CellText } from '../../components/table';
 import { ResultValue } from '../review/result-value';
@@ -27,17 +25,10 @@ export function ExceptionRows({ exceptions, selection }: ExceptionRowsProps): Re
               detail={joinDetails(exception.asset.name, exception.procedure.code)}
             />
           </div>
-          {exception.acknowledged_at && (
-            <span title="Acknowledged" className="text-success">
-              <Icon path={mdiCheckCircleOutline} />
-              <span className="sr-only">Acknowledged</span>
-            </span>
-          )}
-          <ResultValue
-            task={exception.task}
-            result={exception}
-            className="line-clamp-2 max-w-32 text-right"
-          />
+          <div className="max-w-32 text-right">
+            <ResultValue task={exception.task} result={exception} className="line-clamp-2" />
+            {exception.acknowledged_at && <div className="text-success text-sm">Acknowledged</div>}
+          </div>
           <ShortTime timestamp={exception.recorded_at} />
         </SelectableRow>
       ))}

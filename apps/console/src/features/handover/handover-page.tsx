@@ -35,7 +35,7 @@ export function HandoverPage(): ReactNode {
         query.data && `${formatTime(query.data.since)} to ${formatTime(query.data.generated_at)}`,
         query.data && formatLastSync(query.data.last_sync_at, query.dataUpdatedAt),
       )}
-      actions={<PrintButton />}
+      actions={query.data && <PrintButton />}
     >
       <StaleDataBanner query={query} />
       <CardQueryState query={query}>

@@ -1,6 +1,5 @@
 import { joinDetails } from '@gaugewalk/domain';
 import { exceptionPageSchema } from '@gaugewalk/domain/console/exceptions';
-import type { Overview } from '@gaugewalk/domain/console/rounds';
 import { useQueryClient } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';

@@ -16,7 +16,7 @@ export function StatCard({ label, value, detail, isDanger, to }: StatCardProps):
     <>
       <div className="text-muted-foreground text-sm font-semibold">{label}</div>
       {value === undefined ? (
-        <div className="bg-muted my-1.5 h-7 w-20 rounded-md motion-safe:animate-pulse" />
+        <div className="bg-muted mt-1.5 mb-6.5 h-7 w-20 rounded-md motion-safe:animate-pulse" />
       ) : (
         <div
           className={clsx(
@@ -27,8 +27,8 @@ export function StatCard({ label, value, detail, isDanger, to }: StatCardProps):
           {value}
         </div>
       )}
-      {(detail || value === undefined) && (
-        <div className="text-muted-foreground min-h-5 text-sm">{detail}</div>
+      {detail && value !== undefined && (
+        <div className="text-muted-foreground text-sm">{detail}</div>
       )}
     </>
   );

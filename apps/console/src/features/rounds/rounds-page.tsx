@@ -93,7 +93,7 @@ function formatClosedRounds({ completed, missed }: RoundCounts): string {
 export function RoundsPage(): ReactNode {
   const { filters, bindFilter } = useListFilters({ period: '7d', status: '' });
   const list = usePagedList(scheduledProcedurePageSchema, '/rounds', filters, AUTO_REFRESH);
-  const counts = useOverview(filters.period).data?.round_counts;
+  const overviewQuery = useOverview(filters.period);
 
   return (
     <Page
@@ -101,21 +101,7 @@ export function RoundsPage(): ReactNode {
       subtitle="Scheduled procedures, most urgent first"
       actions={<PeriodControl {...bindFilter('period')} />}
     >
-      <StatGrid>
-        <StatCard
-          label="Completion rate"
-          value={counts && formatCompletionRate(counts)}
-          detail={counts && formatClosedRounds(counts)}
-        />
-        <StatCard
-          label="Missed"
-          value={counts?.missed}
-          detail="not completed in their window"
-          isDanger={Boolean(counts?.missed)}
-        />
-        <StatCard label="Overdue" value={counts?.overdue} detail="late, but can still count" />
-        <StatCard label="Due now" value={counts?.due} detail="ready to be walked" />
-      </StatGrid>
+      {!overviewQuery.isLoadingError && <RoundStats counts={overviewQuery.data?.round_counts} />}
       <Toolbar>
         <SegmentedControl label="Status" options={STATUS_OPTIONS} {...bindFilter('status')} />
         <RoundLegend />
@@ -142,6 +128,26 @@ export function RoundsPage(): ReactNode {
         }
       />
     </Page>
+  );
+}
+
+function RoundStats({ counts }: { counts: RoundCounts | undefined }): ReactNode {
+  return (
+    <StatGrid>
+      <StatCard
+        label="Completion rate"
+        value={counts && formatCompletionRate(counts)}
+        detail={counts && formatClosedRounds(counts)}
+      />
+      <StatCard
+        label="Missed"
+        value={counts?.missed}
+        detail="not completed in their window"
+        isDanger={Boolean(counts?.missed)}
+      />
+      <StatCard label="Overdue" value={counts?.overdue} detail="late, but can still count" />
+      <StatCard label="Due now" value={counts?.due} detail="ready to be walked" />
+    </StatGrid>
   );
 }
 

@@ -46,6 +46,7 @@ export function RunsPage(): ReactNode {
     },
     {
       header: 'Started',
+      className: 'min-w-48',
       render: (run) => (
         <CellText
           title={<span className="font-normal">{formatTime(run.started_at)}</span>}
@@ -59,7 +60,7 @@ export function RunsPage(): ReactNode {
       className: 'tabular-nums whitespace-nowrap',
       render: (run) => run.done_count,
     },
-    { header: 'Findings', className: 'w-[30%]', render: (run) => <RunFindings run={run} /> },
+    { header: 'Findings', className: 'xl:w-[30%]', render: (run) => <RunFindings run={run} /> },
   ];
 
   return (
