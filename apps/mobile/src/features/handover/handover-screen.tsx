@@ -35,7 +35,7 @@ export function HandoverScreen(): ReactNode {
             <Banner tone="warning" title="Not updated" message={downloadError} />
           ) : null}
           <Button
-            variant={handover ? 'soft' : 'primary'}
+            variant={downloadedAt === null ? 'primary' : 'soft'}
             icon="tray-arrow-down"
             label="Update"
             loading={download.isRunning}
@@ -93,7 +93,7 @@ function HandoverContent({ handover, isComplete }: HandoverContentProps): ReactN
   }
   return (
     <>
-      <HandoverCounts handover={handover} />
+      <HandoverCounts handover={handover} isComplete={isComplete} />
       <HandoverSections handover={handover} />
     </>
   );

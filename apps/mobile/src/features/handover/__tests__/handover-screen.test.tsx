@@ -163,6 +163,12 @@ describe('freshness', () => {
     expect(screen.queryByText('Nothing to hand over')).not.toBeOnTheScreen();
   });
 
+  test('until history has been downloaded, the out-of-limit count is unknown and not zero', async () => {
+    await renderSignedInApp({ url: '/handover' });
+
+    expect(screen.getByLabelText('Out of limit: unknown')).toHaveTextContent(/^–/);
+  });
+
   test('before the first download, it says that there is no handover yet', async () => {
     const services = createTestServices();
     services.server.intercept = ({ method }) => (method === 'getSite' ? 'server_error' : undefined);

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 
 import type { SiteHandover } from '../use-handover';
 
-export function HandoverCounts({ handover }: { handover: SiteHandover }): ReactNode {
+interface HandoverCountsProps {
+  handover: SiteHandover;
+  /** When false, a count of zero is shown as unknown. */
+  isComplete: boolean;
+}
+
+export function HandoverCounts({ handover, isComplete }: HandoverCountsProps): ReactNode {
   const counts: { label: string; count: number; color: ThemeColor }[] = [
     { label: 'Out of limit', count: handover.outOfLimitReadings.length, color: 'danger' },
     { label: 'Skipped', count: handover.skippedNodes.length, color: 'warning' },
@@ -16,26 +22,29 @@ export function HandoverCounts({ handover }: { handover: SiteHandover }): ReactN
 
   return (
     <Card className="flex-row flex-wrap gap-0 p-2">
-      {counts.map(({ label, count, color }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${count}`}
-          className="w-1/3 items-center px-1 py-2"
-        >
-          <Text variant="title" color={count > 0 ? color : 'muted-foreground'}>
-            {count}
-          </Text>
-          <Text
-            variant="secondary"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            className="text-center"
+      {counts.map(({ label, count, color }) => {
+        const isUnknown = count === 0 && !isComplete;
+        return (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${isUnknown ? 'unknown' : count}`}
+            className="w-1/3 items-center px-1 py-2"
           >
-            {label}
-          </Text>
-        </View>
-      ))}
+            <Text variant="title" color={count > 0 ? color : 'muted-foreground'}>
+              {isUnknown ? '–' : count}
+            </Text>
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="text-center"
+            >
+              {label}
+            </Text>
+          </View>
+        );
+      })}
     </Card>
   );
 }
