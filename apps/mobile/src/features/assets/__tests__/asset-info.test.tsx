@@ -66,6 +66,20 @@ test('the latest reading is shown and an older one is not', async () => {
   expect(screen.queryByText('41 psi')).toBeNull();
 });
 
+test('after the history read fails, Try again shows the latest reading', async () => {
+  const services = createTestServices();
+  const task_id = findTask(PROCEDURE, 'Inlet pressure').id;
+  services.server.addDownloadItems('history', [buildHistoryItem({ task_id, value: '41' })]);
+  const app = await renderSignedInApp({ services, procedures: [PROCEDURE] });
+  await app.tap('Scan an asset');
+  services.databaseFiles.failNextRead(/history/);
+  await sendScannerInput('P-12');
+
+  await app.tap('Try again');
+
+  expect(await screen.findByText('41 psi')).toBeOnTheScreen();
+});
+
 test('an open request is listed and a finished one is not', async () => {
   const services = createTestServices();
   services.server.addDownloadItems('work-orders', [

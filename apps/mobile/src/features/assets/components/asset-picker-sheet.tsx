@@ -9,6 +9,18 @@ import { selectAssetByTag } from '../../../state';
 import { formatAssetTag } from '../asset-labels';
 import { searchAssets, selectAssetSearchIndex } from '../asset-search';
 
+const NO_ASSETS_CONTENT = {
+  icon: 'cloud-download-outline',
+  title: 'No assets on this phone yet',
+  message: 'Tap Download latest on Procedures.',
+} as const;
+
+const NO_MATCH_CONTENT = {
+  icon: 'magnify',
+  title: 'No assets match',
+  message: 'Try part of the name, the tag or the location.',
+} as const;
+
 interface AssetPickerSheetProps {
   selectedAssetId?: string | null;
   onSelect(asset: Asset): void;
@@ -38,7 +50,9 @@ export function AssetPickerSheet({
       visible
       scroll={false}
       title="Choose an asset"
-      footer={onClear && <Button variant="secondary" label="Remove asset" onPress={onClear} />}
+      footer={
+        onClear && <Button variant="soft" label="Remove asset" className="mt-2" onPress={onClear} />
+      }
       onClose={onClose}
     >
       <View className="px-4 pb-3">
@@ -52,14 +66,8 @@ export function AssetPickerSheet({
       </View>
       {assets.length === 0 ? (
         <EmptyState
-          icon="magnify"
           tone="neutral"
-          title={searchIndex.length === 0 ? 'No assets on this phone yet' : 'No assets match'}
-          message={
-            searchIndex.length === 0
-              ? 'Tap Download latest on Procedures to get them.'
-              : 'Try part of the name, the tag or the location.'
-          }
+          {...(searchIndex.length === 0 ? NO_ASSETS_CONTENT : NO_MATCH_CONTENT)}
         />
       ) : (
         <VirtualList

@@ -1,7 +1,8 @@
 import { formatRelativeTime, getCountedResults, joinDetails } from '@gaugewalk/domain';
-import { Banner, Icon, ListRow, Text } from '@gaugewalk/ui';
+import { Banner, ListRow, Text } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ExpandableGroup } from '../../../components/expandable-group';
 import { useNow } from '../../../shell';
@@ -12,9 +13,15 @@ import type { LinkedNode } from '../linked-nodes';
 export function LatestReadings({ linkedNodes }: { linkedNodes: LinkedNode[] }): ReactNode {
   const now = useNow();
   const tasks = linkedNodes.flatMap(({ node }) => node.tasks.map((task) => ({ node, task })));
-  const { status, itemsByTaskId } = useTaskHistory(tasks.map(({ task }) => task.id));
+  const { status, itemsByTaskId, retry } = useTaskHistory(tasks.map(({ task }) => task.id));
   if (status === 'failed') {
-    return <Banner tone="warning" title="Couldn’t load the latest readings" />;
+    return (
+      <Banner
+        tone="warning"
+        title="Couldn’t load the latest readings"
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    );
   }
 
   const readings = tasks
@@ -33,22 +40,22 @@ export function LatestReadings({ linkedNodes }: { linkedNodes: LinkedNode[] }): 
         <ListRow
           key={task.id}
           title={task.prompt}
-          subtitle={joinDetails(
-            node.title,
-            formatRelativeTime(new Date(item.recorded_at), now),
-            item.out_of_limit && 'out of limit',
-          )}
+          subtitle={joinDetails(node.title, formatRelativeTime(new Date(item.recorded_at), now))}
           trailing={
-            <>
-              {item.out_of_limit && <Icon name="alert-outline" size={18} color="danger" />}
+            <View className="shrink items-end">
               <Text
                 variant="heading"
                 color={item.out_of_limit ? 'danger' : undefined}
-                className="shrink"
+                className="max-w-full text-right"
               >
                 {formatHistoryValue(task, item)}
               </Text>
-            </>
+              {item.out_of_limit && (
+                <Text variant="caption" color="danger">
+                  Out of limit
+                </Text>
+              )}
+            </View>
           }
           onPress={() => router.navigate(`/tasks/${task.id}/history`)}
         />
