@@ -2,7 +2,7 @@ import { formatCount, formatRelativeTime } from '@gaugewalk/domain';
 import type { IconName } from '@gaugewalk/ui';
 
 import { isServerMessage, type RecordType } from '../../api/sync-api';
-import type { DownloadError, QueueItem, SyncProgress } from '../../state';
+import type { DownloadError, SyncProgress } from '../../state';
 
 export const RECORD_TYPE_LABELS: Record<
   RecordType,
@@ -43,9 +43,9 @@ export function formatLastSync(lastSyncAt: string | null, now: Date): string {
     : 'Not synced on this phone yet';
 }
 
-export function formatAttempts({ type, retry_count }: QueueItem): string {
-  const attemptsLabel = retry_count === 1 ? 'once' : formatCount(retry_count, 'time');
-  return `${RECORD_TYPE_LABELS[type].singular} · tried ${attemptsLabel}`;
+/** Returns `tried once` or `tried 3 times`. */
+export function formatAttempts(retryCount: number): string {
+  return `tried ${retryCount === 1 ? 'once' : formatCount(retryCount, 'time')}`;
 }
 
 export function formatUploadError(message: string): string {

@@ -32,9 +32,10 @@ export function QueueScreen(): ReactNode {
     >
       {items.length === 0 ? (
         <EmptyState
-          icon="tray"
+          icon="check-circle-outline"
           tone="neutral"
           title="Nothing left in this list"
+
           action={{ label: 'Back to Sync', onPress: goBack }}
         />
       ) : (

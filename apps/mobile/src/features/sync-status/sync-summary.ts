@@ -9,6 +9,7 @@ import {
   selectIsConnected,
   selectIsSessionExpired,
   selectQuarantinedCount,
+  selectSyncOutcome,
   selectSyncProgress,
   selectSyncTimes,
   selectUnsyncedCount,
@@ -16,6 +17,17 @@ import {
 } from '../../state';
 
 type SyncSummary = Required<Pick<BadgeProps, 'label' | 'icon' | 'tone'>>;
+
+/** False without a network, and after a pass that got no response. */
+export function selectIsServerReachable(state: RootState): boolean {
+  return selectIsConnected(state) && selectSyncOutcome(state)?.status !== 'no_connection';
+}
+
+/** Until the first pass after a launch has ended, any earlier success counts. */
+function selectHasLastPassSucceeded(state: RootState): boolean {
+  const outcome = selectSyncOutcome(state);
+  return outcome ? outcome.status === 'succeeded' : selectSyncTimes(state).last_sync_at !== null;
+}
 
 /** The heading of the Sync screen. */
 export const selectQueueSummary = createSelector(
@@ -43,21 +55,21 @@ export const selectIndicatorSummary = createSelector(
     selectFailedCount,
     (state: RootState) => selectSyncProgress(state) !== null,
     selectWaitingCount,
-    selectIsConnected,
-    (state: RootState) => selectSyncTimes(state).last_sync_at !== null,
+    selectIsServerReachable,
+    selectHasLastPassSucceeded,
   ],
-  (isExpired, failedCount, isSyncing, waitingCount, isConnected, hasSynced): SyncSummary => {
+  (isExpired, failedCount, isSyncing, waitingCount, isReachable, hasSucceeded): SyncSummary => {
     if (isExpired) return { label: 'Sign in', icon: 'account-clock-outline', tone: 'warning' };
     if (failedCount > 0) {
       return { label: `${failedCount} failed`, icon: 'alert-circle-outline', tone: 'danger' };
     }
     if (isSyncing) return { label: 'Syncing', icon: 'sync', tone: 'primary' };
     if (waitingCount > 0) {
-      const icon = isConnected ? 'cloud-upload-outline' : 'cloud-off-outline';
+      const icon = isReachable ? 'cloud-upload-outline' : 'cloud-off-outline';
       return { label: `${waitingCount} queued`, icon, tone: 'warning' };
     }
-    if (!isConnected) return { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
-    if (!hasSynced) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };
+    if (!isReachable) return { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
+    if (!hasSucceeded) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };
     return { label: 'Synced', icon: 'cloud-check-outline', tone: 'success' };
   },
 );

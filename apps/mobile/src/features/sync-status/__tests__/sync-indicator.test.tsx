@@ -5,11 +5,17 @@ import { renderSignedInApp } from '../../../../test/render-app';
 import { addLog, addWaitingDeletion } from '../../../../test/scenarios';
 import type { SignedInApp } from '../../../../test/signed-in-app';
 
+function failAssetDownloads({ services }: SignedInApp): void {
+  services.server.intercept = ({ target }) => (target === 'assets' ? 'server_error' : undefined);
+}
+
 const CASES: [condition: string, label: string, prepare: (app: SignedInApp) => unknown][] = [
   ['an empty queue', 'Synced', () => undefined],
   ['a queued log', '1 queued', addLog],
   ['a waiting deletion', '1 queued', addWaitingDeletion],
   ['no signal', 'Offline', (app) => app.services.setOnline(false)],
+  ['an unreachable server', 'Offline', (app) => (app.services.server.isReachable = false)],
+  ['a failed download', 'Not synced', failAssetDownloads],
   ['a failed log', '1 failed', async (app) => failUploads(app, [await addLog(app)])],
   ['an expired session', 'Sign in', (app) => app.services.server.expireSessions()],
 ];

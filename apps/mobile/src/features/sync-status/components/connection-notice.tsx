@@ -2,12 +2,20 @@ import { Banner } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 
 import { useFocusedSelector } from '../../../shell';
-import { selectIsConnected, selectIsSessionExpired, selectSyncOutcome } from '../../../state';
+import {
+  selectIsConnected,
+  selectIsSessionExpired,
+  selectSyncOutcome,
+  selectWaitingCount,
+} from '../../../state';
+import { selectIsServerReachable } from '../sync-summary';
 
 /** Says why the last pass did not finish, or why the next one cannot start. */
 export function ConnectionNotice(): ReactNode {
   const isSessionExpired = useFocusedSelector(selectIsSessionExpired);
   const isConnected = useFocusedSelector(selectIsConnected);
+  const isServerReachable = useFocusedSelector(selectIsServerReachable);
+  const waitingCount = useFocusedSelector(selectWaitingCount);
   const outcome = useFocusedSelector(selectSyncOutcome);
 
   if (isSessionExpired) {
@@ -20,12 +28,16 @@ export function ConnectionNotice(): ReactNode {
       />
     );
   }
-  if (!isConnected || outcome?.status === 'no_connection') {
+  if (!isServerReachable) {
     return (
       <Banner
         icon="wifi-off"
         title={isConnected ? 'Can’t reach the server' : 'No signal'}
-        message="Your work is safe on this phone. It will send when you reconnect."
+        message={
+          waitingCount > 0
+            ? 'Your work is safe on this phone. It will send when you reconnect.'
+            : 'You can keep working. New work will send when you reconnect.'
+        }
       />
     );
   }

@@ -1,10 +1,11 @@
+import { joinDetails } from '@gaugewalk/domain';
 import { Button, Card, IconTile, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAccount } from '../../../shell';
 import type { QueueItem } from '../../../state';
-import { formatAttempts, formatUploadError } from '../queue-labels';
+import { formatAttempts, formatUploadError, RECORD_TYPE_LABELS } from '../queue-labels';
 import { useSyncPass } from '../use-sync-pass';
 import { OpenTargetButton } from './open-target-button';
 
@@ -24,7 +25,9 @@ export function FailedItemCard({ item }: { item: QueueItem }): ReactNode {
           <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
-          <Text variant="secondary">{formatAttempts(item)}</Text>
+          <Text variant="secondary">
+            {joinDetails(RECORD_TYPE_LABELS[type].singular, formatAttempts(item.retry_count))}
+          </Text>
         </View>
       </View>
       {sync_error ? <Text color="danger">{formatUploadError(sync_error)}</Text> : null}

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@gaugewalk/domain';
 import { Icon, IconTile, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -27,7 +28,7 @@ export function QueuedItemRow({ item }: { item: QueueItem }): ReactNode {
         </Text>
         {sync_error ? (
           <Text variant="secondary" color="warning">
-            {`${formatAttempts(item)}. ${formatUploadError(sync_error)}`}
+            {`${capitalizeText(formatAttempts(item.retry_count))}. ${formatUploadError(sync_error)}`}
           </Text>
         ) : null}
       </View>
