@@ -27,11 +27,8 @@ export function getCreationStep(item: WorkOrderItem, isOwn: boolean, now: Date):
   };
 }
 
-export function getUploadStep({
-  status,
-  sync_error: syncError,
-  work_order_number: workOrderNumber,
-}: WorkOrderItem): ProgressStep {
+export function getUploadStep(item: WorkOrderItem, isSessionExpired: boolean): ProgressStep {
+  const { status, sync_error: syncError, work_order_number: workOrderNumber } = item;
   switch (status) {
     case 'draft':
       return {
@@ -47,7 +44,7 @@ export function getUploadStep({
         title: 'Waiting to send',
         detail:
           syncError === null
-            ? 'Safe on this phone. It sends by itself.'
+            ? `Safe on this phone. It sends ${isSessionExpired ? 'when you sign in' : 'by itself'}.`
             : formatUploadError(syncError),
       };
     case 'failed':

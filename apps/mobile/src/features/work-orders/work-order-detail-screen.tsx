@@ -50,6 +50,7 @@ export function WorkOrderDetailScreen(): ReactNode {
   const { status, work_order_number: workOrderNumber } = item;
   const isOwn = item.user_id === user.id;
   const hasPhotos = item.photo_ids.length > 0;
+  const hasContent = item.description !== '' || hasPhotos;
   const deleteButton = (
     <IconButton
       icon="trash-can-outline"
@@ -78,8 +79,9 @@ export function WorkOrderDetailScreen(): ReactNode {
       </View>
       {isUnsentUrgent(item) && <ControlRoomNotice subject="This urgent request" />}
       <ProgressCard item={item} isOwn={isOwn} />
+      {(item.asset_id !== null || hasContent) && <SectionTitle title="Details" />}
       <AssetSummary item={item} />
-      {(item.description !== '' || hasPhotos) && (
+      {hasContent && (
         <Card>
           {item.description === '' ? null : <Text selectable>{item.description}</Text>}
           <PhotoStrip photoIds={item.photo_ids} />

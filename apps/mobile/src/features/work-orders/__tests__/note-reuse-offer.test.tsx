@@ -19,6 +19,19 @@ test('accepting the offer copies the text and photos of the note', async () => {
   expect(screen.queryByRole('button', { name: /^Use your/ })).toBeNull();
 });
 
+test('after the photos could not be copied, Try again copies them', async () => {
+  const app = await renderNoteEditor('62');
+  await takePhotos(app, 2);
+  await app.tap('Save note');
+  await app.tap('Request');
+  app.services.databaseFiles.failNextWrite();
+  await app.tap('Use your 2 photos');
+
+  await app.tap('Try again');
+
+  expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+});
+
 describe('a draft that has the photos of a note without text', () => {
   async function renderTaskWithDraft(): Promise<RenderedApp> {
     const app = await renderNoteEditor('62');

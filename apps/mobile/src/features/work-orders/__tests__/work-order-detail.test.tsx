@@ -56,6 +56,15 @@ test('Send now uploads the request with its photos and shows its number', async 
   expect(app.services.server.getRecords('photo')).toHaveLength(2);
 });
 
+test('after the session expires, a queued request says that it sends after sign-in', async () => {
+  const app = await renderQueuedRequest();
+  app.services.server.expireSessions();
+
+  await app.tap('Send now');
+
+  expect(screen.getByText('Safe on this phone. It sends when you sign in.')).toBeOnTheScreen();
+});
+
 test('a queued request can be edited', async () => {
   const app = await renderQueuedRequest();
 

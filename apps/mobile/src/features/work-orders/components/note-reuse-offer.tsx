@@ -44,7 +44,14 @@ export function NoteReuseOffer({
   }
 
   if (error) {
-    return <Banner tone="danger" title="The photos weren’t added" message={error.message} />;
+    return (
+      <Banner
+        tone="danger"
+        title="The photos weren’t added"
+        message={error.message}
+        action={{ label: 'Try again', onPress: reuseNotes }}
+      />
+    );
   }
   if (isAccepted || (!canAppendText && photoIds.length === 0)) return null;
 

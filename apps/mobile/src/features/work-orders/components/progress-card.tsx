@@ -2,7 +2,8 @@ import { Card, cn, Icon, ProgressBar, Text, TONE_STYLES } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNow } from '../../../shell';
+import { useAppSelector, useNow } from '../../../shell';
+import { selectIsSessionExpired } from '../../../state';
 import {
   getCreationStep,
   getReviewStep,
@@ -19,12 +20,13 @@ interface ProgressCardProps {
 /** The creation, upload and review status of a request, as a timeline. */
 export function ProgressCard({ item, isOwn }: ProgressCardProps): ReactNode {
   const now = useNow();
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const photoProgress = formatPhotoProgress(item);
 
   return (
     <Card className="gap-0">
       <Step step={getCreationStep(item, isOwn, now)} />
-      <Step step={getUploadStep(item)}>
+      <Step step={getUploadStep(item, isSessionExpired)}>
         {photoProgress !== null && (
           <View className="gap-1.5 pt-1">
             <Text variant="secondary">{photoProgress}</Text>

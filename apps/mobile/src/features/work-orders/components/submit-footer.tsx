@@ -22,11 +22,11 @@ function useUploadStatusLine(priority: Priority): StatusLine | null {
   if (isConnected && !isSessionExpired) return null;
 
   const icon = isConnected ? 'account-clock-outline' : 'wifi-off';
-  const cause = isConnected ? 'Your session has expired.' : 'No signal.';
+  const cause = isConnected ? 'Session expired.' : 'No signal.';
   if (priority === 'urgent') {
     return { icon, text: `${cause} Call the control room too.`, color: 'danger' };
   }
-  const outcome = `It will send when you ${isConnected ? 'sign in' : 'reconnect'}.`;
+  const outcome = `It will send ${isConnected ? 'after sign-in' : 'when you reconnect'}.`;
   return { icon, text: `${cause} ${outcome}`, color: 'muted-foreground' };
 }
 
@@ -50,16 +50,16 @@ interface SubmitFooterProps {
 
 export function SubmitFooter({ editor, priority, label }: SubmitFooterProps): ReactNode {
   const uploadStatusLine = useUploadStatusLine(priority);
-  const line = getValidationLine(editor.fieldErrors) ?? uploadStatusLine;
+  const statusLine = getValidationLine(editor.fieldErrors) ?? uploadStatusLine;
 
   return (
     <>
       {editor.errorMessage !== null && <Banner tone="danger" title={editor.errorMessage} />}
-      {line && (
+      {statusLine && (
         <View className="-my-1 flex-row items-center justify-center gap-1.5">
-          <Icon name={line.icon} size={18} color={line.color} />
-          <Text variant="secondary" color={line.color} className="shrink">
-            {line.text}
+          <Icon name={statusLine.icon} size={18} color={statusLine.color} />
+          <Text variant="secondary" color={statusLine.color} className="shrink">
+            {statusLine.text}
           </Text>
         </View>
       )}

@@ -1,5 +1,5 @@
 import { formatRelativeTime, formatWorkOrderNumber, joinDetails } from '@gaugewalk/domain';
-import { Badge, Card, Text } from '@gaugewalk/ui';
+import { Badge, Card, Text, useIsLargeText } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,12 +21,17 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
   const { id, asset_id: assetId, work_order_number, review_comment: comment } = workOrder;
   const { user } = useAccount();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const asset = useAsset(assetId);
   const [firstPhotoId] = workOrder.photo_ids;
   const hasUploadStarted = workOrder.status === 'submitted' || workOrder.uploaded_photo_count > 0;
   const photoProgress = hasUploadStarted ? formatPhotoProgress(workOrder) : null;
   const isOwn = workOrder.user_id === user.id;
-  const timeLabel = formatRelativeTime(new Date(workOrder.created_at), now);
+  // Non-breaking spaces keep the day and the time on one line.
+  const timeLabel = formatRelativeTime(new Date(workOrder.created_at), now).replaceAll(
+    ' ',
+    '\u00a0',
+  );
   const numberLabel = work_order_number !== null && formatWorkOrderNumber(work_order_number);
 
   function openDetail(): void {
@@ -53,7 +58,7 @@ export function WorkOrderCard({ workOrder, onOpen, className }: WorkOrderCardPro
             {photoProgress !== null && <Badge icon="image-outline" label={photoProgress} />}
           </View>
         </View>
-        {firstPhotoId !== undefined && (
+        {firstPhotoId !== undefined && !isLargeText && (
           <PhotoThumbnail isSmall photoId={firstPhotoId} className="h-16 w-16" />
         )}
       </View>
