@@ -19,7 +19,7 @@ export function LogDetailScreen(): ReactNode {
   return (
     <MissingEntryScreen
       title="This log isn’t on this phone"
-      message="It was deleted, or is more than 30 days old."
+      message="It was deleted, or is over 30 days old."
     />
   );
 }

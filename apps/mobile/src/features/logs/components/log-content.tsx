@@ -17,7 +17,8 @@ export function LogContent({ log }: { log: LogView }): ReactNode {
   const now = useNow();
   const asset = useAsset(assetId);
   const { icon, tone } = LOG_CATEGORY_STYLES[category];
-  const author = log.user_id === user.id ? 'You' : log.display_name;
+  const isOwn = log.user_id === user.id;
+  const author = isOwn ? 'You' : log.display_name;
 
   return (
     <>
@@ -27,7 +28,7 @@ export function LogContent({ log }: { log: LogView }): ReactNode {
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="heading">{LOG_CATEGORY_LABELS[category]}</Text>
-              <SyncStateBadge syncState={log.sync_state} />
+              {isOwn && <SyncStateBadge syncState={log.sync_state} />}
             </View>
             <Text variant="secondary">
               {`${author} · ${formatRelativeTime(new Date(log.created_at), now)}`}

@@ -1,5 +1,5 @@
 import { LOG_CATEGORY_LABELS } from '@gaugewalk/domain';
-import { Badge, IconTile, Text } from '@gaugewalk/ui';
+import { Badge, IconTile, Text, useIsLargeText } from '@gaugewalk/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -22,6 +22,7 @@ interface LogRowProps {
 export function LogRow({ log, byline, isCorrected, hidesSentBadge }: LogRowProps): ReactNode {
   const { id, category, asset_id: assetId, sync_state: syncState } = log;
   const asset = useAsset(assetId);
+  const isLargeText = useIsLargeText();
   const { icon, tone } = LOG_CATEGORY_STYLES[category];
   const [firstPhotoId] = log.photo_ids;
   const showsSyncState = !hidesSentBadge || syncState !== 'synced';
@@ -57,7 +58,7 @@ export function LogRow({ log, byline, isCorrected, hidesSentBadge }: LogRowProps
           </View>
         )}
       </View>
-      {firstPhotoId !== undefined && (
+      {firstPhotoId !== undefined && !isLargeText && (
         <PhotoThumbnail isSmall photoId={firstPhotoId} className="h-14 w-14" />
       )}
     </Pressable>

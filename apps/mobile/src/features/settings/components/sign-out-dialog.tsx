@@ -44,7 +44,7 @@ export function SignOutDialog({ onCancel }: { onCancel(): void }): ReactNode {
       visible
       destructive
       title="Sign out?"
-      message="This clears your procedures, records and photos from this phone. What has been sent stays on the server."
+      message="This clears your data from this phone. Sent work stays on the server."
       confirmLabel={losesWork ? 'Delete and sign out' : 'Sign out and clear'}
       loading={signOut.isRunning}
       alternative={
@@ -59,7 +59,7 @@ export function SignOutDialog({ onCancel }: { onCancel(): void }): ReactNode {
         <Banner
           tone="danger"
           title={`${formatCount(unsyncedCount, 'item has', 'items have')} not been sent`}
-          message="Signing out now deletes unsent work for good."
+          message="Signing out deletes unsent work for good."
         />
       )}
       {unsyncedCount === 0 && deletionCount > 0 && (

@@ -15,7 +15,7 @@ export function SwitchUserDialog({ onCancel }: { onCancel(): void }): ReactNode 
     <ConfirmDialog
       visible
       title="Switch user?"
-      message="Your work stays on this phone, hidden from the next person. Signing in needs a connection, for them and for you."
+      message="Your work stays on this phone, hidden from the next person. Signing in needs a connection."
       confirmLabel="Go to sign-in"
       loading={isRunning}
       onConfirm={() => void run(() => sessionController.switchUser())}
