@@ -20,6 +20,7 @@ import { consoleWorkOrderRoutes } from './features/console-work-orders/routes';
 import { exportRoutes } from './features/exports/routes';
 import { importRoutes } from './features/import/routes';
 import { labelRoutes } from './features/labels/routes';
+import { disableCaching } from './http/disable-caching';
 import { handleUnknownRoute } from './http/error-handler';
 
 /** Every route here has `request.supervisor` and must scope its queries to that user's site. */
@@ -48,9 +49,7 @@ async function supervisorRoutes(server: FastifyInstance): Promise<void> {
 export async function consoleApi(server: FastifyInstance): Promise<void> {
   await server.register(cookie);
   server.addHook('onRequest', rejectCrossSiteRequest);
-  server.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  disableCaching(server);
 
   await server.register(consoleSessionRoutes);
   await server.register(supervisorRoutes);

@@ -18,6 +18,7 @@ import { requireBearerToken } from './features/sessions/authentication';
 import { loginRoutes, logoutRoutes } from './features/sessions/routes';
 import { siteRoutes } from './features/sites/routes';
 import { workOrderRoutes } from './features/work-orders/routes';
+import { disableCaching } from './http/disable-caching';
 
 /** Above the rate that one phone reaches when it sends a long queue back to back. */
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 12_000;
@@ -68,9 +69,7 @@ export async function syncApi(server: FastifyInstance, options: SyncApiOptions):
     },
     transform: jsonSchemaTransform,
   });
-  server.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  disableCaching(server);
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
 
   await server.register(healthRoutes);

@@ -1,3 +1,5 @@
+import { addMilliseconds } from 'date-fns';
+
 import {
   buildLog,
   buildNode,
@@ -25,7 +27,7 @@ async function seedActivity({ operator, asset, procedure, task }: TestSite) {
   return { run, result, workOrder, asset };
 }
 
-function createCase(
+function createActivityCase(
   getRequest: (
     activity: Awaited<ReturnType<typeof seedActivity>>,
   ) => Awaited<ReturnType<NonNullable<RouteCase['prepare']>>> = () => ({}),
@@ -45,7 +47,7 @@ const DRIFT_CASE: RouteCase = {
   prepare: async ({ operator, procedure, task }) => {
     await operator.upload('runs', buildRun(procedure));
     for (const [index, value] of ['40', '42', '44', '46', '48'].entries()) {
-      const recorded_at = new Date(Date.parse(TEST_TIME) + index).toISOString();
+      const recorded_at = addMilliseconds(TEST_TIME, index).toISOString();
       await operator.upload('results', buildResult(task, { value, recorded_at }));
     }
     return {};
@@ -53,32 +55,32 @@ const DRIFT_CASE: RouteCase = {
 };
 
 export const REVIEW_ROUTE_CASES: Record<string, RouteCase> = {
-  'GET /open-counts': createCase(),
+  'GET /open-counts': createActivityCase(),
   'GET /overview': SCHEDULED_CASE,
   'GET /rounds': SCHEDULED_CASE,
   'GET /drift-warnings': DRIFT_CASE,
-  'GET /handover': createCase(),
-  'GET /exceptions': createCase(),
-  'GET /exceptions/:id': createCase(({ result }) => ({ params: { id: result.id } })),
+  'GET /handover': createActivityCase(),
+  'GET /exceptions': createActivityCase(),
+  'GET /exceptions/:id': createActivityCase(({ result }) => ({ params: { id: result.id } })),
   'POST /acknowledgements': {
-    ...createCase(({ result }) => ({
+    ...createActivityCase(({ result }) => ({
       payload: { results: [{ id: result.id, revision: 1 }], comment: '' },
     })),
     otherSiteStatus: 404,
   },
-  'GET /runs': createCase(),
-  'GET /runs/:id': createCase(({ run }) => ({ params: { id: run.id } })),
-  'GET /assets/:id/trends': createCase(({ asset }) => ({ params: { id: asset.id } })),
-  'GET /work-orders': createCase(),
-  'GET /work-orders/:id': createCase(({ workOrder }) => ({ params: { id: workOrder.id } })),
-  'PUT /work-orders/:id/review': createCase(({ workOrder }) => ({
+  'GET /runs': createActivityCase(),
+  'GET /runs/:id': createActivityCase(({ run }) => ({ params: { id: run.id } })),
+  'GET /assets/:id/trends': createActivityCase(({ asset }) => ({ params: { id: asset.id } })),
+  'GET /work-orders': createActivityCase(),
+  'GET /work-orders/:id': createActivityCase(({ workOrder }) => ({ params: { id: workOrder.id } })),
+  'PUT /work-orders/:id/review': createActivityCase(({ workOrder }) => ({
     params: { id: workOrder.id },
     payload: { revision: 1, previous_status: 'new', status: 'accepted', comment: '' },
   })),
-  'GET /logs': createCase(),
-  'GET /exports/results': createCase(),
-  'GET /exports/runs/:id': createCase(({ run }) => ({ params: { id: run.id } })),
-  'GET /exports/exceptions': createCase(),
-  'GET /exports/work-orders': createCase(),
-  'GET /exports/logs': createCase(),
+  'GET /logs': createActivityCase(),
+  'GET /exports/results': createActivityCase(),
+  'GET /exports/runs/:id': createActivityCase(({ run }) => ({ params: { id: run.id } })),
+  'GET /exports/exceptions': createActivityCase(),
+  'GET /exports/work-orders': createActivityCase(),
+  'GET /exports/logs': createActivityCase(),
 };

@@ -19,6 +19,20 @@ export interface ServerProcess {
   kill(): Promise<void>;
 }
 
+/** Settings for a free loopback port behind a proxy. They override those of a `.env` file. */
+export function buildServerEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
+  return {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    TLS_CERT_FILE: '',
+    TLS_KEY_FILE: '',
+    TRUST_PROXY: 'loopback',
+  };
+}
+
 /** Starts the production bundle as `npm start` does, on a free loopback port. */
 export async function startServerProcess(databaseUrl: string): Promise<ServerProcess> {
   // Tests run in parallel, so each start has its own bundle.
@@ -33,16 +47,7 @@ export async function startServerProcess(databaseUrl: string): Promise<ServerPro
   const child = fork(bundlePath, {
     execArgv: ['--enable-source-maps', '--heap-growing-percent=50'],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-      TLS_CERT_FILE: '',
-      TLS_KEY_FILE: '',
-      TRUST_PROXY: 'loopback',
-    },
+    env: buildServerEnvironment(databaseUrl),
   });
   const exited = once(child, 'exit');
   return {

@@ -2,9 +2,10 @@ import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { TEST_PASSWORD } from '../../test/seed';
+import { buildServerEnvironment } from '../../test/server-process';
 import { createTestDatabase } from '../../test/test-database';
 
 const testDatabase = await createTestDatabase();
@@ -19,21 +20,11 @@ interface Command {
 function startCommand(
   name: string,
   commandArguments: string[] = [],
-  environment: NodeJS.ProcessEnv = {},
+  databaseUrl = testDatabase.url,
 ): Command {
   const scriptPath = fileURLToPath(new URL(`../${name}.ts`, import.meta.url));
   const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...commandArguments], {
-    env: {
-      ...process.env,
-      DATABASE_URL: testDatabase.url,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-      TLS_CERT_FILE: '',
-      TLS_KEY_FILE: '',
-      TRUST_PROXY: 'loopback',
-      ...environment,
-    },
+    env: buildServerEnvironment(databaseUrl),
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';
@@ -116,11 +107,19 @@ test('SIGTERM ends the server with status 0', async () => {
   expect(await server.exitCode).toBe(0);
 });
 
-test('an unusable database ends the server with the address tried and without the password', async () => {
+describe('with a database that does not exist', () => {
   const url = new URL(`${testDatabase.url}_missing`);
   url.password = 'database-secret';
-  const command = startCommand('main', [], { DATABASE_URL: url.href });
-  expect(await command.exitCode).toBe(1);
-  expect(command.getOutput()).toContain(`${testDatabase.name}_missing`);
-  expect(command.getOutput()).not.toContain('database-secret');
+
+  test('the server ends with status 1 and names the database', async () => {
+    const command = startCommand('main', [], url.href);
+    expect(await command.exitCode).toBe(1);
+    expect(command.getOutput()).toContain(`${testDatabase.name}_missing`);
+  });
+
+  test('the server does not print the database password', async () => {
+    const command = startCommand('main', [], url.href);
+    await command.exitCode;
+    expect(command.getOutput()).not.toContain(url.password);
+  });
 });

@@ -33,9 +33,13 @@ test('/site describes the caller’s site', async () => {
   expect(siteSchema.parse((await operator.get('/site')).json())).toMatchObject(site);
 });
 
-test('the OpenAPI document lists the sync API and not the console', () => {
+test('the OpenAPI document lists the sync API', () => {
   const paths = Object.keys(openApiDocument.paths);
   expect(paths).toEqual(expect.arrayContaining(['/results', '/photos/{id}', '/history']));
+});
+
+test('the OpenAPI document omits the console API', () => {
+  const paths = Object.keys(openApiDocument.paths);
   expect(paths.filter((path) => path.startsWith('/console'))).toEqual([]);
 });
 
@@ -56,7 +60,7 @@ test.each([
   ['a malformed URL', '/photos/%zz', 400],
   ['an id that is not a UUID', '/photos/12', 400],
   ['an id of 500 characters', `/photos/${'a'.repeat(500)}`, 400],
-])('%s gets a coded error', async (_description, url, statusCode) => {
+])('%s gets its status and an error body', async (_description, url, statusCode) => {
   const response = await operator.get(url);
   expect([response.statusCode, errorBodySchema.safeParse(response.json()).success]).toEqual([
     statusCode,
@@ -76,7 +80,7 @@ test.each([
   expect(response.statusCode).toBe(statusCode);
 });
 
-const hostileValues = fc.oneof(
+const edgeCaseValues = fc.oneof(
   fc.jsonValue(),
   fc.string({ unit: 'binary' }),
   fc.uuid(),
@@ -94,17 +98,17 @@ const hostileValues = fc.oneof(
 );
 
 describe.each([
-  { collection: 'results', build: () => buildResult(task) },
-  { collection: 'notes', build: () => buildNote(buildLog()) },
-  { collection: 'logs', build: () => buildLog() },
-  { collection: 'work-orders', build: () => buildWorkOrder(asset) },
-  { collection: 'runs', build: () => buildRun(procedure) },
-])('PUT /$collection', ({ collection, build }) => {
+  { collection: 'results', buildRecord: () => buildResult(task) },
+  { collection: 'notes', buildRecord: () => buildNote(buildLog()) },
+  { collection: 'logs', buildRecord: () => buildLog() },
+  { collection: 'work-orders', buildRecord: () => buildWorkOrder(asset) },
+  { collection: 'runs', buildRecord: () => buildRun(procedure) },
+])('PUT /$collection', ({ collection, buildRecord }) => {
   test('no value in any field causes a 5xx', async () => {
-    const fields = fc.constantFrom(...Object.keys(build()));
+    const fields = fc.constantFrom(...Object.keys(buildRecord()));
     await fc.assert(
-      fc.asyncProperty(fields, hostileValues, async (field, value) => {
-        const record = build();
+      fc.asyncProperty(fields, edgeCaseValues, async (field, value) => {
+        const record = buildRecord();
         const response = await operator.put(`/${collection}/${record.id}`, {
           ...record,
           [field]: value,

@@ -1,5 +1,6 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
 import pg from 'pg';
 
 import { createApiError } from '../errors';
@@ -8,6 +9,7 @@ export const TRANSACTION_TIMEOUT_MS = 30_000;
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 15_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const COMMIT_MARGIN_MS = 15_000;
+const ROWS_PER_INSERT = 1000;
 
 /** The longest time between a row's `updated_at` and the moment that it becomes visible. */
 export const MAX_COMMIT_DELAY_MS =
@@ -73,8 +75,5 @@ export function getOnlyRow<Row>(rows: readonly Row[]): Row {
 
 /** Splits `rows` so that a multi-row INSERT stays under PostgreSQL's 65,535 parameters. */
 export function splitIntoInsertBatches<Row>(rows: readonly Row[]): Row[][] {
-  const batchSize = 1000;
-  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, batchIndex) =>
-    rows.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
-  );
+  return chunk(rows, ROWS_PER_INSERT);
 }

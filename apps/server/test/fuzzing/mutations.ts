@@ -10,18 +10,18 @@ export interface RawRequest {
   body?: Buffer;
 }
 
-/** Replaces one part of a request. A position wraps around the number of such parts. */
+/** Replaces one part of a request. An `index` wraps around the number of such parts. */
 type Mutation =
   | { target: 'params' | 'query' | 'headers'; name: string; text: string }
-  | { target: 'json_value'; position: number; json: string }
-  | { target: 'cell'; position: number; text: string }
-  | { target: 'byte'; position: number; byte: number }
-  | { target: 'body_length'; position: number };
+  | { target: 'json_value'; index: number; json: string }
+  | { target: 'cell'; index: number; text: string }
+  | { target: 'byte'; index: number; byte: number }
+  | { target: 'body_length'; index: number };
 
 const FUZZED_HEADERS = ['authorization', 'cookie', 'content-type', 'origin', 'x-device-time'];
 const JSON_PLACEHOLDER = 'mutated value';
 
-const position = fc.noBias(fc.nat());
+const index = fc.noBias(fc.nat());
 
 const urlText = fc.oneof(
   { arbitrary: textArbitrary.map(percentEncode), weight: 8 },
@@ -52,13 +52,13 @@ export function createMutationArbitrary(
   if (request.body === undefined) return fc.oneof(...mutations);
 
   const valueMutation: fc.Arbitrary<Mutation> = isJsonRequest(request)
-    ? fc.record({ target: fc.constant('json_value'), position, json: jsonArbitrary })
-    : fc.record({ target: fc.constant('cell'), position, text: textArbitrary });
+    ? fc.record({ target: fc.constant('json_value'), index, json: jsonArbitrary })
+    : fc.record({ target: fc.constant('cell'), index, text: textArbitrary });
   return fc.oneof(
     ...mutations,
     { arbitrary: valueMutation, weight: 12 },
-    fc.record({ target: fc.constant('byte'), position, byte: fc.nat(255) }),
-    fc.record({ target: fc.constant('body_length'), position }),
+    fc.record({ target: fc.constant('byte'), index, byte: fc.nat(255) }),
+    fc.record({ target: fc.constant('body_length'), index }),
   );
 }
 
@@ -75,33 +75,33 @@ export function applyMutation(request: RawRequest, mutation: Mutation): RawReque
   const body = Buffer.from(request.body ?? '');
   switch (mutation.target) {
     case 'json_value':
-      return { ...request, body: replaceJsonValue(body, mutation.position, mutation.json) };
+      return { ...request, body: replaceJsonValue(body, mutation.index, mutation.json) };
     case 'cell':
-      return { ...request, body: replaceCell(body, mutation.position, mutation.text) };
+      return { ...request, body: replaceCell(body, mutation.index, mutation.text) };
     case 'byte':
-      body[mutation.position % body.length] = mutation.byte;
+      body[mutation.index % body.length] = mutation.byte;
       return { ...request, body };
     case 'body_length':
-      return { ...request, body: body.subarray(0, mutation.position % body.length) };
+      return { ...request, body: body.subarray(0, mutation.index % body.length) };
   }
 }
 
-function replaceJsonValue(body: Buffer, valuePosition: number, json: string): Buffer {
+function replaceJsonValue(body: Buffer, targetIndex: number, json: string): Buffer {
   let valueCount = 0;
   JSON.parse(body.toString(), () => (valueCount += 1));
 
   let valueIndex = 0;
   const template = JSON.parse(body.toString(), (_key, value) =>
-    valueIndex++ === valuePosition % valueCount ? JSON_PLACEHOLDER : value,
+    valueIndex++ === targetIndex % valueCount ? JSON_PLACEHOLDER : value,
   );
   return Buffer.from(JSON.stringify(template).replace(`"${JSON_PLACEHOLDER}"`, () => json));
 }
 
 /** A cell of a multipart body is a field's value, a header line, or a cell of a CSV file. */
-function replaceCell(body: Buffer, cellPosition: number, text: string): Buffer {
+function replaceCell(body: Buffer, cellIndex: number, text: string): Buffer {
   // Latin-1 keeps every byte. Cells have the even indexes, and separators the odd ones.
   const parts = body.toString('latin1').split(/(,|\r\n)/);
   const cellCount = Math.ceil(parts.length / 2);
-  parts[2 * (cellPosition % cellCount)] = Buffer.from(text).toString('latin1');
+  parts[2 * (cellIndex % cellCount)] = Buffer.from(text).toString('latin1');
   return Buffer.from(parts.join(''), 'latin1');
 }

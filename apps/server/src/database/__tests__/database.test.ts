@@ -22,11 +22,11 @@ test('a transaction that exceeds the timeout is rolled back', async () => {
 });
 
 test('after more terminated connections than the pool holds, queries work again', async () => {
-  for (let cutCount = 0; cutCount < 7; cutCount += 1) {
-    const cutTransaction = runTransaction(database, (transaction) =>
+  for (let terminationCount = 0; terminationCount < 7; terminationCount += 1) {
+    const terminatedTransaction = runTransaction(database, (transaction) =>
       transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
     );
-    await expect(cutTransaction).rejects.toThrow();
+    await expect(terminatedTransaction).rejects.toThrow();
   }
   expect(await database.$count(serverIdentity)).toBe(1);
 });

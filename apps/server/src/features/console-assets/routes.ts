@@ -11,8 +11,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { runTransaction } from '../../database/database';
 import { createAsset } from '../assets/queries';
+import { setAssetRetired, updateAsset } from './edits';
 import { getLinkedNodes } from './linked-nodes';
-import { getAsset, listAssets, setAssetRetired, updateAsset } from './queries';
+import { getAsset, listAssets } from './queries';
 
 export const consoleAssetRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database, clock } = server;

@@ -1,8 +1,8 @@
 import type { Page } from '@gaugewalk/domain/console/paging';
 import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { createApiError } from '../../errors';
+import { decodeCursor, encodeCursor } from '../../http/cursor';
 
 export const PAGE_SIZE = 50;
 
@@ -38,7 +38,7 @@ export async function fetchPage<Field extends string, Row extends Record<Field, 
   const lastItem = items.at(-1);
   if (rows.length <= pageSize || lastItem === undefined) return { items, next_cursor: null };
   const values = keyset.keys.map((key) => lastItem[key.field]);
-  return { items, next_cursor: Buffer.from(JSON.stringify(values)).toString('base64url') };
+  return { items, next_cursor: encodeCursor(values) };
 }
 
 /** Yields the items of each page. Every page is its own query, so no transaction stays open. */
@@ -55,16 +55,8 @@ export async function* iteratePages<Item>(
 
 function buildCursorCondition({ keys, direction }: Keyset<string>, cursor: string): SQL {
   const columns = keys.map((key) => key.column);
-  const values = decodeCursor(keys, cursor);
+  const keySchemas = keys.map((key) => key.schema) as [z.ZodType, ...z.ZodType[]];
+  const values = decodeCursor(z.tuple(keySchemas), cursor);
   // Drizzle renders an array as a parenthesised list, which makes this a row comparison.
   return direction === 'asc' ? sql`${columns} > ${values}` : sql`${columns} < ${values}`;
-}
-
-function decodeCursor(keys: Keyset<string>['keys'], cursor: string): unknown[] {
-  try {
-    const values: unknown[] = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return keys.map((key, keyIndex) => key.schema.parse(values[keyIndex]));
-  } catch {
-    throw createApiError('invalid_request', 'cursor is not a next_cursor of this list');
-  }
 }

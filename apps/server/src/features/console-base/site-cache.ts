@@ -11,7 +11,10 @@ interface CacheRequest {
   now: Date;
 }
 
-type SiteCache<Value> = (request: CacheRequest, compute: () => Promise<Value>) => Promise<Value>;
+type SiteCache<Value> = (
+  request: CacheRequest,
+  computeValue: () => Promise<Value>,
+) => Promise<Value>;
 
 /**
  * Caches a summary of a whole site, which every open console polls, until a row of `tables`
@@ -36,13 +39,13 @@ export function createSiteCache<Value>(
     return JSON.stringify([startOfMinute(now), rows]);
   }
 
-  return async (request, compute) => {
+  return async (request, computeValue) => {
     const key = `${request.siteId}/${request.variant ?? ''}`;
     const version = await getVersion(request);
     const entry = entries.get(key);
     if (entry?.version === version) return entry.value;
 
-    const value = compute();
+    const value = computeValue();
     entries.set(key, { version, value });
     value.catch(() => entries.delete(key));
     return value;

@@ -9,7 +9,7 @@ import { createApiError } from '../../errors';
 import { writeAuditEntries } from '../audit/queries';
 import { IS_OPEN_EXCEPTION } from '../console-results/queries';
 
-/** Acknowledges all of `input.results`, or throws if any is not as the supervisor saw it. */
+/** Acknowledges all of `input.results`, or throws if any is closed or has another revision. */
 export async function acknowledgeExceptions(
   transaction: Queryable,
   supervisor: User,

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import type { User } from '@gaugewalk/domain';
 import {
   countTasks,
   EMPTY_DRAFT,
@@ -9,26 +8,19 @@ import {
 } from '@gaugewalk/domain/console/procedure-draft';
 import type { DraftSave, NewProcedure, SavedDraft } from '@gaugewalk/domain/console/procedures';
 import { eq } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
 
 import { acquireLock } from '../../database/advisory-lock';
-import { runTransaction, type Queryable } from '../../database/database';
+import type { Queryable } from '../../database/database';
 import { procedureDrafts } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { writeAuditEntry } from '../audit/queries';
+import type { EditContext } from './edit-context';
 import {
   assertRevision,
   findProcedureId,
   isCodeTaken,
   lockProcedureState,
 } from './procedure-state';
-
-/** One supervisor's change, within its transaction. */
-export interface EditContext {
-  transaction: Queryable;
-  author: Pick<User, 'id' | 'site_id'>;
-  now: Date;
-}
 
 /** Serializes the creation of procedures in the author's site. */
 export function lockProcedureCodes({ transaction, author }: EditContext): Promise<void> {
@@ -108,13 +100,4 @@ export async function storeDraft(
 
 export async function deleteDraft(transaction: Queryable, id: string): Promise<void> {
   await transaction.delete(procedureDrafts).where(eq(procedureDrafts.procedure_id, id));
-}
-
-export function runEdit<Result>(
-  { server, supervisor }: FastifyRequest,
-  edit: (context: EditContext) => Promise<Result>,
-): Promise<Result> {
-  return runTransaction(server.database, (transaction) =>
-    edit({ transaction, author: supervisor, now: server.clock.now() }),
-  );
 }

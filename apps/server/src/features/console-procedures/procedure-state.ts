@@ -67,7 +67,8 @@ export async function isCodeTaken(
   siteId: string,
   { id, code }: { id: string; code: string },
 ): Promise<boolean> {
-  return ((await findPublishedId(database, siteId, code)) ?? id) !== id;
+  const publishedId = await findPublishedId(database, siteId, code);
+  return publishedId !== undefined && publishedId !== id;
 }
 
 /** Finds the published procedure with `code`, or else a draft with it. */

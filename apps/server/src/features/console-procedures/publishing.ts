@@ -8,16 +8,15 @@ import { getAssetIds } from '@gaugewalk/domain/console/procedure-draft';
 import { normalizeDraft } from '@gaugewalk/domain/console/procedure-normalization';
 import { validateDraft } from '@gaugewalk/domain/console/procedure-validation';
 import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
-import { and, ne } from 'drizzle-orm';
 
 import { acquireLock } from '../../database/advisory-lock';
-import { matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
-import { taskVersions } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { getSiteAssets } from '../assets/queries';
 import { publishProcedure, type ProcedureContent } from '../procedures/publish';
-import { deleteDraft, type EditContext } from './drafts';
+import { findForeignId } from '../procedures/queries';
+import { deleteDraft } from './drafts';
+import type { EditContext } from './edit-context';
 import { assertRevision, lockProcedureState } from './procedure-state';
 
 /** Publishes the content at `revision`. A retired procedure is restored by it. */
@@ -84,13 +83,9 @@ async function assertNodeIdsAvailable(
   const newIds = content.nodes.flatMap((node) => (publishedNodesById.has(node.id) ? [] : node.id));
   if (newIds.length === 0) return;
 
-  const [foreignNode] = await transaction
-    .select({ id: taskVersions.node_id })
-    .from(taskVersions)
-    .where(and(matchAnyId(taskVersions.node_id, newIds), ne(taskVersions.procedure_id, id)))
-    .limit(1);
-  if (foreignNode === undefined) return;
-  throw createApiError('node_id_taken', `Node id ${foreignNode.id} belongs to another procedure`);
+  const foreignId = await findForeignId(transaction, id, 'node_id', newIds);
+  if (foreignId === undefined) return;
+  throw createApiError('node_id_taken', `Node id ${foreignId} belongs to another procedure`);
 }
 
 function buildContent({

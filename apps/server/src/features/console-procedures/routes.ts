@@ -11,7 +11,8 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { createDraft, discardDraft, runEdit, saveDraft } from './drafts';
+import { createDraft, discardDraft, saveDraft } from './drafts';
+import { runEdit } from './edit-context';
 import { getProcedureState } from './procedure-state';
 import { publishDraft, setProcedureRetired } from './publishing';
 import { getVersion, listProcedures, listVersions } from './queries';

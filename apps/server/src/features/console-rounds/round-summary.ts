@@ -6,7 +6,6 @@ import {
   getDueStatus,
   getRoundOutcomes,
   groupRunsByProcedure,
-  indexById,
   type RemoteRun,
   type RoundOutcome,
   type RoundQuery,
@@ -18,21 +17,16 @@ import {
   type Period,
   PERIOD_HOURS,
   type RoundCounts,
-  type ScheduledProcedureStatus,
 } from '@gaugewalk/domain/console/rounds';
 import { addMinutes, subHours, subMinutes } from 'date-fns';
 import { and, eq, gte, sql } from 'drizzle-orm';
 
-import { matchAnyId } from '../../database/conditions';
 import { getOnlyRow, type Queryable } from '../../database/database';
-import { procedures, runs } from '../../database/schema';
+import { runs } from '../../database/schema';
 import { loadScheduleSources, type ScheduleSources } from './schedule-sources';
 
-const MAX_LISTED_ROUND_COUNT = 24;
-const MAX_LISTED_MISSED_COUNT = 3;
-
 /** A scheduled procedure, with the rounds whose window overlaps the period. */
-interface ProcedureRounds {
+export interface ProcedureRounds {
   procedure: ScheduleSources['procedures'][number];
   schedule: Schedule;
   due: DueStatus;
@@ -124,47 +118,4 @@ async function getRunTotals(
     .from(runs)
     .where(and(eq(runs.site_id, siteId), isInPeriod));
   return getOnlyRow(rows);
-}
-
-/** Adds what only the listed procedures need, and shortens their lists of rounds. */
-export async function describeScheduledProcedures(
-  database: Queryable,
-  entries: readonly ProcedureRounds[],
-): Promise<ScheduledProcedureStatus[]> {
-  const ids = entries.map(({ procedure }) => procedure.id);
-  const rows = await database
-    .select({
-      id: procedures.id,
-      last_completed_at: sql`(
-        select max(completed_at) from runs where procedure_id = procedures.id
-      )`.mapWith(runs.completed_at),
-      asset_type: sql<string | null>`(
-        select type from assets where id = (
-          select asset_id from task_versions
-          where procedure_id = procedures.id and procedure_version = procedures.version
-          order by node_order limit 1))`,
-    })
-    .from(procedures)
-    .where(matchAnyId(procedures.id, ids));
-  const rowsById = indexById(rows);
-
-  return entries.map(({ procedure, schedule, due, outcomes, counts, activeRun }) => ({
-    ...procedure,
-    schedule,
-    due,
-    counts,
-    asset_type: rowsById.get(procedure.id)?.asset_type ?? '',
-    last_completed_at: rowsById.get(procedure.id)?.last_completed_at ?? null,
-    active_operator_name: activeRun?.display_name ?? null,
-    rounds: outcomes.slice(-MAX_LISTED_ROUND_COUNT).map(({ dueAt, status, run }) => ({
-      due_at: dueAt.toISOString(),
-      status,
-      run_id: run?.id ?? null,
-    })),
-    missed_at: outcomes
-      .filter(({ status }) => status === 'missed')
-      .slice(-MAX_LISTED_MISSED_COUNT)
-      .map(({ dueAt }) => dueAt.toISOString())
-      .reverse(),
-  }));
 }

@@ -11,12 +11,9 @@ import { z } from 'zod';
 
 import { runs } from '../../database/schema';
 import { createSiteCache } from '../console-base/site-cache';
+import { describeScheduledProcedures } from './procedure-statuses';
 import { getLastSyncTime, getOpenCounts } from './queries';
-import {
-  computeRoundSummary,
-  describeScheduledProcedures,
-  type RoundSummary,
-} from './round-summary';
+import { computeRoundSummary, type RoundSummary } from './round-summary';
 
 const OVERVIEW_PROCEDURE_COUNT = 4;
 const PROCEDURES_PER_PAGE = 25;

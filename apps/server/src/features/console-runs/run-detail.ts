@@ -1,30 +1,14 @@
-import {
-  type RunChange,
-  runChangeSchema,
-  type RunDetail,
-  type RunHeader,
-} from '@gaugewalk/domain/console/runs';
+import { type RunChange, runChangeSchema, type RunDetail } from '@gaugewalk/domain/console/runs';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { getOnlyRow, type Queryable } from '../../database/database';
 import { AUDIT_PARENT_ID, auditLog, procedureVersions } from '../../database/schema';
-import { createApiError } from '../../errors';
 import {
   getDescribedResults,
   getLinkedWorkOrders,
   matchRunResults,
 } from '../console-results/queries';
-import { findRunHeader } from './run-headers';
-
-export async function getRunHeader(
-  database: Queryable,
-  siteId: string,
-  id: string,
-): Promise<RunHeader> {
-  const run = await findRunHeader(database, siteId, id);
-  if (run === undefined) throw createApiError('not_found', `No run with id ${id}`);
-  return run;
-}
+import { getRunHeader } from './run-headers';
 
 export async function getRunDetail(
   database: Queryable,

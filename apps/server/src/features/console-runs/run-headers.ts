@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, inArray, isNotNull, isNull, type SQL, sql } f
 
 import type { Queryable } from '../../database/database';
 import { awaitedRuns, procedures, results, runs, users } from '../../database/schema';
+import { createApiError } from '../../errors';
 import { matchDateRange } from '../console-base/date-range';
 import { createNewestFirstKeyset } from '../console-base/keysets';
 import { fetchPage } from '../console-base/paging';
@@ -78,17 +79,20 @@ async function getAwaitedRuns(
   }));
 }
 
-export async function findRunHeader(
+export async function getRunHeader(
   database: Queryable,
   siteId: string,
   id: string,
-): Promise<RunHeader | undefined> {
+): Promise<RunHeader> {
   const selectById = (table: typeof runs | typeof awaitedRuns): RunSelection => ({
     condition: and(eq(table.id, id), eq(table.site_id, siteId)),
     limit: 1,
   });
-  const [run] = await getUploadedRuns(database, selectById(runs));
-  return run ?? (await getAwaitedRuns(database, selectById(awaitedRuns)))[0];
+  const [uploadedRun] = await getUploadedRuns(database, selectById(runs));
+  if (uploadedRun !== undefined) return uploadedRun;
+  const [awaitedRun] = await getAwaitedRuns(database, selectById(awaitedRuns));
+  if (awaitedRun === undefined) throw createApiError('not_found', `No run with id ${id}`);
+  return awaitedRun;
 }
 
 /** Lists awaited runs only when `status` is `awaited`. */

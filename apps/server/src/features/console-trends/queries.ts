@@ -69,8 +69,8 @@ export async function listAssetTrends(
 }
 
 /**
- * Pages through the procedures, by descending start of their latest run, and returns their drifting readings.
- * A page can therefore be empty and still have a `next_cursor`.
+ * Pages through the procedures, by descending start of their latest run, and returns their
+ * drifting readings. A page can therefore be empty and still have a `next_cursor`.
  */
 export async function listDriftWarnings(
   database: Queryable,

@@ -9,7 +9,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { runTransaction } from '../../database/database';
 import { getSite } from '../sites/queries';
-import { getWorkOrderDetail, listWorkOrders, reviewWorkOrder } from './queries';
+import { getWorkOrderDetail, listWorkOrders } from './queries';
+import { reviewWorkOrder } from './review';
 
 export const consoleWorkOrderRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database, clock } = server;

@@ -12,8 +12,9 @@ import { z } from 'zod';
 
 import { type Database, getOnlyRow, MAX_COMMIT_DELAY_MS } from '../../database/database';
 import { users } from '../../database/schema';
+import { decodeCursor, encodeCursor } from '../../http/cursor';
 import { ERROR_RESPONSES } from '../../http/schemas';
-import { type Cursor, decodeCursor, encodeCursor, type Position } from './cursor';
+import { type Cursor, cursorSchema, type Position } from './cursor';
 
 export interface PageRequest {
   database: Database;
@@ -57,7 +58,7 @@ export function addDownloadRoute<Item>(
       const { database } = server;
       const now = server.clock.now();
       const cursor: Cursor = query.cursor
-        ? decodeCursor(query.cursor)
+        ? decodeCursor(cursorSchema, query.cursor)
         : { since: query.since, next_since: await startDownload(database, author.id, now) };
 
       const { items, nextPosition } = await getPage({

@@ -6,7 +6,7 @@ import { workOrderFilterSchema } from '@gaugewalk/domain/console/work-orders';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { getRunHeader } from '../console-runs/run-detail';
+import { getRunHeader } from '../console-runs/run-headers';
 import { getSite, type SiteSettings } from '../sites/queries';
 import {
   iterateExceptions,

@@ -10,7 +10,8 @@ import type { ProcedureState } from '@gaugewalk/domain/console/procedures';
 import type { Queryable } from '../../database/database';
 import { createAssets } from '../assets/queries';
 import { writeAuditEntry } from '../audit/queries';
-import { lockProcedureCodes, storeDraft, type EditContext } from '../console-procedures/drafts';
+import { lockProcedureCodes, storeDraft } from '../console-procedures/drafts';
+import type { EditContext } from '../console-procedures/edit-context';
 import {
   assertRevision,
   findProcedureId,

@@ -35,11 +35,11 @@ export function reportAmbiguousPoints(
   const mayUseDecimalComma = hasDecimalComma || (delimiter === ';' && !hasDecimalPoint);
   if (delimiter === undefined || !mayUseDecimalComma) return;
 
-  for (const { number, cells } of rows) {
+  for (const { rowNumber, cells } of rows) {
     for (const key of LIMIT_KEYS) {
       const limit = getLimit(cells, key);
       if (!isAmbiguous(limit)) continue;
-      createReporter(number)(
+      createReporter(rowNumber)(
         key,
         `In this file “${limit}” could be a whole number or a decimal. Enter ${limit.replace('.', '')} or ${limit}0.`,
       );

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type Asset,
   indexById,
+  matchesTagCode,
   MAX_NODES_PER_PROCEDURE,
   MAX_TASKS_PER_NODE,
   normalizeTagCode,
@@ -38,6 +39,11 @@ export interface ParsedProcedure {
   errors: CellError[];
 }
 
+interface AssetNode {
+  node: DraftNode;
+  asset: Asset;
+}
+
 const PROCEDURE_KEYS = [
   'code',
   'title',
@@ -70,24 +76,29 @@ export function parseProcedure(
   const assetsByTagCode = new Map(existingAssetsByTagCode);
   const rowNumbersById = new Map<string | undefined, number>();
   const nodes: DraftNode[] = [];
-  for (const { number, cells } of table.rows) {
+  let current: AssetNode | undefined;
+  for (const { rowNumber, cells } of table.rows) {
     if (!hasNodeOrTask(cells)) continue;
-    const reportError = createReporter(number);
-    let node = nodes.at(-1);
-    if (node === undefined || !continuesNode(cells, node, assetsByTagCode)) {
-      node = parseNode(cells, node, assetsByTagCode, reportError);
-      nodes.push(node);
-      rowNumbersById.set(node.id, number);
+    const reportError = createReporter(rowNumber);
+    if (current === undefined || !continuesNode(cells, current)) {
+      const asset =
+        current === undefined || cells.asset_tag || cells.asset_name
+          ? findOrAddAsset(cells, assetsByTagCode, reportError)
+          : current.asset;
+      current = { node: createNode(cells, asset), asset };
+      nodes.push(current.node);
+      rowNumbersById.set(current.node.id, rowNumber);
     }
+    const { node } = current;
     const task = parseTask(cells, node.tasks, reportError);
     node.tasks.push(task);
-    rowNumbersById.set(task.id, number);
-    assertWithinLimits(nodes, rowNumbersById.size - nodes.length, number);
+    rowNumbersById.set(task.id, rowNumber);
+    assertWithinLimits(nodes, rowNumbersById.size - nodes.length, rowNumber);
   }
 
   const reportProcedureError: ReportError = (key, message) => {
     const row = table.rows.find(({ cells }) => cells[key]) ?? table.rows[0];
-    createReporter(row?.number ?? 1)(key, message);
+    createReporter(row?.rowNumber ?? 1)(key, message);
   };
   const cells = collectProcedureCells(table, createReporter);
   const content: ProcedureDraft = {
@@ -117,45 +128,27 @@ function hasNodeOrTask(cells: ProcedureCells): boolean {
 /** The node's cells may be repeated on each of its rows, or left empty after the first. */
 function continuesNode(
   { asset_tag, asset_name, node_title, node_tag }: ProcedureCells,
-  node: DraftNode,
-  assetsByTagCode: ReadonlyMap<string, Asset>,
+  { node, asset }: AssetNode,
 ): boolean {
-  // An asset name without a tag must not put the row under the previous asset.
-  const asset = assetsByTagCode.get(normalizeTagCode(asset_tag ?? ''));
-
+  // Another asset's name without a tag must not put the row under this asset.
   const isSameAsset = asset_tag
-    ? asset?.id === node.asset_id
-    : !asset_name ||
-      normalizeName(asset_name) ===
-        normalizeName(findAssetById(assetsByTagCode, node.asset_id)?.name ?? '');
+    ? matchesTagCode(asset_tag, asset.tag_code)
+    : !asset_name || normalizeName(asset_name) === normalizeName(asset.name);
   return (
     isSameAsset &&
     (!node_title || normalizeName(node_title) === normalizeName(node.title)) &&
-    (!node_tag || normalizeTagCode(node_tag) === normalizeTagCode(node.tag_code))
+    (!node_tag || matchesTagCode(node_tag, node.tag_code))
   );
 }
 
-function parseNode(
-  cells: ProcedureCells,
-  previousNode: DraftNode | undefined,
-  assetsByTagCode: Map<string, Asset>,
-  reportError: ReportError,
-): DraftNode {
-  const asset =
-    cells.asset_tag || cells.asset_name || previousNode === undefined
-      ? findOrAddAsset(cells, assetsByTagCode, reportError)
-      : findAssetById(assetsByTagCode, previousNode.asset_id);
+function createNode(cells: ProcedureCells, asset: Asset): DraftNode {
   return {
     id: randomUUID(),
-    asset_id: asset?.id ?? null,
-    title: cells.node_title || asset?.name || 'Node',
+    asset_id: asset.id,
+    title: cells.node_title || asset.name || 'Node',
     tag_code: cells.node_tag ?? '',
     tasks: [],
   };
-}
-
-function findAssetById(assets: ReadonlyMap<string, Asset>, id: string | null): Asset | undefined {
-  return [...assets.values()].find((asset) => asset.id === id);
 }
 
 function findOrAddAsset(
@@ -193,9 +186,9 @@ function collectProcedureCells(
     cells[key] = first?.cells[key];
     const conflict = others.find((row) => row.cells[key] !== cells[key]);
     if (conflict === undefined) continue;
-    createReporter(conflict.number)(
+    createReporter(conflict.rowNumber)(
       key,
-      `This differs from row ${first?.number}. A file holds one procedure, so repeat the value or leave the cell empty.`,
+      `This differs from row ${first?.rowNumber}. A file holds one procedure, so repeat the value or leave the cell empty.`,
     );
   }
   return cells;

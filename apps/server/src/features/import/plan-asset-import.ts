@@ -46,7 +46,7 @@ export async function planAssetImport(
     const { data: input, error } = assetInputSchema.safeParse(mergeRow(table, row, existing));
     if (input === undefined) {
       for (const { path, message } of error.issues) {
-        errors.push({ row: row.number, column: getColumnHeading(table, path), message });
+        errors.push({ row: row.rowNumber, column: getColumnHeading(table, path), message });
       }
       continue;
     }
@@ -55,7 +55,7 @@ export async function planAssetImport(
       ? diffFields(describeAsset(existing, table), describeAsset(input, table))
       : [];
     const detail = joinDetails(input.tag_code, input.type, input.location);
-    const change = { id: `row-${row.number}`, title: input.name, detail, fields };
+    const change = { id: `row-${row.rowNumber}`, title: input.name, detail, fields };
     if (existing === undefined) {
       writes.push({ before: null, after: { ...input, id: randomUUID(), retired: false } });
       additions.push({ ...change, kind: 'added' });
@@ -86,13 +86,13 @@ function assertValidAttributeNames(headings: readonly string[]): void {
 
 function findDuplicateTags(table: AssetTable): CellError[] {
   const rowNumbersByTagCode = new Map<string, number>();
-  return table.rows.flatMap(({ number, cells }) => {
+  return table.rows.flatMap(({ rowNumber, cells }) => {
     const tagCode = normalizeTagCode(cells.tag_code ?? '');
-    const firstRowNumber = rowNumbersByTagCode.get(tagCode) ?? number;
+    const firstRowNumber = rowNumbersByTagCode.get(tagCode) ?? rowNumber;
     rowNumbersByTagCode.set(tagCode, firstRowNumber);
-    if (tagCode === '' || firstRowNumber === number) return [];
+    if (tagCode === '' || firstRowNumber === rowNumber) return [];
     const message = `Row ${firstRowNumber} has the same tag. Each tag can be used once.`;
-    return [{ row: number, column: table.getHeading('tag_code'), message }];
+    return [{ row: rowNumber, column: table.getHeading('tag_code'), message }];
   });
 }
 

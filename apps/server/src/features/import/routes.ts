@@ -13,7 +13,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { createApiError } from '../../errors';
-import { runEdit } from '../console-procedures/drafts';
+import { runEdit } from '../console-procedures/edit-context';
 import { importAssets, prepareAssetImport } from './import-assets';
 import { importProcedure, previewProcedureImport } from './import-procedure';
 import { ASSET_COLUMNS } from './plan-asset-import';

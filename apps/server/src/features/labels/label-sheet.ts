@@ -71,8 +71,8 @@ function drawQrCode(document: PDFKit.PDFDocument, text: string, x: number, y: nu
     .translate(x, y)
     .scale(QR_CODE_SIZE / moduleCount);
   for (const [moduleIndex, isDark] of symbol.pixs.entries()) {
-    if (isDark)
-      document.rect(moduleIndex % moduleCount, Math.floor(moduleIndex / moduleCount), 1, 1);
+    if (!isDark) continue;
+    document.rect(moduleIndex % moduleCount, Math.floor(moduleIndex / moduleCount), 1, 1);
   }
   document.fill('black').restore();
 }

@@ -24,24 +24,27 @@ export async function getLabels(
   { procedure_id, asset_id, search }: LabelQuery,
 ): Promise<Label[]> {
   if (procedure_id !== undefined) {
-    const nodes = await getNodes(database, siteId, eq(procedures.id, procedure_id));
+    const nodes = await getLabelledNodes(database, siteId, eq(procedures.id, procedure_id));
     const assetIds = nodes.map((node) => node.asset_id);
-    return buildLabels(await getAssets(database, siteId, matchAnyId(assets.id, assetIds)), nodes);
+    return buildLabels(
+      await getLabelledAssets(database, siteId, matchAnyId(assets.id, assetIds)),
+      nodes,
+    );
   }
   if (asset_id !== undefined) {
     const linkedNodes = await getLinkedNodes(database, siteId, asset_id);
     return buildLabels(
-      await getAssets(database, siteId, eq(assets.id, asset_id)),
+      await getLabelledAssets(database, siteId, eq(assets.id, asset_id)),
       linkedNodes.map((node) => ({ ...node, asset_id })),
     );
   }
   return buildLabels(
-    await getAssets(database, siteId, matchAssetFilter({ search, status: 'active' })),
-    await getNodes(database, siteId, eq(procedures.retired, false)),
+    await getLabelledAssets(database, siteId, matchAssetFilter({ search, status: 'active' })),
+    await getLabelledNodes(database, siteId, eq(procedures.retired, false)),
   );
 }
 
-function getAssets(
+function getLabelledAssets(
   database: Queryable,
   siteId: string,
   condition: SQL | undefined,
@@ -55,7 +58,11 @@ function getAssets(
 }
 
 /** Reads the nodes inside the database, so that their tasks are not transferred. */
-function getNodes(database: Queryable, siteId: string, condition: SQL): Promise<LabelledNode[]> {
+function getLabelledNodes(
+  database: Queryable,
+  siteId: string,
+  condition: SQL,
+): Promise<LabelledNode[]> {
   return database
     .select({
       asset_id: sql<string>`node.asset_id`,

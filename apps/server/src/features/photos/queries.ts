@@ -57,8 +57,9 @@ export async function storePhoto(
       received_at: receivedAt.toISOString(),
     })
     .onConflictDoNothing();
-  if (rowCount === 0)
+  if (rowCount === 0) {
     throw createApiError('not_author', `Another user stored id ${photo.id} first`);
+  }
   await markParentChanged(transaction, author, photo);
 }
 

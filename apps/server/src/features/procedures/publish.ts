@@ -8,16 +8,16 @@ import {
   type Task,
   type User,
 } from '@gaugewalk/domain';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { acquireLock } from '../../database/advisory-lock';
-import { matchAnyId } from '../../database/conditions';
 import { type Queryable, splitIntoInsertBatches } from '../../database/database';
 import { isUniqueViolation } from '../../database/database-errors';
 import { procedures, procedureVersions, taskVersions } from '../../database/schema';
 import { createApiError } from '../../errors';
 import { getSiteAssets } from '../assets/queries';
 import { writeAuditEntry } from '../audit/queries';
+import { findForeignId } from './queries';
 
 export type TaskContent = Omit<Task, 'node_id' | 'order'>;
 export type NodeContent = Omit<ProcedureNode, 'procedure_id' | 'order' | 'tasks'> & {
@@ -98,15 +98,9 @@ async function assertTaskIdsAvailable(
   if (new Set(taskIds).size < taskIds.length) {
     throw createApiError('invalid_request', 'nodes contains a duplicate task id');
   }
-  const [foreignTask] = await transaction
-    .select({ id: taskVersions.task_id })
-    .from(taskVersions)
-    .where(
-      and(matchAnyId(taskVersions.task_id, taskIds), ne(taskVersions.procedure_id, content.id)),
-    )
-    .limit(1);
-  if (foreignTask !== undefined) {
-    throw createApiError('task_id_taken', `Task id ${foreignTask.id} belongs to another procedure`);
+  const foreignId = await findForeignId(transaction, content.id, 'task_id', taskIds);
+  if (foreignId !== undefined) {
+    throw createApiError('task_id_taken', `Task id ${foreignId} belongs to another procedure`);
   }
 }
 

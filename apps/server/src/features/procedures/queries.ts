@@ -1,5 +1,5 @@
 import type { Procedure } from '@gaugewalk/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { CURRENT_VERSION_JOIN, matchAnyId } from '../../database/conditions';
 import type { Queryable } from '../../database/database';
@@ -16,6 +16,21 @@ export async function getLatestProcedures(
     .innerJoin(procedureVersions, CURRENT_VERSION_JOIN)
     .where(matchAnyId(procedures.id, ids));
   return rows.map((row) => row.document);
+}
+
+/** Returns one of the node or task `ids` that a procedure other than `procedureId` has published. */
+export async function findForeignId(
+  database: Queryable,
+  procedureId: string,
+  field: 'node_id' | 'task_id',
+  ids: readonly string[],
+): Promise<string | undefined> {
+  const [row] = await database
+    .select({ id: taskVersions[field] })
+    .from(taskVersions)
+    .where(and(matchAnyId(taskVersions[field], ids), ne(taskVersions.procedure_id, procedureId)))
+    .limit(1);
+  return row?.id;
 }
 
 export async function assertSiteProcedureVersion(

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { notes, photos, tombstones, type UploadedRecordType } from '../../database/schema';
 import { writeAuditEntry } from '../audit/queries';
-import { markOldestHistoryItemChanged } from '../history/refill';
+import { markOldestHistoryItemChanged } from '../history/oldest-item';
 import { photoMetadataColumns } from '../photos/columns';
 import { refreshDerivedColumns } from '../results/derived-columns';
 import { markParentChanged } from './parents';
@@ -74,8 +74,8 @@ async function deleteAttachments(
       .from(table)
       .where(and(eq(table.parent_id, parentId), eq(table.user_id, author.id)));
     for (const attachment of attachments) {
-      if (attachment.parent_type === parentType)
-        await deleteRecord(transaction, author, type, attachment.id);
+      if (attachment.parent_type !== parentType) continue;
+      await deleteRecord(transaction, author, type, attachment.id);
     }
   }
 }

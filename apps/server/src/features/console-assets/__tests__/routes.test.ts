@@ -2,8 +2,7 @@ import type { Asset, Procedure } from '@gaugewalk/domain';
 import { describe, expect, it } from 'vitest';
 
 import { buildNode, buildProcedureContent } from '../../../../test/builders';
-import { createConsoleClient } from '../../../../test/console-client';
-import { seedSite } from '../../../../test/seed';
+import { seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 import { createAssets } from '../../assets/queries';
 import { PAGE_SIZE } from '../../console-base/paging';
@@ -13,13 +12,11 @@ const TANK = { tag_code: 'T-1', name: 'Day tank', type: 'Tank', location: 'Yard'
 const testServer = await setUpTestServer();
 
 async function setUpSite() {
-  const site = await seedSite(testServer);
-  const client = createConsoleClient(testServer, site.supervisor);
+  const site = await seedConsoleSite(testServer);
   return {
     ...site,
-    client,
     listTagCodes: async (query = '') =>
-      (await client.get(`/assets?${query}`))
+      (await site.client.get(`/assets?${query}`))
         .json<{ items: Asset[] }>()
         .items.map((asset) => asset.tag_code),
     downloadProcedures: async () =>

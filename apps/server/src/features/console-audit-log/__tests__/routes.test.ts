@@ -2,8 +2,8 @@ import type { AuditEntry } from '@gaugewalk/domain/console/audit-log';
 import { expect, it } from 'vitest';
 
 import { buildResult } from '../../../../test/builders';
-import { createConsoleClient } from '../../../../test/console-client';
-import { seedSite, TEST_PASSWORD } from '../../../../test/seed';
+import { seedConsoleSite } from '../../../../test/console-site';
+import { TEST_PASSWORD } from '../../../../test/seed';
 import { setUpTestServer } from '../../../../test/test-server';
 import { writeAuditEntries } from '../../audit/queries';
 import { PAGE_SIZE } from '../../console-base/paging';
@@ -11,14 +11,12 @@ import { PAGE_SIZE } from '../../console-base/paging';
 const testServer = await setUpTestServer();
 
 async function setUpSite() {
-  const site = await seedSite(testServer);
-  const client = createConsoleClient(testServer, site.supervisor);
+  const site = await seedConsoleSite(testServer);
   const record_id = crypto.randomUUID();
   return {
     ...site,
-    client,
     listEntries: async (query = '') =>
-      (await client.get(`/audit-log?${query}`)).json<{ items: AuditEntry[] }>().items,
+      (await site.client.get(`/audit-log?${query}`)).json<{ items: AuditEntry[] }>().items,
     writeLogEntries: (times: string[]) =>
       writeAuditEntries(
         testServer.database,

@@ -10,14 +10,14 @@ import {
   buildRun,
   buildTask,
 } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 async function listIds(query = '') {
@@ -29,7 +29,7 @@ function getDetail({ id }: { id: string }) {
   return site.getJson(exceptionDetailSchema, `/exceptions/${id}`);
 }
 
-function acknowledge(results: { id: string; revision: number }[], comment = '') {
+function acknowledgeResults(results: { id: string; revision: number }[], comment = '') {
   return site.client.post('/acknowledgements', { results, comment });
 }
 
@@ -121,16 +121,16 @@ describe('the detail', () => {
   });
 
   it('lists the other skips of the same node only', async () => {
-    const [first, second, elsewhere] = [buildTask(), buildTask(), buildTask()];
+    const [first, second, otherNodeTask] = [buildTask(), buildTask(), buildTask()];
     await site.publish(
       buildProcedureContent([
         buildNode(site.asset, [first, second]),
-        buildNode(site.asset, [elsewhere]),
+        buildNode(site.asset, [otherNodeTask]),
       ]),
     );
     const skip = { value: '', skipped: true, run_id: crypto.randomUUID() };
     const [firstSkip, secondSkip] = [buildResult(first, skip), buildResult(second, skip)];
-    await site.upload('results', firstSkip, secondSkip, buildResult(elsewhere, skip));
+    await site.upload('results', firstSkip, secondSkip, buildResult(otherNodeTask, skip));
 
     expect((await getDetail(firstSkip)).other_skips).toMatchObject([{ id: secondSkip.id }]);
   });
@@ -140,7 +140,7 @@ describe('an acknowledgement', () => {
   it('records who gave it and the comment', async () => {
     const result = await uploadException();
 
-    await acknowledge([result], 'Fitter called.');
+    await acknowledgeResults([result], 'Fitter called.');
 
     expect(await getDetail(result)).toMatchObject({
       acknowledger_name: site.supervisor.display_name,
@@ -151,7 +151,7 @@ describe('an acknowledgement', () => {
   it('moves the result from the open list to the acknowledged one', async () => {
     const result = await uploadException();
 
-    await acknowledge([result]);
+    await acknowledgeResults([result]);
 
     expect([await listIds(), await listIds('status=acknowledged')]).toEqual([[], [result.id]]);
   });
@@ -160,16 +160,16 @@ describe('an acknowledgement', () => {
     const result = await uploadException();
     await site.upload('results', buildResult(site.task, { ...result, revision: 2, value: '92' }));
 
-    const response = await acknowledge([result]);
+    const response = await acknowledgeResults([result]);
 
     expect(response.json()).toMatchObject({ code: 'review_conflict' });
   });
 
   it('does not overwrite an earlier one', async () => {
     const result = await uploadException();
-    await acknowledge([result], 'First');
+    await acknowledgeResults([result], 'First');
 
-    await acknowledge([result], 'Second');
+    await acknowledgeResults([result], 'Second');
 
     expect((await getDetail(result)).acknowledgement_comment).toBe('First');
   });
@@ -177,7 +177,7 @@ describe('an acknowledgement', () => {
   it('applies to none of several results when one is outdated', async () => {
     const [current, outdated] = [await uploadException(), await uploadException()];
 
-    await acknowledge([current, { ...outdated, revision: 5 }]);
+    await acknowledgeResults([current, { ...outdated, revision: 5 }]);
 
     expect(await listIds()).toHaveLength(2);
   });

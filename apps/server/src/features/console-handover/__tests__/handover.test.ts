@@ -11,15 +11,14 @@ import {
   buildTask,
   buildWorkOrder,
 } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  testServer.clock.set(offsetTestTime(0));
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 function getHandover() {

@@ -2,14 +2,14 @@ import { logPageSchema } from '@gaugewalk/domain/console/logs';
 import { beforeEach, expect, it } from 'vitest';
 
 import { buildLog } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 async function listLogs(query = '') {

@@ -2,15 +2,14 @@ import { overviewSchema, scheduledProcedurePageSchema } from '@gaugewalk/domain/
 import { beforeEach, expect, it } from 'vitest';
 
 import { buildNode, buildProcedureContent, buildRun } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  testServer.clock.set(offsetTestTime(0));
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 /** The test starts at 09:00 site time. Each round counts from 1 hour before to 1 hour after. */
@@ -97,7 +96,7 @@ it('lists only procedures with a missed round for status=missed', async () => {
   ]);
 });
 
-it('counts the unlocks that were typed by hand', async () => {
+it('counts manual unlocks separately', async () => {
   const node_unlocks = (['camera', 'peripheral', 'manual'] as const).map((method) => ({
     node_id: crypto.randomUUID(),
     method,

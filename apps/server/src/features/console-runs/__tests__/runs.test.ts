@@ -8,14 +8,14 @@ import {
   buildResult,
   buildRun,
 } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 async function listRuns(query = '') {

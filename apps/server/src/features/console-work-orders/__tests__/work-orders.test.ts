@@ -6,14 +6,14 @@ import {
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { buildNote, buildWorkOrder } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 function listWorkOrders(query = '') {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildLog, buildResult, buildRun, buildWorkOrder } from '../../../../test/builders';
 import { TEST_TIME } from '../../../../test/fake-clock';
@@ -33,11 +33,12 @@ function buildAsset(tag_code: string) {
   return { tag_code, name: 'Valve', type: 'Valve', location: '' };
 }
 
-test.each(COLLECTIONS)('/%s sends the site’s records and no other site’s', async (collection) => {
-  await uploadOneOfEach(site);
-  await uploadOneOfEach(await seedSite(testServer));
-  expect(await downloadItems(operator, collection)).toHaveLength(1);
-  expect(await downloadItems(operator, collection, '2000-01-01T00:00:00Z')).toHaveLength(1);
+describe.each([undefined, '2000-01-01T00:00:00Z'])('with since=%s', (since) => {
+  test.each(COLLECTIONS)('/%s sends only the records of the user’s site', async (collection) => {
+    await uploadOneOfEach(site);
+    await uploadOneOfEach(await seedSite(testServer));
+    expect(await downloadItems(operator, collection, since)).toHaveLength(1);
+  });
 });
 
 test.each(COLLECTIONS)('with nothing new, /%s is empty', async (collection) => {
@@ -114,6 +115,6 @@ test('a download is compressed for a client that accepts gzip', async () => {
   expect(response.headers['content-encoding']).toBe('gzip');
 });
 
-test.each(['cursor=garbage', 'cursor=e30', 'since=yesterday'])('?%s answers 400', async (query) => {
+test.each(['cursor=invalid', 'cursor=e30', 'since=yesterday'])('?%s answers 400', async (query) => {
   expect((await operator.get(`/history?${query}`)).statusCode).toBe(400);
 });

@@ -11,15 +11,15 @@ import {
   buildTask,
   buildWorkOrder,
 } from '../../../../test/builders';
-import { offsetTestTime, type ReviewSite, seedReviewSite } from '../../../../test/review-site';
+import { offsetTestTime, type ConsoleSite, seedConsoleSite } from '../../../../test/console-site';
 import { createJpeg } from '../../../../test/seed';
 import { setUpTestServer } from '../../../../test/test-server';
 
 const testServer = await setUpTestServer();
-let site: ReviewSite;
+let site: ConsoleSite;
 
 beforeEach(async () => {
-  site = await seedReviewSite(testServer);
+  site = await seedConsoleSite(testServer);
 });
 
 async function downloadRows(path: string): Promise<Record<string, string>[]> {

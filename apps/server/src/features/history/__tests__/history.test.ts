@@ -80,12 +80,12 @@ test.each<[string, (note: { id: string }) => Promise<unknown>]>([
     'correction',
     () => operator.upload('results', buildResult(site.task, { corrected_result_id: result.id })),
   ],
-])('a later %s sends the result again', async (_description, change) => {
+])('a later %s sends the result again', async (_description, applyChange) => {
   const note = buildNote(result);
   await operator.upload('notes', note);
   await operator.upload('results', result);
   const since = await establishSyncBaseline(testServer.database, operator);
-  await change(note);
+  await applyChange(note);
   expect(await downloadItems(operator, 'history', since)).toContainEqual(
     expect.objectContaining({ id: result.id }),
   );

@@ -16,7 +16,7 @@ const READING: ProcedureCells = { prompt: 'Pressure', input_type: 'Number' };
 /** Parses rows 2 and onwards, the first of which overrides `FIRST_ROW`. */
 function parseRows(firstRow: ProcedureCells, ...otherRows: ProcedureCells[]) {
   const rows = [{ ...FIRST_ROW, ...firstRow }, ...otherRows].map((cells, index) => ({
-    number: index + 2,
+    rowNumber: index + 2,
     cells,
     otherCells: [],
   }));

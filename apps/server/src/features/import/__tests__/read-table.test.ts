@@ -45,7 +45,7 @@ describe('a CSV file', () => {
   it('numbers rows as a spreadsheet program does', async () => {
     const { rows } = await readAssetTable('Title\n\nTag,Name\nA,"two\nlines"\n\nB,Fan');
 
-    expect(rows.map((row) => row.number)).toEqual([4, 6]);
+    expect(rows.map((row) => row.rowNumber)).toEqual([4, 6]);
   });
 
   it('reports a row that an unquoted comma has shifted', async () => {

@@ -24,7 +24,7 @@ export interface Column {
 }
 
 export interface TableRow<Key extends string> {
-  number: number;
+  rowNumber: number;
   /** Trimmed text. A column that the file lacks is undefined. */
   cells: Partial<Record<Key, string>>;
   /** In the order of `Table.otherHeadings`. */
@@ -59,8 +59,8 @@ export async function readTable<Key extends string>(
   assertValidHeadings(headings, keys, columns);
 
   const dataRows = rows
-    .map((cells, index) => ({ number: index + 1, cells }))
-    .filter(({ number, cells }) => number > headerIndex + 1 && cells.some(Boolean));
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .filter(({ rowNumber, cells }) => rowNumber > headerIndex + 1 && cells.some(Boolean));
   if (dataRows.length > MAX_IMPORT_ROW_COUNT) throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
   if (dataRows.length === 0) {
     throw new SpreadsheetError('This file has no rows below its headings.');
@@ -68,16 +68,16 @@ export async function readTable<Key extends string>(
 
   const otherIndexes = [...headings.keys()].filter((index) => headings[index] && !keys[index]);
   return {
-    rows: dataRows.map(({ number, cells }) => ({
-      number,
+    rows: dataRows.map(({ rowNumber, cells }) => ({
+      rowNumber,
       cells: pickCells(cells, keys),
       otherCells: otherIndexes.map((index) => cells[index] ?? ''),
     })),
     otherHeadings: otherIndexes.map((index) => headings[index] ?? ''),
     delimiter,
     getHeading: (key) => headings[keys.indexOf(key)] ?? columns[key].heading,
-    errors: dataRows.flatMap(({ number, cells }) =>
-      findLayoutErrors(cells, headings, delimiter).map((error) => ({ row: number, ...error })),
+    errors: dataRows.flatMap(({ rowNumber, cells }) =>
+      findLayoutErrors(cells, headings, delimiter).map((error) => ({ row: rowNumber, ...error })),
     ),
   };
 }

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { buildNode } from '../../../../test/builders';
-import { createConsoleClient } from '../../../../test/console-client';
+import { seedConsoleSite } from '../../../../test/console-site';
 import { seedSite } from '../../../../test/seed';
 import { setUpTestServer } from '../../../../test/test-server';
 import { createAsset, createAssets } from '../../assets/queries';
@@ -16,12 +16,10 @@ const TANK = { tag_code: 'T-1', name: 'Day tank', type: 'Tank', location: 'Yard'
 const testServer = await setUpTestServer();
 
 async function setUpSite() {
-  const site = await seedSite(testServer);
-  const client = createConsoleClient(testServer, site.supervisor);
+  const site = await seedConsoleSite(testServer);
   return {
     ...site,
-    client,
-    downloadSheet: async (query = '') => (await client.get(`/labels?${query}`)).rawPayload,
+    downloadSheet: async (query = '') => (await site.client.get(`/labels?${query}`)).rawPayload,
   };
 }
 

@@ -37,7 +37,7 @@ function declareDimensions(content: Buffer, edgePixels: number): Buffer {
   return copy;
 }
 
-test('a colleague downloads the uploaded bytes', async () => {
+test('another user of the site downloads the uploaded bytes', async () => {
   const response = await supervisor.get(`/photos/${(await uploadPhoto()).id}`);
   expect([response.headers['content-type'], response.rawPayload]).toEqual(['image/jpeg', jpeg]);
 });
@@ -50,8 +50,8 @@ test('the thumbnail of a rotated photo is small and upright', async () => {
 });
 
 test('another site’s photo answers 404', async () => {
-  const { operator: outsider } = await seedSite(testServer);
-  expect((await outsider.get(`/photos/${(await uploadPhoto()).id}`)).statusCode).toBe(404);
+  const { operator: otherSiteUser } = await seedSite(testServer);
+  expect((await otherSiteUser.get(`/photos/${(await uploadPhoto()).id}`)).statusCode).toBe(404);
 });
 
 test.each([
@@ -88,7 +88,7 @@ test('the same id with another file answers 409', async () => {
   expect((await operator.uploadPhoto(photo, await createJpeg(10, 10))).statusCode).toBe(409);
 });
 
-test('a colleague cannot delete the photo', async () => {
+test('another user of the site cannot delete the photo', async () => {
   const photo = await uploadPhoto();
   expect((await supervisor.delete(`/photos/${photo.id}`)).statusCode).toBe(403);
   expect(await getPhotoStatus(photo)).toBe(200);
@@ -104,18 +104,18 @@ test('of 8 concurrent photos for one parent, 5 are stored', async () => {
   ]);
 });
 
-async function fillParent() {
+async function uploadMaxPhotos() {
   const firstPhoto = await uploadPhoto();
   await Promise.all([2, 3, 4, 5].map(() => uploadPhoto(buildPhoto(firstPhoto.parent_id))));
   return firstPhoto;
 }
 
 test('after a lost response, one of 5 photos is acknowledged again', async () => {
-  expect((await operator.uploadPhoto(await fillParent(), jpeg)).statusCode).toBe(200);
+  expect((await operator.uploadPhoto(await uploadMaxPhotos(), jpeg)).statusCode).toBe(200);
 });
 
 test('a replacement that arrives before the old photo’s deletion is stored on the next attempt', async () => {
-  const oldPhoto = await fillParent();
+  const oldPhoto = await uploadMaxPhotos();
   const replacement = buildPhoto(oldPhoto.parent_id);
   await operator.uploadPhoto(replacement, jpeg);
   await operator.delete(`/photos/${oldPhoto.id}`);

@@ -15,48 +15,48 @@ import { RECORD_TABLES } from '../tables';
 
 const testServer = await setUpTestServer();
 const { database } = testServer;
-const { operator, supervisor: colleague, asset, procedure, task } = await seedSite(testServer);
+const { operator, supervisor: otherUser, asset, procedure, task } = await seedSite(testServer);
 const { operator: otherSiteUser } = await seedSite(testServer);
 
 describe.each([
   {
     collection: 'results',
     table: RECORD_TABLES.task_result,
-    build: () => buildResult(task),
+    buildRecord: () => buildResult(task),
     edit: { value: '43' },
   },
   {
     collection: 'notes',
     table: RECORD_TABLES.note,
-    build: () => buildNote(buildResult(task)),
+    buildRecord: () => buildNote(buildResult(task)),
     edit: { text: 'Edited' },
   },
   {
     collection: 'logs',
     table: RECORD_TABLES.log,
-    build: () => buildLog(),
+    buildRecord: () => buildLog(),
     edit: { text: 'Edited' },
   },
   {
     collection: 'work-orders',
     table: RECORD_TABLES.work_order,
-    build: () => buildWorkOrder(asset),
+    buildRecord: () => buildWorkOrder(asset),
     edit: { title: 'Edited' },
   },
   {
     collection: 'runs',
     table: RECORD_TABLES.run,
-    build: () => buildRun(procedure),
+    buildRecord: () => buildRun(procedure),
     edit: { result_count: 3 },
   },
-])('$collection', ({ collection, table, build, edit }) => {
+])('$collection', ({ collection, table, buildRecord, edit }) => {
   const getRows = (id: string) => database.select().from(table).where(eq(table.id, id));
   const getAuditEntries = (id: string) =>
     database.select().from(auditLog).where(eq(auditLog.record_id, id));
   const buildEdit = (record: { id: string }, revision = 2) => ({ ...record, ...edit, revision });
 
   async function uploadRecord() {
-    const record = build();
+    const record = buildRecord();
     expect((await operator.upload(collection, record)).json()).toMatchObject({
       id: record.id,
       revision: 1,
@@ -79,7 +79,7 @@ describe.each([
   });
 
   test('concurrent duplicates are all acknowledged', async () => {
-    const record = build();
+    const record = buildRecord();
     const responses = await Promise.all(
       [1, 2, 3, 4].map(() => operator.upload(collection, record)),
     );
@@ -91,17 +91,22 @@ describe.each([
     expect([response.statusCode, response.json().code]).toEqual([409, 'revision_conflict']);
   });
 
-  test('a higher revision replaces the record and audits the old content', async () => {
+  test('a higher revision replaces the record', async () => {
     const record = await uploadRecord();
     await operator.upload(collection, buildEdit(record));
     expect(await getRows(record.id)).toMatchObject([buildEdit(record)]);
+  });
+
+  test('a higher revision writes the old content to the audit log', async () => {
+    const record = await uploadRecord();
+    await operator.upload(collection, buildEdit(record));
     expect(await getAuditEntries(record.id)).toMatchObject([
       { action: 'replaced', old_content: record },
     ]);
   });
 
   test('a lower revision is ignored and answered with the stored one', async () => {
-    const record = build();
+    const record = buildRecord();
     await operator.upload(collection, buildEdit(record));
     expect((await operator.upload(collection, record)).json()).toMatchObject({ revision: 2 });
     expect(await getRows(record.id)).toMatchObject([edit]);
@@ -117,14 +122,14 @@ describe.each([
   });
 
   test('a PUT that arrives after its deletion is acknowledged and not stored', async () => {
-    const record = build();
+    const record = buildRecord();
     await operator.delete(`/${collection}/${record.id}`);
     expect((await operator.upload(collection, record)).json()).toMatchObject({ revision: 1 });
     expect(await getRows(record.id)).toEqual([]);
   });
 
   test('a PUT that races its deletion leaves no record', async () => {
-    const record = build();
+    const record = buildRecord();
     await Promise.all([
       operator.upload(collection, record),
       operator.delete(`/${collection}/${record.id}`),
@@ -132,25 +137,25 @@ describe.each([
     expect(await getRows(record.id)).toEqual([]);
   });
 
-  test('a colleague cannot block an id by deleting it first', async () => {
-    const record = build();
-    await colleague.delete(`/${collection}/${record.id}`);
+  test('another user cannot block an id by deleting it first', async () => {
+    const record = buildRecord();
+    await otherUser.delete(`/${collection}/${record.id}`);
     await operator.upload(collection, record);
     expect(await getRows(record.id)).toHaveLength(1);
   });
 
-  const otherUsers = [
-    { name: 'a colleague', user: colleague, statusCode: 403 },
-    { name: 'another site', user: otherSiteUser, statusCode: 404 },
+  const nonAuthors = [
+    { name: 'another user of the site', user: otherUser, statusCode: 403 },
+    { name: 'a user of another site', user: otherSiteUser, statusCode: 404 },
   ];
 
-  test.each(otherUsers)('$name cannot replace the record', async ({ user, statusCode }) => {
+  test.each(nonAuthors)('$name cannot replace the record', async ({ user, statusCode }) => {
     const record = await uploadRecord();
     expect((await user.upload(collection, buildEdit(record))).statusCode).toBe(statusCode);
     expect(await getRows(record.id)).toMatchObject([record]);
   });
 
-  test.each(otherUsers)('$name cannot delete the record', async ({ user, statusCode }) => {
+  test.each(nonAuthors)('$name cannot delete the record', async ({ user, statusCode }) => {
     const record = await uploadRecord();
     expect((await user.delete(`/${collection}/${record.id}`)).statusCode).toBe(statusCode);
     expect(await getRows(record.id)).toMatchObject([record]);
@@ -159,7 +164,7 @@ describe.each([
   test.each(['2026-03-10T09:00:00Z', 'Invalid Date'])(
     'a record sent with X-Device-Time %s is kept and flagged',
     async (deviceTime) => {
-      const record = build();
+      const record = buildRecord();
       await operator.put(`/${collection}/${record.id}`, record, { 'x-device-time': deviceTime });
       expect(await getRows(record.id)).toMatchObject([{ clock_wrong: true }]);
     },

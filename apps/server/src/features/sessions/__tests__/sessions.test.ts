@@ -13,7 +13,9 @@ import {
   verifyCredentials,
 } from '../credentials';
 
-const testServer = await setUpTestServer({ maxRequestsPerMinute: 5 });
+const MAX_REQUESTS_PER_MINUTE = 5;
+
+const testServer = await setUpTestServer({ maxRequestsPerMinute: MAX_REQUESTS_PER_MINUTE });
 const { server, database, clock } = testServer;
 const { site } = await seedSite(testServer);
 let operator: TestUser;
@@ -26,11 +28,11 @@ function logIn(email: string, password = TEST_PASSWORD) {
   return server.inject({ method: 'POST', url: '/auth/login', payload: { email, password } });
 }
 
-function failLogins(email: string, count = MAX_LOGIN_ATTEMPT_COUNT) {
-  return Promise.all(Array.from({ length: count }, () => logIn(email, 'wrong')));
+function failLogins(email: string, attemptCount = MAX_LOGIN_ATTEMPT_COUNT) {
+  return Promise.all(Array.from({ length: attemptCount }, () => logIn(email, 'wrong')));
 }
 
-function deactivate(user: TestUser) {
+function deactivateUser(user: TestUser) {
   return database
     .update(users)
     .set({ deactivated_at: clock.now().toISOString() })
@@ -45,7 +47,7 @@ test('a padded, upper-case email signs in for 14 days', async () => {
   });
 });
 
-test('the token is not stored in clear', async () => {
+test('the token is not stored in plain text', async () => {
   expect(JSON.stringify(await database.select().from(sessions))).not.toContain(operator.token);
 });
 
@@ -77,12 +79,12 @@ test('throttling one account does not throttle another', async () => {
 });
 
 test('a deactivated user cannot sign in', async () => {
-  await deactivate(operator);
+  await deactivateUser(operator);
   expect((await logIn(operator.email)).json()).toMatchObject({ code: 'account_deactivated' });
 });
 
 test('the token of a deactivated user answers 401', async () => {
-  await deactivate(operator);
+  await deactivateUser(operator);
   expect((await operator.get('/site')).statusCode).toBe(401);
 });
 
@@ -103,11 +105,19 @@ test.each(['application/json', 'application/x-www-form-urlencoded'])(
   },
 );
 
-test('the rate limit counts per account, not per address', async () => {
-  const colleague = await seedUser(testServer, site.id);
-  await Promise.all(Array.from({ length: 5 }, () => operator.get('/site')));
+function exhaustRateLimit(user: TestUser) {
+  return Promise.all(Array.from({ length: MAX_REQUESTS_PER_MINUTE }, () => user.get('/site')));
+}
+
+test('an account’s rate limit is shared by all routes', async () => {
+  await exhaustRateLimit(operator);
   expect((await operator.get('/assets')).json()).toMatchObject({ code: 'rate_limited' });
-  expect((await colleague.get('/assets')).statusCode).toBe(200);
+});
+
+test('an account’s rate limit does not affect another account at the same address', async () => {
+  const otherOperator = await seedUser(testServer, site.id);
+  await exhaustRateLimit(operator);
+  expect((await otherOperator.get('/assets')).statusCode).toBe(200);
 });
 
 test('a sign-in that races a password change gets no session', async () => {

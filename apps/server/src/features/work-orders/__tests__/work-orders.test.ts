@@ -32,8 +32,10 @@ function setReviewStatus(id: string, review_status: ReviewStatus) {
 
 test('concurrent requests of one site are numbered from 1 without gaps', async () => {
   const authors = [site.operator, site.supervisor, site.operator, site.supervisor];
-  const answers = await Promise.all(authors.map((author) => uploadWorkOrder({}, author)));
-  expect(answers.map((answer) => answer.work_order_number).sort()).toEqual([1, 2, 3, 4]);
+  const acknowledgements = await Promise.all(authors.map((author) => uploadWorkOrder({}, author)));
+  expect(acknowledgements.map(({ work_order_number }) => work_order_number).sort()).toEqual([
+    1, 2, 3, 4,
+  ]);
 });
 
 test('a higher revision keeps the number and clears the review', async () => {
@@ -66,9 +68,13 @@ test('a request for an asset that was retired meanwhile is accepted', async () =
   expect(await uploadWorkOrder()).toMatchObject({ work_order_number: 1 });
 });
 
-test('another site’s asset or task is refused', async () => {
-  const { asset, task } = await seedSite(testServer);
+test('another site’s asset is refused', async () => {
+  const { asset } = await seedSite(testServer);
   expect(await uploadWorkOrder({ asset_id: asset.id })).toMatchObject({ code: 'unknown_asset' });
+});
+
+test('another site’s task is refused', async () => {
+  const { task } = await seedSite(testServer);
   expect(await uploadWorkOrder({ task_id: task.id })).toMatchObject({ code: 'unknown_task' });
 });
 

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns';
 import type { LightMyRequestResponse } from 'fastify';
 import { expect } from 'vitest';
 import type { z } from 'zod';
@@ -7,7 +8,7 @@ import { TEST_TIME } from './fake-clock';
 import { seedSite, type TestSite } from './seed';
 import type { TestServer } from './test-server';
 
-export interface ReviewSite extends TestSite {
+export interface ConsoleSite extends TestSite {
   client: ConsoleClient;
   /** Uploads `records` in order as the operator, and expects each to be accepted. */
   upload(collection: string, ...records: { id: string }[]): Promise<void>;
@@ -17,14 +18,14 @@ export interface ReviewSite extends TestSite {
 
 /** Returns the timestamp `minuteCount` minutes after `TEST_TIME`. */
 export function offsetTestTime(minuteCount: number): string {
-  return new Date(Date.parse(TEST_TIME) + minuteCount * 60_000).toISOString();
+  return addMinutes(TEST_TIME, minuteCount).toISOString();
 }
 
 function expectSuccess(response: LightMyRequestResponse): void {
   expect(response.statusCode, response.body).toBe(200);
 }
 
-export async function seedReviewSite(testServer: TestServer): Promise<ReviewSite> {
+export async function seedConsoleSite(testServer: TestServer): Promise<ConsoleSite> {
   const site = await seedSite(testServer);
   const client = createConsoleClient(testServer, site.supervisor);
   return {
