@@ -113,18 +113,3 @@ test('Procedures during the first download', async ({ phone }) => {
   await phone.tap('Download latest');
   await captureScreen(phone.page, 'procedures-downloading');
 });
-
-test('Asset info', async ({ phone }) => {
-  await phone.signIn();
-  await downloadProcedures(phone);
-  await phone.tap('Scan an asset');
-  await phone.tap('Browse assets');
-  await captureScreen(phone.page, 'asset-picker');
-
-  await phone.getField('Search assets').fill('feed pump 12');
-  await phone.tap(/^Feed pump 12/);
-  await captureScreen(phone.page, 'asset-info');
-
-  await phone.getText('Serial number').scrollIntoViewIfNeeded();
-  await captureScreen(phone.page, 'asset-info-details');
-});

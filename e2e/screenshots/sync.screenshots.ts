@@ -43,7 +43,9 @@ test('Sync from empty to failed to an expired session', async ({
   await phone.openTab('Sync');
   await expect(phone.getText('Your session has expired')).toBeVisible();
   await captureScreen(phone.page, 'sync-session-expired');
-  await phone.tap('Sign in again');
+  await phone.openTab('Settings');
+  await captureScreen(phone.page, 'settings-session-expired');
+  await phone.tap(/^Your session has expired/);
   await captureScreen(phone.page, 'sign-in-again');
 });
 
@@ -75,4 +77,37 @@ test('Sync with an unreadable row, a missing photo and a download error', async 
 
   await expect(phone.getText('Missing photos')).toBeVisible();
   await captureScreen(phone.page, 'sync-problems');
+});
+
+test('Sync with an unreachable server and a waiting deletion', async ({
+  phone,
+  server,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await phone.signIn();
+  await syncNow(phone);
+  await phone.page.route(`${server.url}/**`, (route) => route.abort());
+  await syncNow(phone);
+  await expect(phone.getText('Can’t reach the server')).toBeVisible();
+  await captureScreen(phone.page, 'sync-unreachable');
+
+  await writeLog(phone, 'Hose left across the walkway.');
+  await syncNow(phone);
+  await phone.tap('Logs: 1 queued');
+  await captureScreen(phone.page, 'sync-queued-after-attempt');
+  await phone.tap(/Hose left across the walkway/);
+  await phone.tap('Delete log');
+  await phone.tap('Delete');
+  await phone.getButton('Back to Sync').waitFor();
+  await captureScreen(phone.page, 'sync-queue-empty');
+
+  await phone.tap('Back to Sync');
+  await phone.openTab('Settings');
+  await phone.tap(/^Sign out/);
+  await captureScreen(phone.page, 'settings-sign-out-deletion');
+  await phone.tap('Cancel');
+  await writeLog(phone, 'Hose rolled up.');
+  await phone.openTab('Sync');
+  await captureScreen(phone.page, 'sync-deletion');
 });

@@ -1,11 +1,17 @@
 import { expect, OTHER_SITE_OPERATOR, type Phone, test } from '../support';
+import { restartWithLargeText } from '../support/large-text';
 import { downloadProcedures, openNode, typeReading } from '../support/rounds';
 import { PUMP_INLET_NODE } from '../support/task-entry';
 import { fillRequest, selectPriority, takePhotos } from '../support/work-orders';
 import { captureScreen } from './capture';
+import { simulateFullDisk } from './database-faults';
 
 const LONG_TITLE =
   'Steam is escaping from the gland of the isolation valve above the walkway and the lagging around it is soaked through';
+const STORAGE_FULL_RESPONSE = {
+  status: 507,
+  json: { code: 'storage_full', message: 'Storage is full.' },
+};
 
 function captureRequest(phone: Phone, state: string): Promise<void> {
   return captureScreen(phone.page, `request-${state}`);
@@ -88,9 +94,7 @@ test('requests on this phone', async ({ phone, browserMonitor }) => {
   await captureRequest(phone, 'list-unsent');
 
   browserMonitor.allowMessage(/status of 507/);
-  await phone.page.route('**/work-orders/*', (route) =>
-    route.fulfill({ status: 507, json: { code: 'storage_full', message: 'Storage is full.' } }),
-  );
+  await phone.page.route('**/work-orders/*', (route) => route.fulfill(STORAGE_FULL_RESPONSE));
   await phone.goOnline();
   await phone.tap(/^Steam is escaping/);
   await expect(async () => {
@@ -101,16 +105,22 @@ test('requests on this phone', async ({ phone, browserMonitor }) => {
 });
 
 test('sent requests', async ({ phone, runSql }) => {
-  const [accepted] = await runSql<{ title: string }>(
+  const [acceptedRequest] = await runSql<{ title: string }>(
     `select title from work_orders where review_status = 'accepted'
      order by photo_count desc, created_at desc limit 1`,
   );
   await signInAndDownload(phone);
   await phone.openTab('Requests');
   await captureRequest(phone, 'list');
+  await phone.tap(/^Repaint the tank ladder/);
+  await captureRequest(phone, 'detail-rejected');
+  await phone.tap('Back');
+  await phone.tap(/^High vibration/);
+  await captureRequest(phone, 'detail-done');
+  await phone.tap('Back');
   await phone.page.getByRole('radio', { name: 'Whole site' }).click();
   await captureRequest(phone, 'list-site');
-  await phone.getText(accepted?.title ?? '').click();
+  await phone.getText(acceptedRequest?.title ?? '').click();
   await captureRequest(phone, 'detail-accepted');
   await phone.tap('Back');
 
@@ -129,4 +139,94 @@ test('sent requests', async ({ phone, runSql }) => {
   await captureRequest(phone, 'form-already-open');
   await phone.tap(/already open for this asset/);
   await captureRequest(phone, 'form-already-open-list');
+});
+
+test('editing a queued request', async ({ phone }) => {
+  await signInAndDownload(phone);
+  await phone.goOffline();
+  await fillRequest(phone, 'Flange is dripping');
+  await phone.tap('Submit request');
+  await phone.tap(/^Flange is dripping/);
+  await phone.tap('Edit');
+  await phone.getField('Title').fill(LONG_TITLE);
+  await phone.getField('Description').fill(`${LONG_TITLE}. `.repeat(15));
+  await captureRequest(phone, 'form-edit-long');
+  await phone.tap('Close');
+  await captureRequest(phone, 'form-discard');
+
+  await phone.open('/requests');
+  await phone.tap(/^Flange is dripping/);
+  await expect(phone.getText('Finish your changes')).toBeVisible();
+  await captureRequest(phone, 'detail-unsaved-edit');
+});
+
+test('a request with a photo that the server rejects', async ({
+  phone,
+  server,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/status of 507/);
+  await signInAndDownload(phone);
+  let rejectedUrl: string | undefined;
+  await phone.page.route(`${server.url}/photos/*`, (route) => {
+    if (route.request().method() === 'PUT') rejectedUrl ??= route.request().url();
+    return route.request().url() === rejectedUrl
+      ? route.fulfill(STORAGE_FULL_RESPONSE)
+      : route.continue();
+  });
+  await fillRequest(phone, 'Flange is dripping');
+  await takePhotos(phone, 2);
+  await phone.tap('Submit request');
+  await expect(phone.getButton(/^Flange is dripping/)).toContainText(
+    /Submitted.*1 of 2 photos sent/,
+  );
+  await phone.goOffline();
+  await captureRequest(phone, 'list-photo-progress');
+  await phone.tap(/^Flange is dripping/);
+  await captureRequest(phone, 'detail-photo-progress');
+});
+
+test('a request after the session has expired', async ({ phone, runSql, browserMonitor }) => {
+  browserMonitor.allowMessage(/status of 401/);
+  await signInAndDownload(phone);
+  await runSql('delete from sessions');
+  await phone.restart();
+  await fillRequest(phone, 'Flange is dripping');
+  await expect(phone.getText(/^Session expired/)).toBeVisible();
+  await captureRequest(phone, 'form-session-expired');
+  await phone.tap('Submit request');
+  await phone.tap(/^Flange is dripping/);
+  await captureRequest(phone, 'detail-session-expired');
+});
+
+test('a request form on a full disk', async ({ phone }) => {
+  await signInAndDownload(phone);
+  await openNode(phone, PUMP_INLET_NODE);
+  await typeReading(phone, '62');
+  await phone.tap('Add note');
+  await takePhotos(phone, 1);
+  await phone.tap('Save note');
+  await phone.tap('Request');
+  await phone.getField('Title').waitFor();
+
+  await simulateFullDisk(phone);
+  await phone.tap('Use your 1 photo');
+  await expect(phone.getText('The photos weren’t added')).toBeVisible();
+  await captureRequest(phone, 'form-photos-not-added');
+  await phone.tap('Submit request');
+  await captureRequest(phone, 'form-not-saved');
+
+  await phone.open('/requests/edit?draftId=unknown');
+  await captureRequest(phone, 'form-closed');
+});
+
+test('an unsent urgent request with text at 150%', async ({ phone }) => {
+  await restartWithLargeText(phone);
+  await signInAndDownload(phone);
+  await phone.goOffline();
+  await fillRequest(phone, LONG_TITLE, 'Urgent');
+  await takePhotos(phone, 1);
+  await phone.tap('Submit request');
+  await phone.getText('On this phone').waitFor();
+  await captureScreen(phone.page, 'large-text-requests-urgent');
 });
