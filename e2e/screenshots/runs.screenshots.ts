@@ -1,6 +1,12 @@
 import { test } from '../support';
 import { downloadProcedures, openNode, typeReading } from '../support/rounds';
-import { EYEWASH_NODE, PUMP_INLET_NODE, selectAnswer } from '../support/task-entry';
+import { syncNow } from '../support/sync';
+import {
+  addRequiredNote,
+  EYEWASH_NODE,
+  PUMP_INLET_NODE,
+  selectAnswer,
+} from '../support/task-entry';
 import { captureScreen } from './capture';
 
 test('A run in progress', async ({ phone }) => {
@@ -81,4 +87,33 @@ test('A run with a value that is typed and not saved', async ({ phone }) => {
     .first()
     .click();
   await captureScreen(phone.page, 'task-entry-not-recorded');
+});
+
+test('A run with exceptions whose upload fails', async ({ phone, server, browserMonitor }) => {
+  browserMonitor.allowMessage(/status of 507/);
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await phone.page.route(`${server.url}/results/*`, (route) =>
+    route.fulfill({ status: 507, json: { code: 'storage_full', message: 'Storage is full.' } }),
+  );
+  await openNode(phone, EYEWASH_NODE);
+  await typeReading(phone, '15.75');
+  await phone.tap('Next');
+  await addRequiredNote(phone, 'Mixing valve adjusted.');
+  await phone.tap('Next');
+  await phone.getText('Task 2 of 2').waitFor();
+  await phone.tap('Skip');
+  await phone.tap(/This task/);
+  await phone.tap('No safe access');
+  await phone.tap('Skip task');
+  await phone.getButton('Complete').waitFor();
+  await captureScreen(phone.page, 'run-summary-exceptions');
+
+  const summaryUrl = phone.page.url();
+  await phone.tap('Complete');
+  await phone.tap('Back to Procedures');
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) await syncNow(phone);
+  await phone.open(summaryUrl);
+  await phone.getText(/part of it was not sent$/).waitFor();
+  await captureScreen(phone.page, 'run-summary-failed-upload');
 });

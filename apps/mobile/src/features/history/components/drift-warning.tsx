@@ -1,5 +1,5 @@
 import { type Drift, formatCount, formatDrift, type Task } from '@gaugewalk/domain';
-import { Icon, MAX_CONTROL_FONT_SCALE, Text } from '@gaugewalk/ui';
+import { cn, Icon, MAX_CONTROL_FONT_SCALE, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,7 +20,10 @@ export function DriftWarning({ task, drift, isCompact = false }: DriftWarningPro
       accessible
       role="status"
       aria-label={sentence}
-      className="flex-row items-center gap-2.5 rounded-xl bg-warning-soft px-3 py-1.5"
+      className={cn(
+        'flex-row items-center gap-2.5 rounded-xl bg-warning-soft px-3',
+        isCompact ? 'py-0.5' : 'py-1.5',
+      )}
     >
       <Icon
         name={drift.limit === 'max' ? 'trending-up' : 'trending-down'}

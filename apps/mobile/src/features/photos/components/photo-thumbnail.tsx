@@ -34,7 +34,7 @@ function KeyedThumbnail({ photoId, className, action, isSmall }: PhotoThumbnailP
     <>
       <Icon name={icon} size={22} />
       {text !== null && !isSmall && (
-        <Text variant="caption" maxFontSizeMultiplier={1} className="text-center leading-4">
+        <Text variant="caption" maxFontSizeMultiplier={1} className="px-1 text-center leading-4">
           {text}
         </Text>
       )}

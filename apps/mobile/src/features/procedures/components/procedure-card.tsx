@@ -144,7 +144,7 @@ function OpenRunProgress({ runId, title, onBeforeResume }: OpenRunProgressProps)
           variant="secondary"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          className="flex-1"
+          className="flex-1 py-2"
         >
           {`${formatTaskProgress(progress)} · ${nextStep}`}
         </Text>

@@ -1,6 +1,8 @@
 import { cn, Screen } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
+
+import { PromptScrollView } from './prompt-scroll-view';
 
 interface TaskLayoutProps {
   header: ReactNode;
@@ -36,15 +38,7 @@ export function TaskLayout({
     >
       {isValuePinned ? (
         <>
-          {/* Without `keyboardShouldPersistTaps`, a tap would take the focus from the scanner. */}
-          <ScrollView
-            tabIndex={0}
-            persistentScrollbar
-            keyboardShouldPersistTaps="always"
-            style={styles.prompt}
-          >
-            {prompt}
-          </ScrollView>
+          <PromptScrollView>{prompt}</PromptScrollView>
           {value}
           <ScrollView
             keyboardShouldPersistTaps="always"
@@ -65,5 +59,3 @@ export function TaskLayout({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { flexGrow: 0, flexShrink: 1, minHeight: 24 } });
