@@ -28,7 +28,7 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
                 key={column.header}
                 scope="col"
                 className={clsx(
-                  'text-muted-foreground h-11 px-4 text-sm font-semibold whitespace-nowrap',
+                  'text-muted-foreground h-11 px-4 text-sm font-semibold whitespace-nowrap max-lg:not-first:pl-1',
                   column.className,
                 )}
               >
@@ -44,7 +44,10 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
               className="border-muted has-data-row-link:hover:bg-primary-soft/50 relative break-inside-avoid border-t"
             >
               {columns.map((column) => (
-                <td key={column.header} className={clsx('h-13 px-4 py-2.5', column.className)}>
+                <td
+                  key={column.header}
+                  className={clsx('h-13 px-4 py-2.5 max-lg:not-first:pl-1', column.className)}
+                >
                   {column.render(row)}
                 </td>
               ))}
