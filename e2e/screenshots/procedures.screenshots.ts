@@ -4,6 +4,7 @@ import { downloadAndReopen, downloadProcedures, startRun } from '../support/roun
 import { captureScreen } from './capture';
 import { corruptProcedureWrites } from './database-faults';
 
+const DAY_MS = 86_400_000;
 const PROCEDURES_URL = /\/procedures(\?|$)/;
 
 test('Procedures', async ({ phone }) => {
@@ -22,6 +23,20 @@ test('Procedures', async ({ phone }) => {
   await phone.tap('Show all procedures');
   await phone.page.getByRole('radio', { name: 'Completed today' }).click();
   await captureScreen(phone.page, 'procedures-completed-today');
+});
+
+test('Procedures with filters that match nothing', async ({ phone }) => {
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await phone.goOffline();
+  await phone.page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
+  await phone.restart();
+  await phone.page.getByRole('radio', { name: 'In progress' }).click();
+  await phone.getText('No runs in progress').waitFor();
+  await captureScreen(phone.page, 'procedures-none-in-progress');
+
+  await phone.page.getByRole('radio', { name: 'Completed today' }).click();
+  await captureScreen(phone.page, 'procedures-none-completed');
 });
 
 test('Procedure detail', async ({ phone }) => {

@@ -7,6 +7,7 @@ export { IconButton } from './controls/icon-button';
 export { SegmentedControl } from './controls/segmented-control';
 export { Badge, type BadgeProps } from './feedback/badge';
 export { Banner } from './feedback/banner';
+export { CountTile } from './feedback/count-tile';
 export { EmptyState } from './feedback/empty-state';
 export { LoadingState } from './feedback/loading-state';
 export { ProgressBar, ProgressRing } from './feedback/progress';

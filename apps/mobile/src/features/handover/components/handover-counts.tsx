@@ -1,6 +1,5 @@
-import { Card, MAX_CONTROL_FONT_SCALE, Text, type ThemeColor } from '@gaugewalk/ui';
+import { Card, CountTile, type ThemeColor } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { SiteHandover } from '../use-handover';
 
@@ -22,29 +21,9 @@ export function HandoverCounts({ handover, isComplete }: HandoverCountsProps): R
 
   return (
     <Card className="flex-row flex-wrap gap-0 p-2">
-      {counts.map(({ label, count, color }) => {
-        const isUnknown = count === 0 && !isComplete;
-        return (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${isUnknown ? 'unknown' : count}`}
-            className="w-1/3 items-center px-1 py-2"
-          >
-            <Text variant="title" color={count > 0 ? color : 'muted-foreground'}>
-              {isUnknown ? '–' : count}
-            </Text>
-            <Text
-              variant="secondary"
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              className="text-center"
-            >
-              {label}
-            </Text>
-          </View>
-        );
-      })}
+      {counts.map((tile) => (
+        <CountTile key={tile.label} {...tile} variant="title" className="w-1/3 py-2" />
+      ))}
     </Card>
   );
 }

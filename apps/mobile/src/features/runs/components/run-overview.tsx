@@ -1,11 +1,13 @@
 import { formatCount, type Procedure, type ProgressCounts } from '@gaugewalk/domain';
-import { MAX_CONTROL_FONT_SCALE, ProgressRing, Text, type ThemeColor } from '@gaugewalk/ui';
+import { CountTile, ProgressRing, Text } from '@gaugewalk/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '../../../shell';
 import type { RunView } from '../../../state';
 import { countRecordedTasks, formatRunPeriod } from '../run-labels';
+
+const TILE_CLASSES = 'flex-1 rounded-2xl bg-card py-3';
 
 const RING_TONES = {
   in_progress: 'primary',
@@ -44,38 +46,25 @@ export function RunOverview({ run, procedure, counts }: RunOverviewProps): React
         {`${procedure.code} v${procedure.version} · ${formatRunPeriod(run, now)}`}
       </Text>
       <View className="flex-row gap-2 self-stretch pt-4">
-        <CountTile label="Done" count={counts.doneCount} color="foreground" />
-        <CountTile label="Skipped" count={counts.skippedCount} color="warning" />
-        <CountTile label="Out of limit" count={counts.outOfLimitCount} color="danger" />
+        <CountTile
+          className={TILE_CLASSES}
+          label="Done"
+          count={counts.doneCount}
+          color="foreground"
+        />
+        <CountTile
+          className={TILE_CLASSES}
+          label="Skipped"
+          count={counts.skippedCount}
+          color="warning"
+        />
+        <CountTile
+          className={TILE_CLASSES}
+          label="Out of limit"
+          count={counts.outOfLimitCount}
+          color="danger"
+        />
       </View>
-    </View>
-  );
-}
-
-interface CountTileProps {
-  label: string;
-  count: number;
-  color: ThemeColor;
-}
-
-function CountTile({ label, count, color }: CountTileProps): ReactNode {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${count}`}
-      className="flex-1 items-center rounded-2xl bg-card px-1 py-3"
-    >
-      <Text variant="display" color={count === 0 ? 'muted-foreground' : color}>
-        {count}
-      </Text>
-      <Text
-        variant="secondary"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        className="text-center"
-      >
-        {label}
-      </Text>
     </View>
   );
 }
