@@ -7,7 +7,8 @@ import { MAX_CONTROL_FONT_SCALE } from '../theme/font-scale';
 
 interface CountTileProps {
   label: string;
-  count: number;
+  /** Null when the count is unknown. */
+  count: number | null;
   /** Applies to a `count` above 0. */
   color: ThemeColor;
   variant?: 'display' | 'title';
@@ -25,11 +26,11 @@ export function CountTile({
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${count}`}
+      aria-label={`${label}: ${count ?? 'unknown'}`}
       className={cn('items-center px-1', className)}
     >
-      <Text variant={variant} color={count > 0 ? color : 'muted-foreground'}>
-        {count}
+      <Text variant={variant} color={count ? color : 'muted-foreground'}>
+        {count ?? '–'}
       </Text>
       <Text
         variant="secondary"

@@ -21,8 +21,15 @@ export function HandoverCounts({ handover, isComplete }: HandoverCountsProps): R
 
   return (
     <Card className="flex-row flex-wrap gap-0 p-2">
-      {counts.map((tile) => (
-        <CountTile key={tile.label} {...tile} variant="title" className="w-1/3 py-2" />
+      {counts.map(({ label, count, color }) => (
+        <CountTile
+          key={label}
+          label={label}
+          count={count === 0 && !isComplete ? null : count}
+          color={color}
+          variant="title"
+          className="w-1/3 py-2"
+        />
       ))}
     </Card>
   );
