@@ -56,6 +56,12 @@ test('saving the site again does not repeat a change that was already saved', as
   await expect(page.getByLabel('Site name')).toHaveValue('South works');
 });
 
+test('saving an unchanged site says that there are no changes', async ({ page }) => {
+  await page.getByRole('button', { name: 'Save site' }).click();
+
+  await expect(page.getByText('No changes to save', { exact: true })).toBeVisible();
+});
+
 test('changing the password keeps this browser signed in', async ({ page }) => {
   await page.getByLabel('Current password').fill(SUPERVISOR.password);
   await page.getByLabel('New password').fill('another-test-passphrase');

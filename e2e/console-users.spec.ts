@@ -58,6 +58,14 @@ test('renaming a user keeps the role that someone else has set meanwhile', async
   await expect(page.getByRole('row', { name: 'Shift lead' })).toContainText('Supervisor');
 });
 
+test('saving an unchanged user closes the dialog', async ({ page }) => {
+  await selectUserAction(page, OPERATOR.display_name, 'Edit');
+
+  await clickDialogButton(page, 'Save');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the only supervisor cannot become an operator', async ({ page, browserMonitor }) => {
   browserMonitor.allowMessage(/status of 409/);
   await selectUserAction(page, SUPERVISOR.display_name, 'Edit');

@@ -24,7 +24,9 @@ export const siteInputSchema = z.object({
 });
 
 /** An omitted field keeps its stored value, so a stale form cannot revert it. */
-export const siteUpdateSchema = siteInputSchema.partial();
+export const siteUpdateSchema = siteInputSchema
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'Expected name or time_zone');
 export type SiteUpdate = z.infer<typeof siteUpdateSchema>;
 
 export const passwordChangeSchema = z.object({

@@ -31,7 +31,9 @@ export const userProfileSchema = z.object({
 export type UserProfile = z.infer<typeof userProfileSchema>;
 
 /** An omitted field keeps its stored value, so a stale form cannot revert it. */
-export const userUpdateSchema = userProfileSchema.partial();
+export const userUpdateSchema = userProfileSchema
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'Expected display_name, email or role');
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 
 export const passwordResetSchema = z.object({ password: newPasswordSchema });

@@ -41,7 +41,11 @@ export function SiteForm(): ReactNode {
   return (
     <form
       noValidate
-      onSubmit={handleSubmit((values) => saveMutation.mutate(pickDirtyValues(values, dirtyFields)))}
+      onSubmit={handleSubmit((values) =>
+        isDirty
+          ? saveMutation.mutate(pickDirtyValues(values, dirtyFields))
+          : showToast('No changes to save'),
+      )}
       className="space-y-4"
     >
       <TextField label="Site name" error={errors.name?.message} {...register('name')} />

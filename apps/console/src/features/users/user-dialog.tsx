@@ -63,7 +63,7 @@ export function UserDialog({ user, onClose }: UserDialogProps): ReactNode {
       title={user ? 'Edit user' : 'Add user'}
       description={!user && 'No email is sent. Give them the password yourself.'}
       submitLabel={user ? 'Save' : 'Add user'}
-      onSubmit={handleSubmit((values) => saveMutation.mutate(values))}
+      onSubmit={handleSubmit((values) => (isDirty ? saveMutation.mutate(values) : onClose()))}
       isDirty={isDirty}
       isPending={saveMutation.isPending}
       error={omitFieldError(saveMutation.error, 'email_taken')}

@@ -13,13 +13,12 @@ export async function updateSite(
   changes: SiteUpdate,
 ): Promise<void> {
   const site = await lockSite(transaction, actor.site_id);
-  const settings = { name: site.name, time_zone: site.time_zone, ...changes };
-  await transaction.update(sites).set(settings).where(eq(sites.id, site.id));
+  await transaction.update(sites).set(changes).where(eq(sites.id, site.id));
   await writeAuditEntry(transaction, actor, {
     action: 'updated',
     record_type: 'site',
     record_id: site.id,
     old_content: site,
-    new_content: { ...site, ...settings },
+    new_content: { ...site, ...changes },
   });
 }

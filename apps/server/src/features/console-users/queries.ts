@@ -63,12 +63,11 @@ export async function updateUserProfile(
   changes: UserUpdate,
 ): Promise<void> {
   const { display_name, email, role } = await lockSiteUser(transaction, actor.site_id, userId);
-  const profile = { display_name, email, role, ...changes };
   try {
-    await transaction.update(users).set(profile).where(eq(users.id, userId));
+    await transaction.update(users).set(changes).where(eq(users.id, userId));
   } catch (error) {
     if (!isUniqueViolation(error, 'users_email_unique')) throw error;
-    throw createApiError('email_taken', `email ${profile.email} is already in use`);
+    throw createApiError('email_taken', `email ${changes.email} is already in use`);
   }
   await assertSiteHasSupervisor(transaction, actor.site_id);
   await writeAuditEntry(transaction, actor, {
@@ -76,7 +75,7 @@ export async function updateUserProfile(
     record_type: 'user',
     record_id: userId,
     old_content: { display_name, email, role },
-    new_content: profile,
+    new_content: { display_name, email, role, ...changes },
   });
 }
 

@@ -26,7 +26,14 @@ describe('PUT /site', () => {
     expect((await client.get('/session')).json().site).toMatchObject(input);
   });
 
-  it.each([{ name: 'North works' }, {}])('keeps the fields that %o omits', async (changes) => {
+  it('refuses a body without a known field', async () => {
+    const { client } = await setUpSite();
+
+    expect((await client.put('/site', { unknown: 1 })).statusCode).toBe(400);
+  });
+
+  it('keeps the fields that the body omits', async () => {
+    const changes = { name: 'North works' };
     const { client } = await setUpSite();
     const stored = { name: 'South works', time_zone: 'America/Chicago' };
     await client.put('/site', stored);

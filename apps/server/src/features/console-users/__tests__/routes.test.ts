@@ -73,7 +73,14 @@ describe('editing a user', () => {
     expect((await createConsoleClient(testServer, operator).get('/users')).statusCode).toBe(200);
   });
 
-  it.each([{ display_name: 'Renamed' }, {}])('keeps the fields that %o omits', async (changes) => {
+  it('refuses a body without a known field', async () => {
+    const { client, operator } = await setUpSite();
+
+    expect((await client.put(`/users/${operator.id}`, { unknown: 1 })).statusCode).toBe(400);
+  });
+
+  it('keeps the fields that the body omits', async () => {
+    const changes = { display_name: 'Renamed' };
     const { client, operator } = await setUpSite();
     const { id, email, display_name } = operator;
     await client.put(`/users/${id}`, { email, display_name, role: 'supervisor' });
@@ -82,7 +89,7 @@ describe('editing a user', () => {
 
     expect(response.statusCode).toBe(204);
     expect((await client.get('/users')).json().items).toContainEqual(
-      expect.objectContaining({ id, email, display_name, role: 'supervisor', ...changes }),
+      expect.objectContaining({ id, email, role: 'supervisor', ...changes }),
     );
   });
 
