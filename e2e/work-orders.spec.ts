@@ -80,7 +80,7 @@ test('a review in the console reaches the phone with its comment', async ({
   await consolePage.goto('/console/requests');
   await consolePage.getByText(TITLE).click();
   await consolePage.getByRole('button', { name: 'Accept', exact: true }).click();
-  const dialog = consolePage.getByRole('dialog', { name: /^Accept: / });
+  const dialog = consolePage.getByRole('dialog', { name: /^Accept WR-/ });
   await dialog.getByLabel('Comment').fill('Fitter booked for this afternoon.');
   await dialog.getByRole('button', { name: 'Accept' }).click();
   await expect(dialog).toBeHidden();

@@ -1,6 +1,6 @@
 import { expect, test } from '../support';
 import { downloadProcedures, openNode, typeReading } from '../support/rounds';
-import { recordEyewashCheck, syncNow, writeLog } from '../support/sync';
+import { recordEyewashCheck, STORAGE_FULL_RESPONSE, syncNow, writeLog } from '../support/sync';
 import { PUMP_INLET_NODE } from '../support/task-entry';
 import { captureScreen } from './capture';
 import { simulateFullDisk } from './database-faults';
@@ -22,9 +22,7 @@ test('uploads that the server rejects', async ({ phone, server, browserMonitor }
   await phone.signIn();
   await downloadProcedures(phone);
   await phone.page.route(`${server.url}/**`, (route) =>
-    route.request().method() === 'GET'
-      ? route.continue()
-      : route.fulfill({ status: 507, json: { code: 'storage_full', message: 'Storage is full.' } }),
+    route.request().method() === 'GET' ? route.continue() : route.fulfill(STORAGE_FULL_RESPONSE),
   );
   await recordEyewashCheck(phone);
   await writeLog(phone, 'Oil on the floor by the stairs.', 'Safety');

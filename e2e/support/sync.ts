@@ -34,3 +34,8 @@ export async function recordEyewashCheck(phone: Phone): Promise<void> {
 
 /** The statement that makes the server fail to store the reading of `recordEyewashCheck`. */
 export const REJECT_READING_SQL = `alter table results add constraint rejected_reading check (value <> '21.5') not valid`;
+
+export const STORAGE_FULL_RESPONSE = {
+  status: 507,
+  json: { code: 'storage_full', message: 'Storage is full.' },
+};

@@ -7,7 +7,7 @@ import type { Appearance, StoredAccount } from './session-state';
 export const DEVICE_DATABASE_FILE_NAME = 'device.db';
 
 /** What belongs to the phone rather than to one account. */
-export interface DeviceSettings {
+interface DeviceSettings {
   server_url: string;
   appearance: Appearance;
   active_account_key: string | null;
