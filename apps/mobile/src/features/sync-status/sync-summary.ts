@@ -13,7 +13,6 @@ import {
   selectSyncProgress,
   selectSyncTimes,
   selectUnsyncedCount,
-  selectWaitingCount,
 } from '../../state';
 
 type SyncSummary = Required<Pick<BadgeProps, 'label' | 'icon' | 'tone'>>;
@@ -27,6 +26,11 @@ export function selectIsServerReachable(state: RootState): boolean {
 function selectHasLastPassSucceeded(state: RootState): boolean {
   const outcome = selectSyncOutcome(state);
   return outcome ? outcome.status === 'succeeded' : selectSyncTimes(state).last_sync_at !== null;
+}
+
+/** A queued deletion is not counted as unsynced work, but the server does not have it yet. */
+function selectIsUpToDate(state: RootState): boolean {
+  return selectHasLastPassSucceeded(state) && selectDeletionCount(state) === 0;
 }
 
 /** The heading of the Sync screen. */
@@ -54,22 +58,22 @@ export const selectIndicatorSummary = createSelector(
     selectIsSessionExpired,
     selectFailedCount,
     (state: RootState) => selectSyncProgress(state) !== null,
-    selectWaitingCount,
+    selectUnsyncedCount,
     selectIsServerReachable,
-    selectHasLastPassSucceeded,
+    selectIsUpToDate,
   ],
-  (isExpired, failedCount, isSyncing, waitingCount, isReachable, hasSucceeded): SyncSummary => {
+  (isExpired, failedCount, isSyncing, unsyncedCount, isReachable, isUpToDate): SyncSummary => {
     if (isExpired) return { label: 'Sign in', icon: 'account-clock-outline', tone: 'warning' };
     if (failedCount > 0) {
       return { label: `${failedCount} failed`, icon: 'alert-circle-outline', tone: 'danger' };
     }
     if (isSyncing) return { label: 'Syncing', icon: 'sync', tone: 'primary' };
-    if (waitingCount > 0) {
+    if (unsyncedCount > 0) {
       const icon = isReachable ? 'cloud-upload-outline' : 'cloud-off-outline';
-      return { label: `${waitingCount} queued`, icon, tone: 'warning' };
+      return { label: `${unsyncedCount} queued`, icon, tone: 'warning' };
     }
     if (!isReachable) return { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
-    if (!hasSucceeded) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };
+    if (!isUpToDate) return { label: 'Not synced', icon: 'cloud-outline', tone: 'neutral' };
     return { label: 'Synced', icon: 'cloud-check-outline', tone: 'success' };
   },
 );

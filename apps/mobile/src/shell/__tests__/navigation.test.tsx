@@ -26,10 +26,10 @@ test('with an unsent item, the Sync tab shows the count', async () => {
   expect(screen.getByLabelText('Sync, 1 not sent')).toBeOnTheScreen();
 });
 
-test('with only a deletion waiting, the Sync tab shows its count', async () => {
+test('with only a deletion waiting, the Sync tab shows no count', async () => {
   await renderSignedInApp({ seed: addWaitingDeletion });
 
-  expect(screen.getByLabelText('Sync, 1 not sent')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Sync, .* not sent/)).not.toBeOnTheScreen();
 });
 
 test('on an unknown route, the button leads to Procedures', async () => {

@@ -3,7 +3,7 @@ import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectFailedCount, selectWaitingCount } from '../../state';
+import { selectFailedCount, selectUnsyncedCount } from '../../state';
 import { useAppSelector } from '../store-hooks';
 
 const TAB_BAR_HEIGHT = 62;
@@ -32,15 +32,15 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
 }
 
 function useQueueBadgeOptions(): BottomTabNavigationOptions {
-  const waitingCount = useAppSelector(selectWaitingCount);
+  const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const failedCount = useAppSelector(selectFailedCount);
   const colors = useThemeColors();
-  if (waitingCount === 0) return {};
+  if (unsyncedCount === 0) return {};
 
   const failureLabel = failedCount > 0 ? `, ${failedCount} failed` : '';
   return {
-    tabBarAccessibilityLabel: `Sync, ${waitingCount} not sent${failureLabel}`,
-    tabBarBadge: waitingCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : waitingCount,
+    tabBarAccessibilityLabel: `Sync, ${unsyncedCount} not sent${failureLabel}`,
+    tabBarBadge: unsyncedCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unsyncedCount,
     tabBarBadgeStyle: {
       backgroundColor: failedCount > 0 ? colors.danger : colors.warning,
       color: colors.card,

@@ -165,11 +165,6 @@ export function selectDeletionCount(state: RootState): number {
   return Object.keys(state.deletions).length;
 }
 
-/** The number of unsynced records or, when there are none, of queued deletions. */
-export function selectWaitingCount(state: RootState): number {
-  return selectUnsyncedCount(state) || selectDeletionCount(state);
-}
-
 export function selectFailedCount(state: RootState): number {
   return selectQueueCounts(state).failedCount;
 }

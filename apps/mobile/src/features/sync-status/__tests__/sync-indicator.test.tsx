@@ -12,7 +12,7 @@ function failAssetDownloads({ services }: SignedInApp): void {
 const CASES: [condition: string, label: string, prepare: (app: SignedInApp) => unknown][] = [
   ['an empty queue', 'Synced', () => undefined],
   ['a queued log', '1 queued', addLog],
-  ['a waiting deletion', '1 queued', addWaitingDeletion],
+  ['a waiting deletion', 'Not synced', addWaitingDeletion],
   ['no signal', 'Offline', (app) => app.services.setOnline(false)],
   ['an unreachable server', 'Offline', (app) => (app.services.server.isReachable = false)],
   ['a failed download', 'Not synced', failAssetDownloads],

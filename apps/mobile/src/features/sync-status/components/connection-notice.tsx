@@ -6,7 +6,7 @@ import {
   selectIsConnected,
   selectIsSessionExpired,
   selectSyncOutcome,
-  selectWaitingCount,
+  selectUnsyncedCount,
 } from '../../../state';
 import { selectIsServerReachable } from '../sync-summary';
 
@@ -15,7 +15,7 @@ export function ConnectionNotice(): ReactNode {
   const isSessionExpired = useFocusedSelector(selectIsSessionExpired);
   const isConnected = useFocusedSelector(selectIsConnected);
   const isServerReachable = useFocusedSelector(selectIsServerReachable);
-  const waitingCount = useFocusedSelector(selectWaitingCount);
+  const unsyncedCount = useFocusedSelector(selectUnsyncedCount);
   const outcome = useFocusedSelector(selectSyncOutcome);
 
   if (isSessionExpired) {
@@ -34,7 +34,7 @@ export function ConnectionNotice(): ReactNode {
         icon="wifi-off"
         title={isConnected ? 'Can’t reach the server' : 'No signal'}
         message={
-          waitingCount > 0
+          unsyncedCount > 0
             ? 'Your work is safe on this phone. It will send when you reconnect.'
             : 'You can keep working. New work will send when you reconnect.'
         }
