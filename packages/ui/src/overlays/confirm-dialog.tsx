@@ -21,6 +21,7 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
+/** The buttons scroll with the content, so that reaching them passes every warning. */
 export function ConfirmDialog({
   visible,
   title,
