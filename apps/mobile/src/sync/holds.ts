@@ -10,7 +10,7 @@ import { findResult } from '../state/tables';
 const LOG_HOLD_MS = 10 * 60 * 1000;
 
 /** What automatic passes leave out, so that nothing turns read-only while it is being edited. */
-export interface Holds {
+interface Holds {
   holdNode(runId: string, nodeId: string): Unsubscribe;
   holdRecord(recordId: string): Unsubscribe;
   /** A note or photo is held when its parent is. */

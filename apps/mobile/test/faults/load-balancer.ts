@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { PROXY_HEADERS } from '@gaugewalk/server/test/server-process';
 
-export interface LoadBalancer {
+interface LoadBalancer {
   url: string;
   /** Called with each successful response. If it returns false, the client never receives it. */
   filterResponse: (request: IncomingMessage) => boolean;

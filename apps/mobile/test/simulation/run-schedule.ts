@@ -23,7 +23,7 @@ const PHONE_ONLY_PHOTO_FIELDS = ['width', 'height', 'order', 'remote_key'];
 
 type RecordsById = Record<string, object>;
 
-export interface ScheduleResult {
+interface ScheduleResult {
   phoneRecords: RecordsById;
   serverRecords: RecordsById;
   /** What the operator last saved for each record, tracked outside the store. */

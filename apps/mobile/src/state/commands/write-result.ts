@@ -20,7 +20,7 @@ interface WrittenResult {
 }
 
 /** The result that `input` changes, or undefined when it will create one. */
-export function getInputResult({ state }: Transaction, input: TaskInput): TaskResult | undefined {
+function getInputResult({ state }: Transaction, input: TaskInput): TaskResult | undefined {
   return state.results[input.run_id]?.[input.result_id];
 }
 
