@@ -14,13 +14,17 @@ export function writeWorkbook(rows: SheetData): Promise<Buffer> {
 }
 
 /** A workbook whose only sheet has `sheetData` as its XML content. */
-export function buildXlsx(sheetData: string, otherParts: Record<string, string> = {}): Buffer {
+export function buildXlsx(
+  sheetData: string,
+  otherParts: Record<string, string> = {},
+  sheetPath = 'xl/worksheets/sheet1.xml',
+): Buffer {
   const relationshipType =
     'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
   const parts = {
-    'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${sheetData}</sheetData></worksheet>`,
+    [sheetPath]: `<worksheet><sheetData>${sheetData}</sheetData></worksheet>`,
     'xl/workbook.xml': '<workbook><sheets><sheet name="Sheet" r:id="rId1"/></sheets></workbook>',
-    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${relationshipType}" Target="worksheets/sheet1.xml"/></Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${relationshipType}" Target="/${sheetPath}"/></Relationships>`,
     ...otherParts,
   };
   const entries = Object.entries(parts).map(([name, xml]) => [name, Buffer.from(xml)]);

@@ -7,6 +7,9 @@ import { readTable } from '../spreadsheet/read-table';
 
 const LOCAL_HEADER_SIZE_OFFSET = 22;
 const CENTRAL_HEADER_SIZE_OFFSET = 24;
+const ONE_ASSET_XML =
+  '<row><c r="A1" t="str"><v>Tag</v></c><c r="B1" t="str"><v>Name</v></c></row>' +
+  '<row><c r="A2"><v>12</v></c></row>';
 
 function readAssetTable(content: string | Buffer) {
   return readTable(Buffer.from(content), ASSET_COLUMNS);
@@ -134,11 +137,17 @@ describe('an XLSX file', () => {
     await expect(readAssetTable(file)).rejects.toThrow('too much data');
   });
 
-  it('is read although a part outside the workbook holds a long text', async () => {
-    const headings = '<c r="A1" t="str"><v>Tag</v></c><c r="B1" t="str"><v>Name</v></c>';
-    const file = buildXlsx(`<row>${headings}</row><row><c r="A2"><v>12</v></c></row>`, {
-      'customXml/item1.xml': `<data>${'x'.repeat(1_000_000)}</data>`,
-    });
+  it.each(['customXml/item1.xml', 'xl/drawings/drawing1.xml', 'xl/worksheets/sheet2.xml'])(
+    'is read although %s holds a long text',
+    async (path) => {
+      const file = buildXlsx(ONE_ASSET_XML, { [path]: `<data>${'x'.repeat(1_000_000)}</data>` });
+
+      expect(await readCells(file)).toHaveLength(1);
+    },
+  );
+
+  it('is read when its sheet is outside the xl directory', async () => {
+    const file = buildXlsx(ONE_ASSET_XML, {}, 'sheets/first.xml');
 
     expect(await readCells(file)).toHaveLength(1);
   });

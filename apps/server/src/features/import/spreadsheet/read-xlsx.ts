@@ -22,6 +22,10 @@ const BUILT_IN_PERCENT_FORMATS: [string, string][] = [
   ['10', '0.00%'],
 ];
 const ZERO_PADDED_FORMAT = /^0{2,30}$/;
+const WORKBOOK_PATH = 'xl/workbook.xml';
+const RELATIONSHIPS_PATH = 'xl/_rels/workbook.xml.rels';
+const STYLES_PATH = 'xl/styles.xml';
+const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 
 /** Returns the first sheet as the text that a spreadsheet program shows. */
 export async function readXlsx(file: Uint8Array): Promise<string[][]> {
@@ -37,7 +41,7 @@ export async function readXlsx(file: Uint8Array): Promise<string[][]> {
 }
 
 async function readFirstSheet(file: Uint8Array): Promise<string[][]> {
-  const parts = await inflateXmlParts(file);
+  const { parts, sheetPath } = await selectFirstSheetParts(await inflateXmlParts(file));
   await assertBoundedCells(parts);
 
   // Repacked, so that the reader sees exactly the bytes that were checked.
@@ -50,7 +54,7 @@ async function readFirstSheet(file: Uint8Array): Promise<string[][]> {
   if (characterCount > MAX_CHARACTER_COUNT) throw new SpreadsheetError(TOO_MUCH_DATA_MESSAGE);
 
   const formatsByStyleIndex = await readNumberFormats(parts);
-  await visitElements(await findFirstSheet(parts), (name, getAttributes) => {
+  await visitElements(parts.get(sheetPath), (name, getAttributes) => {
     if (name !== 'c') return;
     const { r: reference = '', s: styleIndex = '0', t: type = 'n' } = getAttributes();
     if (type === 'e') {
@@ -88,7 +92,7 @@ async function readNumberFormats(parts: XmlParts): Promise<string[]> {
   const formatsById = new Map(BUILT_IN_PERCENT_FORMATS);
   const formatsByStyleIndex: string[] = [];
   let isInCellStyles = false;
-  await visitElements(parts.get('xl/styles.xml'), (name, getAttributes) => {
+  await visitElements(parts.get(STYLES_PATH), (name, getAttributes) => {
     const { numFmtId: formatId = '', formatCode = '' } = getAttributes();
     if (name === 'numFmt') formatsById.set(formatId, formatCode);
     if (name === 'cellXfs') isInCellStyles = true;
@@ -97,14 +101,24 @@ async function readNumberFormats(parts: XmlParts): Promise<string[]> {
   return formatsByStyleIndex;
 }
 
-async function findFirstSheet(parts: XmlParts): Promise<Buffer | undefined> {
+/** Omits the parts that the first sheet does not need, so that their content cannot be refused. */
+async function selectFirstSheetParts(
+  allParts: XmlParts,
+): Promise<{ parts: XmlParts; sheetPath: string }> {
   let relationshipId: string | undefined;
-  await visitElements(parts.get('xl/workbook.xml'), (name, getAttributes) => {
+  await visitElements(allParts.get(WORKBOOK_PATH), (name, getAttributes) => {
     if (name === 'sheet') relationshipId ??= getAttributes().id;
   });
-  let target = '';
-  await visitElements(parts.get('xl/_rels/workbook.xml.rels'), (_, getAttributes) => {
-    if (getAttributes().Id === relationshipId) target = getAttributes().Target ?? '';
+
+  let sheetPath = '';
+  const paths = new Set([WORKBOOK_PATH, RELATIONSHIPS_PATH, STYLES_PATH, SHARED_STRINGS_PATH]);
+  await visitElements(allParts.get(RELATIONSHIPS_PATH), (name, getAttributes) => {
+    if (name !== 'Relationship') return;
+    const { Id: id, Type: type = '', Target: target = '' } = getAttributes();
+    const path = posix.resolve('/xl', target).slice(1);
+    if (id === relationshipId) sheetPath = path;
+    if (/\/(styles|sharedStrings)$/.test(type)) paths.add(path);
   });
-  return parts.get(posix.resolve('/xl', target).slice(1));
+  paths.add(sheetPath);
+  return { parts: new Map([...allParts].filter(([path]) => paths.has(path))), sheetPath };
 }

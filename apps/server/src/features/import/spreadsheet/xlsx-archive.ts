@@ -23,12 +23,11 @@ const MAX_ELEMENT_DEPTH = 100;
 const ARCHIVE_CHUNK_BYTES = 4096;
 /** Above Excel's longest cell, which is 32,767 characters. */
 const XML_CHUNK_BYTES = 128 * 1024;
-const WORKBOOK_PART_PATTERN = /^xl\/.+\.(xml|rels)$/;
 
 export type XmlParts = Map<string, Buffer>;
 type Attributes = Record<string, string>;
 
-/** Inflates the workbook's XML parts, counting the bytes produced because size headers can be false. */
+/** Inflates the XML parts, counting the bytes produced because size headers can be false. */
 export async function inflateXmlParts(archive: Uint8Array): Promise<XmlParts> {
   const parts: XmlParts = new Map();
   let inflatedBytes = 0;
@@ -36,7 +35,7 @@ export async function inflateXmlParts(archive: Uint8Array): Promise<XmlParts> {
 
   const unzip = new Unzip((entry) => {
     entryCount += 1;
-    if (!WORKBOOK_PART_PATTERN.test(entry.name)) return;
+    if (!/\.(xml|rels)$/.test(entry.name)) return;
     const chunks: Uint8Array[] = [];
     entry.ondata = (error, chunk, isFinal) => {
       if (error) throw error;
