@@ -54,6 +54,15 @@ test('another user’s note is not joined to the result', async () => {
   expect(await downloadItems(operator, 'history')).toMatchObject([{ notes: [] }]);
 });
 
+test('another user’s photo is not joined to the note', async () => {
+  const note = buildNote(result);
+  const photo = { id: randomUUID(), parent_type: 'note', parent_id: note.id };
+  expect((await site.supervisor.uploadPhoto(photo, jpeg)).statusCode).toBe(200);
+  await operator.upload('notes', note);
+  await operator.upload('results', result);
+  expect(await downloadItems(operator, 'history')).toMatchObject([{ notes: [{ photo_ids: [] }] }]);
+});
+
 test('a first download has the latest 20 results of a task', async () => {
   const items = Array.from({ length: 25 }, (_, day) =>
     buildResult(site.task, { recorded_at: new Date(Date.UTC(2026, 1, 25 - day)).toISOString() }),
