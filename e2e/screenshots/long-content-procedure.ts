@@ -36,15 +36,7 @@ function buildTask(prompt: string, overrides: Partial<TaskContent>): TaskContent
 }
 
 /** Publishes one node that has a task of each input type, all with long text. */
-export async function publishLongContentProcedure(database: Queryable): Promise<void> {
-  const author = (await database.select().from(users)).find(
-    (user) => user.email === SUPERVISOR.email,
-  );
-  const asset = (await database.select().from(assets)).find(
-    ({ tag_code }) => tag_code === LONG_CONTENT_NODE.tagCode,
-  );
-  if (!author || !asset) throw new Error('The demo supervisor or the asset P-12 is missing.');
-
+export function publishLongContentProcedure(database: Queryable): Promise<void> {
   const tasks = [
     buildTask('Read the totalizer', { unit: 'standard m³/h', min: -1250.75, max: 9850000.5 }),
     buildTask('Check that the guard is secure', {
@@ -59,17 +51,31 @@ export async function publishLongContentProcedure(database: Queryable): Promise<
     buildTask('Scan the nameplate', { input_type: 'scan' }),
     buildTask('Describe the noise', { input_type: 'text' }),
   ];
+  return publishSingleNodeProcedure(database, LONG_CONTENT_NODE, tasks);
+}
+
+export async function publishSingleNodeProcedure(
+  database: Queryable,
+  { procedureTitle, nodeTitle, tagCode }: typeof LONG_CONTENT_NODE,
+  tasks: TaskContent[],
+): Promise<void> {
+  const author = (await database.select().from(users)).find(
+    (user) => user.email === SUPERVISOR.email,
+  );
+  const asset = (await database.select().from(assets)).find(({ tag_code }) => tag_code === tagCode);
+  if (!author || !asset) throw new Error(`The demo supervisor or the asset ${tagCode} is missing.`);
+
   const node = {
     id: randomUUID(),
     asset_id: asset.id,
     tag_code: asset.tag_code,
-    title: LONG_CONTENT_NODE.nodeTitle,
+    title: nodeTitle,
     tasks,
   };
   const content = {
     id: randomUUID(),
     code: 'PR-990',
-    title: LONG_CONTENT_NODE.procedureTitle,
+    title: procedureTitle,
     description: '',
     schedule: null,
     retired: false,

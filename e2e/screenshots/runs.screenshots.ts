@@ -56,6 +56,21 @@ test('Completing a run', async ({ phone }) => {
   await captureScreen(phone.page, 'procedure-detail-finished-runs');
 });
 
+test('A run completed after the session has expired', async ({ phone, runSql, browserMonitor }) => {
+  browserMonitor.allowMessage(/status of 401/);
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await openNode(phone, EYEWASH_NODE);
+  await typeReading(phone, '24');
+  await phone.tap('Next');
+  await selectAnswer(phone, 'Yes');
+  await runSql('delete from sessions');
+  await phone.tap('Next');
+  await phone.tap('Complete');
+  await phone.getText('Sign in again to upload it.').waitFor();
+  await captureScreen(phone.page, 'run-summary-session-expired');
+});
+
 test('A run with a value that is typed and not saved', async ({ phone }) => {
   await phone.signIn();
   await downloadProcedures(phone);

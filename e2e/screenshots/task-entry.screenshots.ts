@@ -12,6 +12,7 @@ import {
   LONG_CHOICE,
   LONG_CONTENT_NODE,
   publishLongContentProcedure,
+  publishSingleNodeProcedure,
 } from './long-content-procedure';
 
 function captureTask(phone: Phone, state: string): Promise<void> {
@@ -141,6 +142,20 @@ test('a finished run and its correction', async ({ phone }) => {
   await captureTask(phone, 'number-corrected');
   await phone.tap('Next');
   await captureTask(phone, 'boolean-synced');
+});
+
+test('a node without tasks', async ({ phone, server }) => {
+  const node = { procedureTitle: 'Walkway check', nodeTitle: 'P-12 walkway', tagCode: 'P-12' };
+  await publishSingleNodeProcedure(server.database, node, []);
+  await phone.signIn();
+  await downloadProcedures(phone);
+  await phone.getField('Search procedures').fill(node.procedureTitle);
+  await phone.tap(/^Walkway check/);
+  await phone.tap('Start run');
+  await phone.tap('Scan any tag');
+  await phone.scanWithCamera(node.tagCode);
+  await expect(phone.getText('Nothing to record here')).toBeVisible();
+  await captureTask(phone, 'no-tasks');
 });
 
 test('long prompts and values', async ({ phone, server }) => {
