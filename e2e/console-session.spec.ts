@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   expect,
   expectNoSeriousViolations,
@@ -6,8 +8,15 @@ import {
   SUPERVISOR,
   test,
 } from './support';
+import type { Credentials } from './support/accounts';
 import { createNightRound, waitUntilSaved } from './support/authoring';
 import { getField, submitSignIn } from './support/console';
+
+async function signInAndCancelReload(page: Page, credentials: Credentials): Promise<void> {
+  const unloadPromptPromise = page.waitForEvent('dialog');
+  await submitSignIn(page, credentials);
+  await (await unloadPromptPromise).dismiss();
+}
 
 test('signing in at a link opens the linked page with its filters', async ({ page }) => {
   await page.goto('/console/assets?search=boiler');
@@ -56,25 +65,38 @@ test('a form keeps its input through an expired session', async ({
   await expect(page.getByRole('link', { name: 'Spare pump' })).toBeVisible();
 });
 
-test('an unsaved draft stays covered when another user signs in and declines to leave it', async ({
-  consolePage: page,
-  runSql,
-  browserMonitor,
-}) => {
-  browserMonitor.allowMessage(/status of 40[14]/);
-  await runSql(`update users set role = 'supervisor' where email = $1`, [
-    OTHER_SITE_OPERATOR.email,
-  ]);
-  await createNightRound(page);
-  await waitUntilSaved(page);
-  await runSql('delete from sessions');
-  await getField(page, 'Node title').fill('Unsaved title');
-  const unloadPromptPromise = page.waitForEvent('dialog');
+test.describe('a draft that is edited after the session has ended', () => {
+  test.beforeEach(async ({ consolePage: page, runSql, browserMonitor }) => {
+    browserMonitor.allowMessage(/status of 40[14]/);
+    await runSql(`update users set role = 'supervisor'`);
+    await page.clock.install();
+    await createNightRound(page);
+    await waitUntilSaved(page);
+    await runSql('delete from sessions');
+    await getField(page, 'Node title').fill('Unsaved title');
+  });
 
-  await submitSignIn(page, OTHER_SITE_OPERATOR);
-  await (await unloadPromptPromise).dismiss();
+  test('is saved when its author signs in again', async ({ page }) => {
+    await submitSignIn(page, SUPERVISOR);
 
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeEnabled();
+    await waitUntilSaved(page);
+  });
+
+  test('stays covered when another user signs in and cancels the reload', async ({ page }) => {
+    await signInAndCancelReload(page, OTHER_SITE_OPERATOR);
+
+    await expect(page.getByRole('button', { name: 'Sign in' })).toBeEnabled();
+  });
+
+  test('is not saved under the session of another user', async ({ page }) => {
+    await signInAndCancelReload(page, OPERATOR);
+
+    await page.clock.runFor('01:00');
+
+    const requests = await page.requests();
+    const signInIndex = requests.findLastIndex((request) => request.method() === 'POST');
+    expect(requests.slice(signInIndex).map((request) => request.method())).not.toContain('PUT');
+  });
 });
 
 test('a page whose code cannot be fetched opens after Reload', async ({

@@ -1,10 +1,16 @@
 import type { ConsoleSession } from '@gaugewalk/domain/console/session';
 import { createContext, use } from 'react';
 
-export const SessionContext = createContext<ConsoleSession | null>(null);
+import type { SessionState } from '../api/query-client';
+
+export const SessionContext = createContext<SessionState>(null);
+
+export function useSessionState(): NonNullable<SessionState> {
+  const state = use(SessionContext);
+  if (!state) throw new Error('useSessionState must be called inside SessionGate');
+  return state;
+}
 
 export function useSession(): ConsoleSession {
-  const session = use(SessionContext);
-  if (!session) throw new Error('useSession must be called inside SessionGate');
-  return session;
+  return useSessionState().session;
 }

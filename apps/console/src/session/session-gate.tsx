@@ -41,7 +41,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const state = sessionQuery.data;
   if (state === null) return <SignInPage />;
   return (
-    <SessionContext value={state.session}>
+    <SessionContext value={state}>
       {children}
       {state.isExpired && <ExpiredSessionDialog email={state.session.user.email} />}
     </SessionContext>

@@ -12,6 +12,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { hasErrorCode, requestJson } from '../../../api/client';
+import { useSessionState } from '../../../session/session-context';
 
 const AUTOSAVE_DELAY_MS = 700;
 const RETRY_DELAY_MS = 4000;
@@ -56,6 +57,7 @@ export function useDraft(initialState: ProcedureState): Draft {
   const [assets, setAssets] = useState(initialState.assets);
   const [remote, setRemote] = useState<ProcedureState | null>(null);
   const [saveError, setSaveError] = useState<Error | null>(null);
+  const { isExpired } = useSessionState();
   const { id } = saved;
   const hasUnsavedChanges = content !== saved.content;
 
@@ -116,7 +118,8 @@ export function useDraft(initialState: ProcedureState): Draft {
       (hasErrorCode(saveError, 'unreachable') && saveMutation.variables) || content,
     ),
   );
-  const shouldSave = hasUnsavedChanges && !saveMutation.isPending && remote === null;
+  // While `isExpired`, the session cookie may belong to another user.
+  const shouldSave = hasUnsavedChanges && !saveMutation.isPending && remote === null && !isExpired;
   useEffect(() => {
     if (!shouldSave) return;
     const timeoutId = setTimeout(startSave, saveError ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
