@@ -1,9 +1,11 @@
+import { DRIFT_PROCEDURES_PER_PAGE } from '@gaugewalk/domain/console/trends';
 import { buildNote, buildRun } from '@gaugewalk/server/test/builders';
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoSeriousViolations, test } from './support';
 import { clickDialogButton, downloadFile, getDetails, refetchQueries } from './support/console';
 import { connectOperator } from './support/operator-client';
+import { addWalkedProcedures } from './support/walked-procedures';
 
 const OPEN_REQUEST_TITLE = 'Seal leaking on feed pump 11';
 const EYEWASH_CODE = 'PR-900';
@@ -168,6 +170,22 @@ test('a drift warning leads to the asset’s trend', async ({ consolePage: page 
 
   await expect(page.getByRole('heading', { name: 'Feed pump 12' })).toBeVisible();
   await expect(page.getByText(/Rising over the last/)).toBeVisible();
+});
+
+test('when more procedures cannot be checked for drift, the overview says so', async ({
+  consolePage: page,
+  server,
+  request,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await addWalkedProcedures(server.database, request, DRIFT_PROCEDURES_PER_PAGE);
+  await page.route('**/api/drift-warnings?cursor=*', (route) => route.abort());
+  await page.reload();
+
+  await page.getByRole('button', { name: 'Check 20 more' }).click();
+
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
 });
 
 test('the export contains the logs of the current filter', async ({ consolePage: page }) => {

@@ -4,6 +4,7 @@ import { mdiTrendingDown, mdiTrendingUp } from '@mdi/js';
 import type { ReactNode } from 'react';
 
 import { usePagedList } from '../../api/use-paged-list';
+import { ErrorBanner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { IconTile } from '../../components/icon';
@@ -54,8 +55,13 @@ export function DriftWarnings(): ReactNode {
           </li>
         )}
       </RowList>
-      {query.isError && items.length === 0 && (
-        <ErrorState error={query.error} onRetry={() => query.refetch()} />
+      {query.isFetchNextPageError ? (
+        <div className="px-4 pb-4">
+          <ErrorBanner error={query.error} />
+        </div>
+      ) : (
+        query.isError &&
+        items.length === 0 && <ErrorState error={query.error} onRetry={() => query.refetch()} />
       )}
     </Card>
   );
