@@ -23,6 +23,12 @@ async function writeNoteWithPhotos(phone: Phone): Promise<void> {
   await takePhotos(phone, 2);
 }
 
+async function restartAndReopenNote(phone: Phone): Promise<void> {
+  await phone.restart();
+  await phone.tap('Resume Pump round');
+  await phone.tap('Finish your unsaved note');
+}
+
 /** Decodes every file of the preview's photo directories. Returns them by ascending width. */
 async function measureStoredFiles(phone: Phone): Promise<object[]> {
   const files = await phone.page.evaluate(async () => {
@@ -65,18 +71,17 @@ test('acceptance 8: a note with 2 photos shows both, stored upright at 1600 px',
 test('an unsaved note has its photos after a restart', async ({ phone }) => {
   await writeNoteWithPhotos(phone);
 
-  await phone.restart();
-  await phone.tap('Resume Pump round');
-  await phone.tap('Finish your unsaved note');
+  await restartAndReopenNote(phone);
 
   await expectLoadedThumbnails(phone);
 });
 
-test('the photos of a note that was saved offline reach the database', async ({
+test('the photos of a note that was saved after a restart reach the database', async ({
   phone,
   runSql,
 }) => {
   await writeNoteWithPhotos(phone);
+  await restartAndReopenNote(phone);
 
   await phone.tap('Save note');
   await phone.getButton('Next').waitFor();

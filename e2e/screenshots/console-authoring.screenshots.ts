@@ -165,6 +165,9 @@ test('importing assets', async ({ consolePage: page }) => {
   await selectSpreadsheet(page, 'Tag,Name,Maker\nCH-7,Chiller 7,Acme\nP-12,Main feed pump,Acme');
   await expect(page.getByText('Ready to import')).toBeVisible();
   await captureConsolePage(page, 'import-assets-preview');
+  await selectSpreadsheet(page, 'Tag,Name\nP-12,Feed pump 12');
+  await page.getByText('Your assets already match this file').waitFor();
+  await captureConsolePage(page, 'import-assets-unchanged');
   await selectSpreadsheet(page, Buffer.alloc(MAX_IMPORT_BYTES + 1));
   await page.getByRole('alert').waitFor();
   await captureConsolePage(page, 'import-too-large');
@@ -179,6 +182,9 @@ test('importing a procedure', async ({ consolePage: page }) => {
   await getButton(page, 'Import as draft').click();
   await waitUntilSaved(page);
   await page.goto('/console/procedures/import');
+  await selectSpreadsheet(page, PROCEDURE_CSV);
+  await page.getByText('PR-700 already matches this file').waitFor();
+  await captureConsolePage(page, 'import-procedure-unchanged');
   await selectSpreadsheet(page, PROCEDURE_CSV.replace(',5,9,', ',4,9,'));
   await getButton(page, 'Replace the draft').waitFor();
   await captureConsolePage(page, 'import-procedure-replace');

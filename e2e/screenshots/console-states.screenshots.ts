@@ -1,8 +1,12 @@
+import { DRIFT_PROCEDURES_PER_PAGE } from '@gaugewalk/domain/console/trends';
+
 import { expect, OTHER_SITE_OPERATOR, SUPERVISOR, test } from '../support';
 import { getButton, openSection, refetchQueries, submitSignIn } from '../support/console';
+import { addWalkedProcedures } from '../support/walked-procedures';
 import { captureConsolePage, captureConsoleState } from './capture';
 
 const DATA_REQUEST_PATTERN = /\/api\/(?!session)/;
+const NEXT_PAGE_REQUEST_PATTERN = /[?&]cursor=/;
 const SECTIONS_WITH_LOADING_STATE = ['Overview', 'Exceptions', 'Rounds', 'Runs', 'Handover'];
 const SECTIONS_WITH_EMPTY_STATE = [
   'Overview',
@@ -76,6 +80,32 @@ test('a list that goes offline', async ({ consolePage: page, browserMonitor }) =
   await refetchQueries(page);
   await page.getByText('could not be refreshed').waitFor();
   await captureConsolePage(page, 'requests-offline');
+});
+
+test('a list whose next page fails', async ({ consolePage: page, browserMonitor }) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await page.route(NEXT_PAGE_REQUEST_PATTERN, (route) => route.abort());
+  await openSection(page, 'Runs');
+  await getButton(page, 'Show more').click();
+  await page.getByRole('alert').waitFor();
+  await captureConsolePage(page, 'runs-show-more-error');
+});
+
+test('more procedures to check for drift', async ({
+  consolePage: page,
+  server,
+  request,
+  browserMonitor,
+}) => {
+  browserMonitor.allowMessage(/ERR_FAILED/);
+  await addWalkedProcedures(server.database, request, DRIFT_PROCEDURES_PER_PAGE);
+  await page.route(NEXT_PAGE_REQUEST_PATTERN, (route) => route.abort());
+  await page.reload();
+  await getButton(page, 'Check 20 more').waitFor();
+  await captureConsolePage(page, 'overview-drift-more');
+  await getButton(page, 'Check 20 more').click();
+  await page.getByRole('alert').waitFor();
+  await captureConsolePage(page, 'overview-drift-more-error');
 });
 
 test('filters without matches', async ({ consolePage: page }) => {

@@ -19,7 +19,6 @@ export function UserFilter(props: FilterProps): ReactNode {
   return (
     <FilterSelect
       label="User"
-
       options={[{ value: '', label: 'Everyone' }, ...options]}
       {...props}
     />
