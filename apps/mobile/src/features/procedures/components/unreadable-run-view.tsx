@@ -26,7 +26,7 @@ export function UnreadableRunView({
         icon="file-alert-outline"
         tone="warning"
         title="This run can’t be continued"
-        message={`Version ${run.procedure_version} of the procedure is damaged on this phone. The readings you saved are safe and will be uploaded. Abandon the run to start a new one.`}
+        message={`Version ${run.procedure_version} of the procedure is damaged on this phone. The readings you saved are safe and will be uploaded. A value that is typed but not saved will be lost. Abandon the run to start a new one.`}
       />
     </Screen>
   );
