@@ -48,7 +48,12 @@ export function SiteForm(): ReactNode {
       )}
       className="space-y-4"
     >
-      <TextField label="Site name" error={errors.name?.message} {...register('name')} />
+      <TextField
+        label="Site name"
+        readOnly={saveMutation.isPending}
+        error={errors.name?.message}
+        {...register('name')}
+      />
       <SelectField
         label="Time zone"
         options={getTimeZoneOptions(site.time_zone)}
