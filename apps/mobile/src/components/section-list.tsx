@@ -3,6 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { VirtualList } from './virtual-list';
 
+/** The shortest item. A list that mounts nearly empty sizes its pool of rows from this estimate. */
+const TITLE_HEIGHT = 44;
+
 export interface Section<Row> {
   title: string;
   rows: Row[];
@@ -45,7 +48,7 @@ export function SectionList<Row extends { key: string }>({
     <VirtualList
       data={flattenSections(sections)}
       extraData={renderRow}
-      estimatedItemSize={64}
+      estimatedItemSize={TITLE_HEIGHT}
       getItemType={(item) => item.type}
       keyExtractor={(item) => item.key}
       ListHeaderComponent={header}
