@@ -1,10 +1,7 @@
 import { ListCell, SectionTitle } from '@gaugewalk/ui';
 import type { ReactElement, ReactNode } from 'react';
 
-import { VirtualList } from './virtual-list';
-
-/** The shortest item. A list that mounts nearly empty sizes its pool of rows from this estimate. */
-const TITLE_HEIGHT = 44;
+import { SECTION_TITLE_HEIGHT, VirtualList } from './virtual-list';
 
 export interface Section<Row> {
   title: string;
@@ -48,7 +45,7 @@ export function SectionList<Row extends { key: string }>({
     <VirtualList
       data={flattenSections(sections)}
       extraData={renderRow}
-      estimatedItemSize={TITLE_HEIGHT}
+      estimatedItemSize={SECTION_TITLE_HEIGHT}
       getItemType={(item) => item.type}
       keyExtractor={(item) => item.key}
       ListHeaderComponent={header}

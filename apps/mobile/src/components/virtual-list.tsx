@@ -8,6 +8,12 @@ type VirtualListProps<Item> = LegendListProps<Item> & {
   scrollResetKey?: string;
 };
 
+/**
+ * The `estimatedItemSize` of a list with section titles. A title is its shortest item, and the list
+ * sizes its pool of row containers from the estimate.
+ */
+export const SECTION_TITLE_HEIGHT = 44;
+
 /** The first tap reaches its row, and a drag closes the keyboard. */
 const OPEN_KEYBOARD_PROPS = {
   keyboardDismissMode: 'on-drag',

@@ -11,7 +11,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { VirtualList } from '../../components/virtual-list';
+import { SECTION_TITLE_HEIGHT, VirtualList } from '../../components/virtual-list';
 import { useAccount, useFocusedSelector } from '../../shell';
 import { ControlRoomNotice } from '../sync-status/components/control-room-notice';
 import { WorkOrderCard } from './components/work-order-card';
@@ -72,8 +72,7 @@ export function WorkOrdersScreen(): ReactNode {
         <VirtualList
           key={scope}
           data={buildWorkOrderRows(items)}
-          // The smallest row, a title: the list sizes its pool of row containers from this.
-          estimatedItemSize={44}
+          estimatedItemSize={SECTION_TITLE_HEIGHT}
           getItemType={(row) => row.type}
           keyExtractor={(row) => row.key}
           refreshing={isSyncing}
